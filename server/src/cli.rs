@@ -1,0 +1,90 @@
+use std::{
+    io::{IsTerminal, stderr},
+    process::ExitCode,
+    sync::Arc,
+};
+
+use clap::Parser;
+use tracing_subscriber::EnvFilter;
+
+use crate::{
+    accounts::PremiumTier,
+    auth::EmailAddress,
+    config::{DatabaseConfig, ServerConfig},
+    database, http,
+    mail::{SmtpConfig, SmtpMailer},
+    purchases,
+    state::{Adapters, AppState},
+};
+
+#[derive(Parser)]
+#[command(version, about)]
+pub enum Command {
+    /// Run pending migrations, then serve the API
+    Serve {
+        #[command(flatten)]
+        server: Box<ServerConfig>,
+        #[command(flatten)]
+        smtp: SmtpConfig,
+    },
+    /// Print the OpenAPI document
+    Openapi,
+    /// Set the plan of an existing account, starting today
+    GrantPremium {
+        email: EmailAddress,
+        tier: PremiumTier,
+        #[command(flatten)]
+        database: DatabaseConfig,
+    },
+}
+
+impl Command {
+    pub async fn run(self) -> anyhow::Result<()> {
+        match self {
+            Self::Serve { server, smtp } => run_server(&server, smtp).await?,
+            Self::Openapi => println!("{}", http::build_openapi().to_pretty_json()?),
+            Self::GrantPremium {
+                email,
+                tier,
+                database,
+            } => {
+                let pool = database::connect_pool(&database).await?;
+                purchases::grant_premium(&pool, &email, tier).await?;
+                println!("{email} now has the tier {tier:?}");
+            }
+        }
+        Ok(())
+    }
+}
+
+async fn run_server(config: &ServerConfig, smtp: SmtpConfig) -> anyhow::Result<()> {
+    let adapters = Adapters {
+        mailer: Arc::new(SmtpMailer::new(smtp)?),
+        purchase_verifier: None,
+    };
+    let pool = database::connect_pool(&config.database).await?;
+    database::run_migrations(&pool).await?;
+    let state = AppState::new(config, pool, adapters)?;
+    http::serve_router(config.bind_address, http::build_router(state)).await
+}
+
+/// Logs to standard error, at the level in `RUST_LOG`.
+pub fn init_logging() {
+    let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| "info,sqlx=warn".into());
+    tracing_subscriber::fmt()
+        .with_env_filter(filter)
+        .with_writer(stderr)
+        .with_ansi(stderr().is_terminal())
+        .init();
+}
+
+/// Prints an error and its causes on one line.
+pub fn report_outcome(outcome: anyhow::Result<()>) -> ExitCode {
+    match outcome {
+        Ok(()) => ExitCode::SUCCESS,
+        Err(error) => {
+            eprintln!("error: {error:#}");
+            ExitCode::FAILURE
+        }
+    }
+}

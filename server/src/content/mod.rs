@@ -1,0 +1,12 @@
+//! Rules and templates that the content editor maintains. The tables' column comments document each field.
+
+mod absence_rules;
+mod fees;
+mod pathways;
+mod requirements;
+mod routes;
+mod templates;
+mod vocabulary;
+
+pub use routes::{build_router, fetch_content};
+pub use vocabulary::{Country, Goal, RequirementCategory, VisaType};

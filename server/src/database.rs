@@ -1,0 +1,46 @@
+use std::time::Duration;
+
+use anyhow::{Context, anyhow};
+use sqlx::{
+    Connection, PgConnection, PgPool, PgTransaction,
+    postgres::{PgConnectOptions, PgPoolOptions},
+};
+use tokio::time::timeout;
+
+use crate::config::DatabaseConfig;
+
+const CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
+const MAX_CONNECTIONS: u32 = 20;
+
+pub async fn connect_pool(config: &DatabaseConfig) -> anyhow::Result<PgPool> {
+    let options: PgConnectOptions = config
+        .database_url
+        .parse()
+        .context("DATABASE_URL is not a PostgreSQL address")?;
+
+    // A pool retries until its timeout and then hides the cause, so one direct connection goes first.
+    timeout(CONNECT_TIMEOUT, PgConnection::connect_with(&options))
+        .await
+        .context("cannot connect to DATABASE_URL")?
+        .map_err(|error| anyhow!("cannot connect to DATABASE_URL: {error}"))?
+        .close()
+        .await?;
+
+    Ok(PgPoolOptions::new()
+        .max_connections(MAX_CONNECTIONS)
+        .acquire_timeout(CONNECT_TIMEOUT)
+        .connect_lazy_with(options))
+}
+
+pub async fn run_migrations(pool: &PgPool) -> anyhow::Result<()> {
+    sqlx::migrate!()
+        .run(pool)
+        .await
+        .context("cannot migrate the database at DATABASE_URL")
+}
+
+/// Begins a read-only transaction whose queries all see the same committed state.
+pub async fn begin_snapshot(pool: &PgPool) -> sqlx::Result<PgTransaction<'static>> {
+    pool.begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
+        .await
+}

@@ -1,0 +1,164 @@
+use std::collections::BTreeMap;
+
+use axum::{
+    Json,
+    http::StatusCode,
+    response::{IntoResponse, Response},
+};
+use heck::ToLowerCamelCase;
+use serde::Serialize;
+use sqlx::error::DatabaseError;
+use utoipa::ToSchema;
+
+const SQLSTATE_CHARACTER_NOT_IN_REPERTOIRE: &str = "22021";
+const SQLSTATE_DATETIME_FIELD_OVERFLOW: &str = "22008";
+
+pub type ApiResult<T> = Result<T, ApiError>;
+
+#[derive(Debug, thiserror::Error)]
+pub enum ApiError {
+    /// An extractor could not read the request.
+    #[error("{message}")]
+    Rejected { status: StatusCode, message: String },
+    #[error("{field}: {reason}")]
+    InvalidField { field: String, reason: String },
+    /// A well-formed request whose content cannot be used.
+    #[error("{message}")]
+    Unprocessable { code: &'static str, message: String },
+    #[error("{parameter} {value} exceeds the limit of {limit}")]
+    LimitExceeded {
+        code: &'static str,
+        parameter: &'static str,
+        value: u64,
+        limit: u64,
+    },
+    #[error("code is invalid or expired")]
+    InvalidCode,
+    #[error("bearer token is missing, invalid or expired")]
+    Unauthorized,
+    #[error("the session's account was deleted")]
+    AccountDeleted,
+    #[error("the account has no active premium plan")]
+    PremiumRequired,
+    #[error("{0} not found")]
+    NotFound(&'static str),
+    #[error("{message}")]
+    Conflict { code: &'static str, message: String },
+    #[error("{message}")]
+    RateLimited { code: &'static str, message: String },
+    /// A dependency failed, and the request can be retried. `cause` is logged and never sent.
+    #[error("a service that this request needs is unavailable")]
+    Unavailable {
+        code: &'static str,
+        cause: anyhow::Error,
+    },
+    #[error("internal server error")]
+    Internal(#[from] anyhow::Error),
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct ErrorBody {
+    /// Stable identifier that clients map to their own wording.
+    code: &'static str,
+    message: String,
+    /// The reason for each invalid field.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    fields: Option<BTreeMap<String, String>>,
+}
+
+impl ApiError {
+    pub fn invalid_field(field: impl ToString, reason: impl ToString) -> Self {
+        Self::InvalidField {
+            field: field.to_string(),
+            reason: reason.to_string(),
+        }
+    }
+
+    fn get_status_and_code(&self) -> (StatusCode, &'static str) {
+        match self {
+            Self::Rejected {
+                status: status @ StatusCode::PAYLOAD_TOO_LARGE,
+                ..
+            } => (*status, "payload_too_large"),
+            Self::Rejected {
+                status: status @ StatusCode::UNSUPPORTED_MEDIA_TYPE,
+                ..
+            } => (*status, "unsupported_media_type"),
+            Self::Rejected { status, .. } => (*status, "invalid_request"),
+            Self::InvalidField { .. } => (StatusCode::UNPROCESSABLE_ENTITY, "validation_failed"),
+            Self::Unprocessable { code, .. } => (StatusCode::UNPROCESSABLE_ENTITY, code),
+            Self::LimitExceeded { code, .. } => (StatusCode::PAYLOAD_TOO_LARGE, code),
+            Self::InvalidCode => (StatusCode::UNAUTHORIZED, "invalid_code"),
+            Self::Unauthorized => (StatusCode::UNAUTHORIZED, "unauthorized"),
+            Self::AccountDeleted => (StatusCode::UNAUTHORIZED, "account_deleted"),
+            Self::PremiumRequired => (StatusCode::FORBIDDEN, "premium_required"),
+            Self::NotFound(_) => (StatusCode::NOT_FOUND, "not_found"),
+            Self::Conflict { code, .. } => (StatusCode::CONFLICT, code),
+            Self::RateLimited { code, .. } => (StatusCode::TOO_MANY_REQUESTS, code),
+            Self::Unavailable { code, .. } => (StatusCode::SERVICE_UNAVAILABLE, code),
+            Self::Internal(_) => (StatusCode::INTERNAL_SERVER_ERROR, "internal_error"),
+        }
+    }
+}
+
+impl IntoResponse for ApiError {
+    fn into_response(self) -> Response {
+        let (status, code) = self.get_status_and_code();
+        if let Self::Unavailable { cause, .. } | Self::Internal(cause) = &self {
+            tracing::error!(code, "{cause:#}");
+        }
+        let message = self.to_string();
+        let fields = match self {
+            Self::InvalidField { field, reason } => Some(BTreeMap::from([(field, reason)])),
+            _ => None,
+        };
+        (
+            status,
+            Json(ErrorBody {
+                code,
+                message,
+                fields,
+            }),
+        )
+            .into_response()
+    }
+}
+
+impl From<sqlx::Error> for ApiError {
+    fn from(error: sqlx::Error) -> Self {
+        if let Some(client_error) = error.as_database_error().and_then(map_client_error) {
+            return client_error;
+        }
+        match error {
+            sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => {
+                Self::Unavailable {
+                    code: "database_unavailable",
+                    cause: error.into(),
+                }
+            }
+            _ => Self::Internal(error.into()),
+        }
+    }
+}
+
+/// Maps database errors that the request's values caused. A constraint named `column__rule` becomes a field error.
+fn map_client_error(error: &dyn DatabaseError) -> Option<ApiError> {
+    let (code, message) = match error.code()?.as_ref() {
+        SQLSTATE_CHARACTER_NOT_IN_REPERTOIRE => {
+            ("invalid_text", "text must not contain NUL characters")
+        }
+        SQLSTATE_DATETIME_FIELD_OVERFLOW => ("validation_failed", "date is out of range"),
+        _ => {
+            let (column, rule) = error.constraint()?.split_once("__")?;
+            let reason = format!("must be {}", rule.replace('_', " "));
+            return Some(ApiError::invalid_field(
+                column.to_lower_camel_case(),
+                reason,
+            ));
+        }
+    };
+    Some(ApiError::Unprocessable {
+        code,
+        message: message.to_owned(),
+    })
+}

@@ -1,0 +1,44 @@
+use anyhow::anyhow;
+use axum::{Router, extract::Request, http::StatusCode, response::IntoResponse};
+use tower_http::{catch_panic::CatchPanicLayer, trace::TraceLayer};
+use tracing::Span;
+use utoipa::OpenApi;
+use utoipa_axum::router::OpenApiRouter;
+
+use super::openapi::{BaseDocument, add_error_responses};
+use crate::{error::ApiError, state::AppState};
+
+fn collect_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::with_openapi(BaseDocument::openapi())
+        .merge(crate::auth::build_router())
+        .merge(crate::content::build_router())
+        .merge(crate::health::build_router())
+        .merge(crate::purchases::build_router())
+        .merge(crate::records::build_router())
+}
+
+pub fn build_openapi() -> utoipa::openapi::OpenApi {
+    let mut document = collect_routes().into_openapi();
+    add_error_responses(&mut document);
+    document
+}
+
+pub fn build_router(state: AppState) -> Router {
+    Router::from(collect_routes())
+        .fallback(async || ApiError::NotFound("route"))
+        .method_not_allowed_fallback(async || ApiError::Rejected {
+            status: StatusCode::METHOD_NOT_ALLOWED,
+            message: "method is not allowed on this route".to_owned(),
+        })
+        .layer(state.client_ip_source.clone().into_extension())
+        .layer(CatchPanicLayer::custom(|_| {
+            ApiError::Internal(anyhow!("handler panicked")).into_response()
+        }))
+        .layer(TraceLayer::new_for_http().make_span_with(create_request_span))
+        .with_state(state)
+}
+
+/// Omits the query string, which can hold what a user searched for.
+fn create_request_span(request: &Request) -> Span {
+    tracing::info_span!("request", method = %request.method(), path = request.uri().path())
+}

@@ -1,0 +1,17 @@
+//! The Stayward API server: identity, record storage, entitlements and content.
+
+pub mod accounts;
+pub mod auth;
+pub mod cli;
+pub mod config;
+pub mod content;
+pub mod crypto;
+pub mod database;
+pub mod error;
+pub mod health;
+pub mod http;
+pub mod mail;
+pub mod purchases;
+pub mod rate_limit;
+pub mod records;
+pub mod state;

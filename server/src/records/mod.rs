@@ -1,0 +1,22 @@
+//! Users' records: one table for each type, written with last-write-wins and read by revision.
+
+mod registry;
+mod routes;
+mod scope;
+mod sync;
+pub mod types;
+mod version;
+mod writer;
+
+use utoipa_axum::router::OpenApiRouter;
+
+pub use registry::{Record, RecordType, StoredRecord};
+pub use scope::AccountScope;
+pub use version::{RecordVersion, VersionedRecord};
+pub use writer::RecordWriter;
+
+use crate::state::AppState;
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    routes::build_router().merge(sync::build_router())
+}

@@ -1,0 +1,94 @@
+use serde::{Deserialize, Serialize};
+use time::Date;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::{
+    error::{ApiError, ApiResult},
+    records::{AccountScope, StoredRecord},
+};
+
+/// One person's trip outside the country.
+#[derive(Deserialize, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Absence {
+    pub id: Uuid,
+    /// `self` or the id of a dependant.
+    pub person_id: String,
+    pub exit_date: Date,
+    /// Null while the person is still abroad.
+    pub return_date: Option<Date>,
+    pub country: String,
+    #[serde(default)]
+    pub reason: String,
+    /// The ground on which the user asks for this absence not to be counted.
+    pub permitted_reason: Option<String>,
+}
+
+impl StoredRecord for Absence {
+    const REQUIRES_PREMIUM: bool = true;
+
+    async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
+        sqlx::query!(
+            "INSERT INTO absences (
+                 account_id, id, person_id, exit_date, return_date, country, reason, permitted_reason
+             )
+             VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+             ON CONFLICT (account_id, id) DO UPDATE SET
+                 person_id = $3, exit_date = $4, return_date = $5, country = $6, reason = $7,
+                 permitted_reason = $8",
+            scope.account_id,
+            self.id,
+            self.person_id as _,
+            self.exit_date as _,
+            self.return_date as _,
+            self.country,
+            self.reason,
+            self.permitted_reason,
+        )
+        .execute(&mut *scope.transaction)
+        .await?;
+        self.reject_overlap(scope).await
+    }
+
+    async fn fetch_rows(scope: &mut AccountScope, ids: &[Uuid]) -> ApiResult<Vec<Self>> {
+        let rows = sqlx::query_as!(
+            Self,
+            "SELECT id, person_id, exit_date, return_date, country, reason, permitted_reason
+             FROM absences WHERE account_id = $1 AND id = ANY($2)",
+            scope.account_id,
+            ids,
+        )
+        .fetch_all(&mut *scope.transaction)
+        .await?;
+        Ok(rows)
+    }
+}
+
+impl Absence {
+    /// Trips that share only a travel day do not overlap, which a `daterange` constraint cannot express.
+    async fn reject_overlap(&self, scope: &mut AccountScope) -> ApiResult<()> {
+        let overlapping_id = sqlx::query_scalar!(
+            "SELECT id FROM absences
+             WHERE account_id = $1 AND person_id = $2 AND id <> $3
+                 AND exit_date < COALESCE($5::date, 'infinity')
+                 AND $4::date < COALESCE(return_date::date, 'infinity')
+             LIMIT 1",
+            scope.account_id,
+            self.person_id,
+            self.id,
+            self.exit_date,
+            self.return_date,
+        )
+        .fetch_optional(&mut *scope.transaction)
+        .await?;
+
+        match overlapping_id {
+            None => Ok(()),
+            Some(other_id) => Err(ApiError::Conflict {
+                code: "absence_overlap",
+                message: format!("absence {} overlaps absence {other_id}", self.id),
+            }),
+        }
+    }
+}

@@ -1,0 +1,8 @@
+//! One module for each record type: its fields and its SQL.
+
+pub mod absence;
+pub mod application;
+pub mod dependant;
+pub mod requirement;
+pub mod route_step;
+pub mod visa;

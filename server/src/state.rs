@@ -1,0 +1,36 @@
+use std::sync::Arc;
+
+use anyhow::Context;
+use axum_client_ip::ClientIpSource;
+use sqlx::PgPool;
+
+use crate::{config::ServerConfig, crypto::Cipher, mail::Mailer, purchases::PurchaseVerifier};
+
+/// External services, passed in by the entry point.
+pub struct Adapters {
+    pub mailer: Arc<dyn Mailer>,
+    pub purchase_verifier: Option<Arc<dyn PurchaseVerifier>>,
+}
+
+#[derive(Clone)]
+pub struct AppState {
+    pub pool: PgPool,
+    pub master_cipher: Arc<Cipher>,
+    pub client_ip_source: ClientIpSource,
+    pub mailer: Arc<dyn Mailer>,
+    pub purchase_verifier: Option<Arc<dyn PurchaseVerifier>>,
+}
+
+impl AppState {
+    pub fn new(config: &ServerConfig, pool: PgPool, adapters: Adapters) -> anyhow::Result<Self> {
+        let master_cipher = Cipher::from_base64(&config.encryption_key)
+            .context("ENCRYPTION_KEY must be 32 bytes in base64")?;
+        Ok(Self {
+            pool,
+            master_cipher: Arc::new(master_cipher),
+            client_ip_source: config.client_ip_source.clone(),
+            mailer: adapters.mailer,
+            purchase_verifier: adapters.purchase_verifier,
+        })
+    }
+}

@@ -1,0 +1,72 @@
+use axum::http::StatusCode;
+use serde_json::Value;
+use sqlx::PgPool;
+
+use crate::support::{TestApp, assert_error, fixtures::*};
+
+fn build_march_trip() -> Value {
+    build_absence("2025-03-01", Some("2025-03-10"))
+}
+
+#[sqlx::test]
+async fn every_field_round_trips(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_premium_user().await;
+    let absence = build_march_trip();
+
+    user.put_record(&absence).await;
+
+    assert_eq!(user.fetch_records().await, [absence]);
+}
+
+#[sqlx::test]
+async fn free_account_cannot_log_a_trip(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+
+    let response = user.put_record(&build_march_trip()).await;
+
+    assert_error(&response, StatusCode::FORBIDDEN, "premium_required");
+}
+
+#[sqlx::test]
+async fn lapsed_account_can_delete_a_trip(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_premium_user().await;
+    let absence = build_march_trip();
+    user.put_record(&absence).await;
+    app.expire_premium_plans().await;
+
+    user.delete_record(&absence).await.assert_status_ok();
+}
+
+#[sqlx::test]
+async fn overlapping_trip_returns_409(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_premium_user().await;
+    user.put_record(&build_march_trip()).await;
+
+    for (exit_date, return_date) in [
+        ("2025-03-05", Some("2025-03-08")),
+        ("2025-03-05", Some("2025-03-05")),
+        ("2025-02-01", None),
+    ] {
+        let response = user
+            .put_record(&build_absence(exit_date, return_date))
+            .await;
+        assert_error(&response, StatusCode::CONFLICT, "absence_overlap");
+    }
+}
+
+#[sqlx::test]
+async fn trip_may_start_on_the_previous_return_date(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_premium_user().await;
+    user.put_record(&build_march_trip()).await;
+
+    let response = user
+        .put_record(&build_absence("2025-03-10", Some("2025-03-20")))
+        .await;
+
+    response.assert_status_ok();
+}

@@ -1,0 +1,15 @@
+//! Tests through real HTTP. `sqlx::test` gives each one its own PostgreSQL database.
+
+mod support;
+
+mod absences;
+mod cli;
+mod content;
+mod dependants;
+mod purchases;
+mod record_validation;
+mod records;
+mod sessions;
+mod sign_in;
+mod smtp;
+mod sync;

@@ -1,0 +1,87 @@
+use axum::http::StatusCode;
+use sqlx::PgPool;
+
+use crate::support::{TestApp, assert_error};
+
+#[sqlx::test]
+async fn missing_token_returns_401(pool: PgPool) {
+    let app = TestApp::new(pool);
+
+    assert_error(
+        &app.server.get("/sync").await,
+        StatusCode::UNAUTHORIZED,
+        "unauthorized",
+    );
+}
+
+#[sqlx::test]
+async fn wrong_secret_returns_401(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+
+    let response = app
+        .server
+        .get("/sync")
+        .authorization_bearer(format!("{}x", user.token))
+        .await;
+
+    response.assert_status_unauthorized();
+}
+
+#[sqlx::test]
+async fn sign_out_revokes_the_token(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+
+    user.delete("/auth/session").await;
+
+    user.get("/sync").await.assert_status_unauthorized();
+}
+
+#[sqlx::test]
+async fn session_expires_after_90_idle_days(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+    app.execute_sql("UPDATE sessions SET last_used_at = now() - interval '91 days'")
+        .await;
+
+    user.get("/sync").await.assert_status_unauthorized();
+}
+
+#[sqlx::test]
+async fn use_renews_the_session(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+    let advance_60_days = "UPDATE sessions SET last_used_at = last_used_at - interval '60 days'";
+    app.execute_sql(advance_60_days).await;
+    user.get("/sync").await;
+    app.execute_sql(advance_60_days).await;
+
+    user.get("/sync").await.assert_status_ok();
+}
+
+#[sqlx::test]
+async fn session_of_a_deleted_account_reports_the_deletion(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+    app.execute_sql("DELETE FROM accounts").await;
+
+    assert_error(
+        &user.get("/sync").await,
+        StatusCode::UNAUTHORIZED,
+        "account_deleted",
+    );
+}
+
+#[sqlx::test]
+async fn database_outage_returns_503_instead_of_401(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+    app.state.pool.close().await;
+
+    assert_error(
+        &user.get("/sync").await,
+        StatusCode::SERVICE_UNAVAILABLE,
+        "database_unavailable",
+    );
+}

@@ -1,0 +1,3 @@
+const { getDatabaseUrl } = require('./database-url');
+
+console.log(getDatabaseUrl(process.argv[2]));

@@ -1,0 +1,52 @@
+import { toDate, toDay } from '../dates';
+import { createDayCounter, listAbsentRanges } from './calendar';
+import { findPeakWindow, getLookbackStartDay, listLookbackLimits } from './windows';
+
+/**
+ * Measures a person's absences against each limit of rule.
+ *
+ * @param {object} input
+ * @param {import('../../services/api/schema').SchemaAbsence[]} input.absences
+ * @param {import('../../services/api/schema').SchemaAbsenceRule} input.rule
+ * @param {string} input.periodStartDate
+ * @param {string} input.periodEndDate
+ * @param {string} [input.firstEntryDate] Earlier days of the period are absent.
+ * @param {string} input.today The last absent day of a trip without returnDate.
+ */
+export function evaluateAbsences(input) {
+  const totals = calculateTotals(listAbsentRanges(input), input);
+  return { status: getAbsenceStatus(totals, input.rule), totals };
+}
+
+export function calculateTotals(ranges, { rule, periodStartDate, periodEndDate }) {
+  const startDay = toDay(periodStartDate);
+  const endDay = toDay(periodEndDate);
+  const countDays = createDayCounter(ranges, startDay, endDay);
+
+  const windows = listLookbackLimits(rule).map(({ kind, maxDays, monthCount }) => ({
+    kind,
+    maxDays,
+    firstDay: getLookbackStartDay(endDay, monthCount),
+    lastDay: endDay,
+  }));
+  if (rule.windowDays) {
+    const peakWindow = findPeakWindow({ countDays, windowDays: rule.windowDays, startDay, endDay });
+    windows.unshift({ kind: 'rolling', maxDays: rule.maxDaysInWindow, ...peakWindow });
+  }
+
+  return windows.map(({ kind, maxDays, firstDay, lastDay }) => ({
+    kind,
+    dayCount: countDays(firstDay, lastDay),
+    maxDays,
+    startDate: toDate(firstDay),
+    endDate: toDate(lastDay),
+  }));
+}
+
+export function getAbsenceStatus(totals, { warnAtPercent }) {
+  if (totals.some(({ dayCount, maxDays }) => dayCount > maxDays)) return 'over';
+  const isNearLimit = totals.some(
+    ({ dayCount, maxDays }) => dayCount * 100 >= maxDays * warnAtPercent,
+  );
+  return isNearLimit ? 'warning' : 'ok';
+}

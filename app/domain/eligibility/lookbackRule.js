@@ -1,0 +1,44 @@
+import { createDayCounter, findLastAbsentDay, listAbsentRanges } from '../absences/calendar';
+import { getLookbackStartDay, listLookbackLimits } from '../absences/windows';
+import { addMonthsToDay, getLatestDate, toDate, toDay } from '../dates';
+
+/**
+ * Finds the first day from earliestDate and today on which every total passes and the person was
+ * in the country on the period's first day, and the later ranges in which that stops being true.
+ */
+export function applyLookbackRule(input, earliestDate) {
+  const limits = listLookbackLimits(input.rule);
+  const ranges = listAbsentRanges(input);
+  const startDay = toDay(input.periodStartDate);
+  const lastAbsentDay = Math.max(startDay, findLastAbsentDay(ranges));
+  const countDays = createDayCounter(ranges, startDay, lastAbsentDay);
+
+  function isEligibleOn(day) {
+    const firstDay = getLookbackStartDay(day, input.qualifyingMonths);
+    return (
+      countDays(firstDay, firstDay) === 0 &&
+      limits.every(
+        ({ monthCount, maxDays }) =>
+          countDays(getLookbackStartDay(day, monthCount), day) <= maxDays,
+      )
+    );
+  }
+
+  function findEligibleDay(fromDay) {
+    let day = fromDay;
+    while (!isEligibleOn(day)) day++;
+    return day;
+  }
+
+  const eligibleDay = findEligibleDay(toDay(getLatestDate(earliestDate, input.today)));
+  const lastAffectedDay = addMonthsToDay(lastAbsentDay, input.qualifyingMonths);
+  const ineligibleRanges = [];
+  for (let day = eligibleDay; day <= lastAffectedDay;) {
+    const nextEligibleDay = findEligibleDay(day);
+    if (nextEligibleDay > day) {
+      ineligibleRanges.push({ startDate: toDate(day), endDate: toDate(nextEligibleDay - 1) });
+    }
+    day = nextEligibleDay + 1;
+  }
+  return { eligibilityDate: toDate(eligibleDay), ineligibleRanges };
+}

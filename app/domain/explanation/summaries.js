@@ -1,0 +1,48 @@
+/** One-line descriptions of outcomes and steps, in the user's words. */
+
+import { formatDate, formatDateRange, formatMonths, formatTimeUntil } from '../format';
+import { GOAL_LABELS, VISA_TYPE_LABELS } from '../labels';
+
+/** Names the condition of one of several possible dates: "On a 5-year path". */
+export function describeCondition(outcome) {
+  const { qualifyingMonths } = (outcome.settlementOutcome ?? outcome).pathway;
+  const length = formatMonths(qualifyingMonths).replace(' ', '-').replace(/s$/, '');
+  return `On a ${length} path`;
+}
+
+export function describeApplicationWindow({ applyFromDate, deadlineDate, needsExtension }) {
+  const action = needsExtension ? 'Extend first, then apply' : 'Apply';
+  if (!deadlineDate) return `${action} from ${formatDate(applyFromDate)}`;
+  if (deadlineDate === applyFromDate) return `${action} on ${formatDate(deadlineDate)} only`;
+  return `${action} ${formatDateRange(applyFromDate, deadlineDate)}`;
+}
+
+/** Returns what every date of the plan takes for granted. */
+export function listAssumptions({ settlement }, { areAbsencesChecked }) {
+  const switchDate = settlement?.switchVisa?.startDate;
+  return [
+    switchDate && `If you switch to a work visa on ${formatDate(switchDate)}.`,
+    !areAbsencesChecked && 'This assumes no long absences.',
+  ].filter(Boolean);
+}
+
+/** Describes when a step is due, with one line for each date that is still possible. */
+export function describeStepTiming({ kind, stage, dueDate, isEstimate }, today) {
+  if (stage?.outcomes.length > 1) {
+    return stage.outcomes
+      .map((outcome) => `${describeCondition(outcome)}: ${describeApplicationWindow(outcome)}`)
+      .join('\n');
+  }
+  if (stage) return describeApplicationWindow(stage.planned);
+  if (isEstimate) return `Around ${formatDate(dueDate)}, depending on your next visa`;
+  if (dueDate >= today) return `Due ${formatDate(dueDate)} · ${formatTimeUntil(dueDate, today)}`;
+  return kind === 'extension' || kind === 'switch' ? `Was due ${formatDate(dueDate)}` : 'Start now';
+}
+
+export function describeReadiness({ doneCount, totalCount }) {
+  return `${doneCount} of ${totalCount} done`;
+}
+
+export function describeRoute({ template }) {
+  return `${VISA_TYPE_LABELS[template.visaType]} to ${GOAL_LABELS[template.goal].toLowerCase()}`;
+}

@@ -1,0 +1,45 @@
+import { countDaysBetween } from './dates';
+
+const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+const NO_BREAK_SPACE = '\u00a0';
+const MEAN_DAYS_PER_MONTH = 365 / 12;
+
+/** Formats 2029-01-10 as "10 Jan 2029", which never wraps. */
+export function formatDate(date) {
+  const [year, month, day] = date.split('-').map(Number);
+  return preventWrapping(`${day} ${MONTH_NAMES[month - 1]} ${year}`);
+}
+
+export function formatDateRange(startDate, endDate) {
+  if (startDate === endDate) return formatDate(startDate);
+  return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+}
+
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+}
+
+export function formatMonths(monthCount) {
+  return monthCount % 12 === 0
+    ? formatCount(monthCount / 12, 'year')
+    : formatCount(monthCount, 'month');
+}
+
+/** Describes the time until a date on or after today, rounding down: "in 18 months". */
+export function formatTimeUntil(date, today) {
+  const dayCount = countDaysBetween(today, date);
+  const monthCount = Math.floor(dayCount / MEAN_DAYS_PER_MONTH);
+  if (dayCount === 0) return 'today';
+  if (monthCount < 3) return preventWrapping(`in ${formatCount(dayCount, 'day')}`);
+  if (monthCount < 24) return preventWrapping(`in ${monthCount} months`);
+  return preventWrapping(`in ${Math.floor(monthCount / 12)} years`);
+}
+
+export function formatPence(amountPence) {
+  const minimumFractionDigits = amountPence % 100 === 0 ? 0 : 2;
+  return `£${(amountPence / 100).toLocaleString('en-GB', { minimumFractionDigits })}`;
+}
+
+function preventWrapping(text) {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}

@@ -1,0 +1,4 @@
+/** @returns {Promise<import('./schema').SchemaProfile>} */
+export function postReceipt(api, receipt) {
+  return api.fetchJson({ method: 'POST', url: '/purchases', data: { receipt } });
+}

@@ -1,0 +1,34 @@
+/** The user's words for each error `code`, whether the server or an adapter raised it. */
+const MESSAGES = {
+  absence_overlap: 'Overlaps an existing trip',
+  batch_limit_exceeded: 'That is too much to save at once. The limit is 5,000 items.',
+  billing_refused: 'The store did not accept the payment. You have not been charged.',
+  billing_timeout: 'The store took too long to answer. If you were charged, tap Restore purchase.',
+  cache_read_failed:
+    'We could not open your data on this phone. If it keeps happening, sign out and in again to download it.',
+  database_unavailable: 'Stayward is not available right now. Try again in a few minutes.',
+  invalid_code: 'Code invalid or expired',
+  invalid_receipt: 'The store could not confirm this purchase.',
+  invalid_text: 'The text holds a hidden character that cannot be saved. Type it again.',
+  mail_unavailable: 'We could not send the e-mail. Try again in a few minutes.',
+  network_error: 'Needs connection. Check your internet and try again.',
+  no_purchase: 'We found no active purchase for your store account.',
+  premium_required: 'This needs Premium.',
+  purchase_in_use: 'This purchase belongs to another Stayward account. Sign in to that account.',
+  purchases_unavailable:
+    'We cannot confirm purchases right now. If you were charged, tap Restore purchase later.',
+  record_limit_exceeded: 'Your account is full. The limit is 50,000 items.',
+  resend_too_soon: 'We have just sent a code. Wait 30 seconds before you ask for another.',
+  timeout: 'This is taking too long. Check your internet and try again.',
+  too_many_attempts: 'Too many wrong codes. For your safety, try again in 24 hours.',
+  too_many_codes: 'You have asked for many codes. Try again in an hour.',
+  validation_failed: 'Some details were not accepted, or belong to something that was deleted.',
+};
+
+export function getErrorMessage(error) {
+  return MESSAGES[error.code] ?? 'Something went wrong. Please try again.';
+}
+
+export function isConnectionError(error) {
+  return error?.code === 'network_error' || error?.code === 'timeout';
+}

@@ -1,0 +1,69 @@
+import { fromByteArray, toByteArray } from 'base64-js';
+
+import { createCipher, KEY_BYTES } from '../cipher';
+
+/** Part of every storage key. A new format takes a new version and migrates the old keys. */
+const SCHEMA_VERSION = 1;
+
+const encoder = new TextEncoder();
+const decoder = new TextDecoder();
+
+const getKeyPrefix = (accountId) => `stayward/${accountId}/v${SCHEMA_VERSION}/`;
+const getSecretName = (accountId) => `cacheKey.${accountId}`;
+
+/** Opens an account's key-value cache, whose values are encrypted under a key in the secure store. */
+export async function openAccountCache(adapters, accountId) {
+  const { storage, crypto } = adapters;
+  const prefix = getKeyPrefix(accountId);
+  const cipher = await createCipher(crypto, await loadOrCreateKey(adapters, accountId));
+
+  async function encryptEntry([key, value]) {
+    const encrypted = await cipher.encryptBytes(
+      encoder.encode(JSON.stringify(value)),
+      encoder.encode(key),
+    );
+    return [prefix + key, fromByteArray(encrypted)];
+  }
+
+  async function decryptEntry([storageKey, storedValue]) {
+    const key = storageKey.slice(prefix.length);
+    const plaintext = await cipher.decryptBytes(toByteArray(storedValue), encoder.encode(key));
+    return [key, JSON.parse(decoder.decode(plaintext))];
+  }
+
+  return {
+    async readEntries() {
+      const storageKeys = await listStorageKeys(storage, accountId);
+      if (storageKeys.length === 0) return [];
+      return Promise.all((await storage.multiGet(storageKeys)).map(decryptEntry));
+    },
+    async writeEntries(entries) {
+      if (entries.length > 0) await storage.multiSet(await Promise.all(entries.map(encryptEntry)));
+    },
+    async removeEntries(keys) {
+      if (keys.length > 0) await storage.multiRemove(keys.map((key) => prefix + key));
+    },
+  };
+}
+
+export async function eraseAccountCache({ storage, secureStore }, accountId) {
+  await secureStore.deleteItem(getSecretName(accountId));
+  const storageKeys = await listStorageKeys(storage, accountId);
+  if (storageKeys.length > 0) await storage.multiRemove(storageKeys);
+}
+
+async function listStorageKeys(storage, accountId) {
+  const prefix = getKeyPrefix(accountId);
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+async function loadOrCreateKey(adapters, accountId) {
+  const storedKey = await adapters.secureStore.getItem(getSecretName(accountId));
+  if (storedKey) return toByteArray(storedKey);
+
+  // Entries without their key, as after a move to a new phone, can never be read.
+  await eraseAccountCache(adapters, accountId);
+  const key = adapters.crypto.getRandomValues(new Uint8Array(KEY_BYTES));
+  await adapters.secureStore.setItem(getSecretName(accountId), fromByteArray(key));
+  return key;
+}

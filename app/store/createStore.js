@@ -1,0 +1,54 @@
+import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+
+import { contentSlice } from './content/slice';
+import { deviceSlice, todayChanged } from './device/slice';
+import { createPersistor } from './persistence/createPersistor';
+import { queryApi } from './queryApi';
+import { startGeneratingRecords } from './records/generatedRecords';
+import { queueSlice } from './records/queueSlice';
+import { recordsSlice } from './records/recordsSlice';
+import { sessionSlice } from './session/slice';
+import { handleUnauthorized } from './session/thunks';
+import { startSyncing } from './sync/listeners';
+import { syncSlice } from './sync/slice';
+import { createApiClient } from '../services/api/client';
+
+const reducer = combineSlices(
+  contentSlice,
+  deviceSlice,
+  queryApi,
+  queueSlice,
+  recordsSlice,
+  sessionSlice,
+  syncSlice,
+);
+
+/** Creates the store. Thunks and listeners receive { adapters, api, persistor } as services. */
+export function createStore(adapters) {
+  const api = createApiClient({
+    apiUrl: adapters.apiUrl,
+    httpAdapter: adapters.httpAdapter,
+    onUnauthorized: (error) => store.dispatch(handleUnauthorized(error)),
+  });
+  const services = { adapters, api };
+  const { middleware, startListening } = createListenerMiddleware({ extra: services });
+
+  const store = configureStore({
+    reducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // These development checks walk every stored record on each action.
+        immutableCheck: false,
+        serializableCheck: { ignoreState: true, warnAfter: Infinity },
+      })
+        .prepend(middleware)
+        .concat(queryApi.middleware),
+  });
+  services.persistor = createPersistor(store);
+
+  startGeneratingRecords(startListening);
+  startSyncing(startListening);
+  store.dispatch(todayChanged(adapters.clock.getNow()));
+  return store;
+}

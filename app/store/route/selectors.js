@@ -1,0 +1,74 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { SELF_ID } from '../../domain/ids';
+import { buildRoadmap } from '../../domain/roadmap/buildRoadmap';
+import { listRoadmapRecords, trackProgress } from '../../domain/roadmap/progress';
+import { summarizeAbsences } from '../../domain/route/absenceStatus';
+import { planRoute } from '../../domain/route/planRoute';
+import { selectContent } from '../content/slice';
+import { selectToday } from '../device/slice';
+import { selectHasSynced } from '../records/recordsSlice';
+import { selectRecords, STABLE_ARRAY } from '../records/selectors';
+import { selectIsPremium } from '../session/slice';
+
+export function selectApplication(state) {
+  return selectRecords(state, 'application')[0] ?? null;
+}
+
+/** Whether the records, and the content that they refer to, are on the phone. */
+export function selectIsAccountLoaded(state) {
+  const content = selectContent(state);
+  if (!content || !selectHasSynced(state)) return false;
+  const application = selectApplication(state);
+  return !application || content.templates.some(({ id }) => id === application.templateId);
+}
+
+const selectOwnAbsences = createSelector(
+  [(state) => selectRecords(state, 'absence')],
+  (absences) => absences.filter((absence) => absence.personId === SELF_ID),
+  STABLE_ARRAY,
+);
+
+/** Returns the result of planRoute, or null while the user has no route. */
+export const selectPlan = createSelector(
+  [
+    selectIsAccountLoaded,
+    selectApplication,
+    (state) => selectRecords(state, 'visa'),
+    selectOwnAbsences,
+    selectContent,
+    selectToday,
+  ],
+  (isLoaded, application, visas, absences, content, today) =>
+    isLoaded && application ? planRoute({ application, visas, absences, content, today }) : null,
+);
+
+const selectPlannedSteps = createSelector([selectPlan], (plan) => (plan ? buildRoadmap(plan) : []));
+
+export const selectRoadmap = createSelector(
+  [
+    selectPlannedSteps,
+    (state) => selectRecords(state, 'route_step'),
+    (state) => selectRecords(state, 'requirement'),
+    selectIsPremium,
+  ],
+  (plannedSteps, storedSteps, storedRequirements, isPremium) =>
+    trackProgress({ plannedSteps, storedSteps, storedRequirements, isPremium }),
+);
+
+export function selectStep(state, stepId) {
+  const { steps, retiredSteps } = selectRoadmap(state);
+  return [...steps, ...retiredSteps].find((step) => step.id === stepId);
+}
+
+export const selectRoadmapRecords = createSelector(
+  [selectApplication, selectRoadmap],
+  (application, { steps }) => listRoadmapRecords(application, steps),
+);
+
+export const selectAbsenceSummary = createSelector([selectPlan], (plan) =>
+  plan ? summarizeAbsences(plan) : null,
+);
+
+/** Without premium the trip log cannot be kept complete, although logged trips still count. */
+export const selectAreAbsencesChecked = selectIsPremium;

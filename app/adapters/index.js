@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { crypto } from './crypto';
+import { DatePicker } from './DatePicker';
+import { haptics } from './haptics';
+import { links } from './links';
+import { network } from './network';
+import { secureStore } from './secureStore';
+
+/**
+ * The app stores' billing. A failure is an AppError with the code billing_refused or
+ * billing_timeout.
+ *
+ * @typedef {object} Billing
+ * @property {() => Promise<Offer[]>} getOffers
+ * @property {(offerId: string) => Promise<{ receipt: string } | null>} purchase Null if cancelled.
+ * @property {() => Promise<{ receipt: string } | null>} restore Null if nothing was bought.
+ *
+ * @typedef {object} Offer
+ * @property {'monthly' | 'yearly' | 'lifetime'} id
+ * @property {number} price
+ * @property {string} formattedPrice In the currency of the user's store.
+ *
+ * @typedef {typeof deviceAdapters & { apiUrl: string, billing?: Billing }} Adapters
+ */
+
+export const deviceAdapters = {
+  clock: { getNow: () => Date.now() },
+  crypto,
+  DatePicker,
+  haptics,
+  links,
+  network,
+  secureStore,
+  storage: AsyncStorage,
+};

@@ -1,0 +1,3 @@
+import { openSettings, openURL } from 'expo-linking';
+
+export const links = { openUrl: openURL, openSettings };

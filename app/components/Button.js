@@ -1,0 +1,44 @@
+import { Spinner, XStack } from 'tamagui';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { background: '$primary', color: '$onPrimary', height: '$control', text: 'button' },
+  danger: { background: '$danger', color: '$surface', height: '$control', text: 'button' },
+  soft: { background: '$primarySoft', color: '$primary', height: '$touch', text: 'strong' },
+  text: { background: 'transparent', color: '$primary', height: '$touch', text: 'strong' },
+  dangerText: { background: 'transparent', color: '$danger', height: '$touch', text: 'strong' },
+};
+
+export function Button({
+  label,
+  variant = 'primary',
+  icon: Icon,
+  isBusy = false,
+  disabled = false,
+  ...props
+}) {
+  const { background, color, height, text } = VARIANTS[variant];
+  return (
+    <Touchable aria-label={label} aria-busy={isBusy} disabled={disabled || isBusy} {...props}>
+      <XStack
+        minHeight={height}
+        paddingHorizontal="$lg"
+        paddingVertical="$sm"
+        gap="$sm"
+        alignItems="center"
+        justifyContent="center"
+        borderRadius="$pill"
+        backgroundColor={background}
+        opacity={disabled ? 0.5 : 1}
+      >
+        {isBusy && <Spinner aria-hidden color={color} />}
+        {!isBusy && Icon && <Icon size={20} color={color} />}
+        <Text variant={text} color={color} textAlign="center" flexShrink={1}>
+          {label}
+        </Text>
+      </XStack>
+    </Touchable>
+  );
+}

@@ -1,0 +1,12 @@
+import { FootnoteLink } from './FootnoteLink';
+
+export function Disclaimer() {
+  return (
+    <FootnoteLink
+      url="https://www.gov.uk/guidance/immigration-rules"
+      prefix="A planning tool, not legal advice. Check "
+      linkText="GOV.UK"
+      suffix="."
+    />
+  );
+}

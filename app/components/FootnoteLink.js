@@ -1,0 +1,24 @@
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useOpenUrl } from '../hooks/useOpenUrl';
+import { SIZE } from '../theme/metrics';
+
+/** A centred line of small print, all of which opens url. */
+export function FootnoteLink({ url, prefix, linkText, suffix }) {
+  const openUrl = useOpenUrl();
+  return (
+    <Touchable
+      role="link"
+      style={{ minHeight: SIZE.touch, justifyContent: 'center' }}
+      onPress={() => openUrl(url)}
+    >
+      <Text variant="caption" textAlign="center">
+        {prefix}
+        <Text variant="label" color="$primary">
+          {linkText}
+        </Text>
+        {suffix}
+      </Text>
+    </Touchable>
+  );
+}

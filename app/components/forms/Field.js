@@ -1,0 +1,34 @@
+import { styled, XStack, YStack } from 'tamagui';
+
+import { Text } from '../Text';
+
+/** Puts a label above a control, and its error or hint below. */
+export function Field({ label, hint, error, children }) {
+  return (
+    <YStack gap={6}>
+      {label ? <Text variant="label">{label}</Text> : null}
+      {children}
+      {error ? (
+        <Text role="alert" variant="caption" color="$danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? <Text variant="caption">{hint}</Text> : null}
+    </YStack>
+  );
+}
+
+export const FieldBox = styled(XStack, {
+  minHeight: '$control',
+  paddingHorizontal: 14,
+  gap: '$sm',
+  alignItems: 'center',
+  borderWidth: 1,
+  borderRadius: '$field',
+  borderColor: '$border',
+  backgroundColor: '$surface',
+  variants: {
+    isFocused: { true: { borderColor: '$primary' } },
+    isInvalid: { true: { borderColor: '$danger' } },
+  },
+});

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { TextInput } from 'react-native';
+import { useTheme } from 'tamagui';
+
+import { Field, FieldBox } from './Field';
+import { FONT_FAMILIES, TEXT_VARIANTS } from '../../theme/typography';
+
+const INPUT_STYLE = {
+  flex: 1,
+  minWidth: 0,
+  paddingVertical: 14,
+  fontFamily: FONT_FAMILIES.body,
+  fontSize: TEXT_VARIANTS.body.fontSize,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+};
+const MULTILINE_STYLE = { minHeight: 120, textAlignVertical: 'top' };
+
+export function TextField({
+  label,
+  hint,
+  error,
+  leading,
+  trailing,
+  value,
+  onChange,
+  ...inputProps
+}) {
+  const theme = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <FieldBox isFocused={isFocused} isInvalid={Boolean(error)}>
+        {leading}
+        <TextInput
+          aria-label={label}
+          value={value ?? ''}
+          placeholderTextColor={theme.muted.val}
+          style={[INPUT_STYLE, inputProps.multiline && MULTILINE_STYLE, { color: theme.text.val }]}
+          // Pasted text can hold NUL, which is invisible and which the server refuses.
+          onChangeText={(text) => onChange(text.replaceAll('\0', ''))}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          {...inputProps}
+        />
+        {trailing}
+      </FieldBox>
+    </Field>
+  );
+}

@@ -1,0 +1,31 @@
+import { CircleAlert } from '@tamagui/lucide-icons/icons/CircleAlert';
+import { CloudOff } from '@tamagui/lucide-icons/icons/CloudOff';
+
+import { getErrorMessage, isConnectionError } from '../../services/errorMessages';
+import { Button } from '../Button';
+import { EmptyState } from './EmptyState';
+
+const OFFLINE_CONTENT = {
+  icon: CloudOff,
+  tone: 'info',
+  title: 'Needs connection',
+  text: 'Check your internet and try again.',
+};
+
+/** Replaces content that could not be loaded. */
+export function ErrorState({ error, onRetry, children }) {
+  const content = isConnectionError(error)
+    ? OFFLINE_CONTENT
+    : {
+        icon: CircleAlert,
+        tone: 'danger',
+        title: 'We could not load this',
+        text: getErrorMessage(error),
+      };
+  return (
+    <EmptyState {...content}>
+      <Button label="Retry" onPress={onRetry} />
+      {children}
+    </EmptyState>
+  );
+}

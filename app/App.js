@@ -1,0 +1,37 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { useColorScheme } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { TamaguiProvider } from 'tamagui';
+
+import { ToastHost } from './components/Toasts';
+import { AdaptersContext } from './hooks/useAdapters';
+import { RootNavigator } from './navigation/RootNavigator';
+import { createStore } from './store/createStore';
+import { NAVIGATION_THEMES } from './theme/navigationTheme';
+import { tamaguiConfig } from './theme/tamaguiConfig';
+import { FONT_FILES } from './theme/typography';
+
+/** @param {{ adapters: import('./adapters').Adapters }} props */
+export function App({ adapters }) {
+  const [store] = useState(() => createStore(adapters));
+  const themeName = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <AdaptersContext value={adapters}>
+      <StoreProvider store={store}>
+        <SafeAreaProvider>
+          <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
+            <StatusBar style="auto" />
+            <RootNavigator theme={NAVIGATION_THEMES[themeName]} />
+            <ToastHost />
+          </TamaguiProvider>
+        </SafeAreaProvider>
+      </StoreProvider>
+    </AdaptersContext>
+  );
+}

@@ -1,0 +1,55 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildApplication } from '../../../../test/builders';
+import { fillField, pressButton, renderApp } from '../../../../test/renderApp';
+
+async function requestCode(email = 'user@example.com') {
+  await fillField('E-mail address', email);
+  await pressButton('Send code');
+}
+
+test('opens Onboarding for a new account', async () => {
+  await renderApp({ isSignedIn: false });
+  await requestCode();
+
+  await fillField('Six-digit code', '123456');
+
+  expect(await screen.findByText('Where are you planning to stay?')).toBeOnTheScreen();
+});
+
+test('opens the Dashboard for a returning account', async () => {
+  await renderApp({ isSignedIn: false, records: [buildApplication()] });
+  await requestCode();
+
+  await fillField('Six-digit code', '123456');
+
+  expect(await screen.findByText('Expires 10 Jan 2029')).toBeOnTheScreen();
+});
+
+test('shows an error at a malformed address', async () => {
+  await renderApp({ isSignedIn: false });
+
+  await requestCode('user@example');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Enter an e-mail address/);
+});
+
+test('reports a refused code', async () => {
+  const { server } = await renderApp({ isSignedIn: false });
+  server.failOnce('POST /auth/verify', 401, 'invalid_code');
+  await requestCode();
+
+  await fillField('Six-digit code', '000000');
+
+  expect(await screen.findByText('Code invalid or expired')).toBeOnTheScreen();
+});
+
+test('enables resend only after 30 seconds', async () => {
+  await renderApp({ isSignedIn: false });
+  await requestCode();
+  expect(await screen.findByRole('button', { name: /^Resend code in/ })).toBeDisabled();
+
+  await act(() => jest.advanceTimersByTime(30_000));
+
+  expect(screen.getByRole('button', { name: 'Resend code' })).toBeEnabled();
+});

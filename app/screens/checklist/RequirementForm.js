@@ -1,0 +1,86 @@
+import { useForm } from 'react-hook-form';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { DeleteButton } from '../../components/DeleteButton';
+import { FormExitGuard } from '../../components/forms/FormExitGuard';
+import { FormField } from '../../components/forms/FormField';
+import { limitLength, requireText } from '../../components/forms/rules';
+import { SelectField } from '../../components/forms/SelectField';
+import { TextField } from '../../components/forms/TextField';
+import { Screen } from '../../components/Screen';
+import { SourceLink } from '../../components/SourceLink';
+import { Heading, Text } from '../../components/Text';
+import { describeRequirement } from '../../domain/explanation/requirements';
+import { CATEGORY_LABELS } from '../../domain/labels';
+import { selectContent } from '../../store/content/slice';
+import { deleteRecord, saveRecord } from '../../store/records/thunks';
+
+const TITLE_RULES = requireText('Enter a name for this item.', 200);
+const NOTES_RULES = limitLength(5000);
+
+export function RequirementForm({ requirement }) {
+  const { id, key, title, category, notes } = requirement;
+  const dispatch = useDispatch();
+  const { help, fee } = describeRequirement(requirement, useSelector(selectContent));
+  const { control, handleSubmit } = useForm({ defaultValues: { title, category, notes } });
+
+  const submitForm = handleSubmit((values) => {
+    dispatch(
+      saveRecord({
+        ...requirement,
+        ...values,
+        title: values.title.trim(),
+        notes: values.notes.trim(),
+      }),
+    );
+  });
+
+  return (
+    <Screen footer={<Button label="Save" onPress={submitForm} />}>
+      {key ? (
+        <Card>
+          <Heading>{title}</Heading>
+          <Text color="$muted">{help}</Text>
+          {fee && <SourceLink source={fee} />}
+        </Card>
+      ) : (
+        <>
+          <FormField
+            component={TextField}
+            control={control}
+            name="title"
+            rules={TITLE_RULES}
+            label="Name"
+            placeholder="For example, TB test certificate"
+          />
+          <FormField
+            component={SelectField}
+            control={control}
+            name="category"
+            label="Group"
+            optionLabels={CATEGORY_LABELS}
+          />
+        </>
+      )}
+      <FormField
+        component={TextField}
+        control={control}
+        name="notes"
+        rules={NOTES_RULES}
+        label="Notes"
+        placeholder="Reference numbers, who to ask, what is left to do"
+        multiline
+      />
+      {id && !key && (
+        <DeleteButton
+          label="Delete item"
+          consequence="Its notes and files are deleted too. You cannot undo this."
+          onDelete={() => dispatch(deleteRecord(requirement))}
+        />
+      )}
+      <FormExitGuard control={control} />
+    </Screen>
+  );
+}

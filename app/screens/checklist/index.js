@@ -1,0 +1,17 @@
+import { ChecklistScreen } from './ChecklistScreen';
+import { RequirementScreen } from './RequirementScreen';
+
+export const CHECKLIST_SCREENS = [
+  {
+    name: 'Checklist',
+    component: ChecklistScreen,
+    options: ({ route }) => ({ title: route.params.title }),
+  },
+  {
+    name: 'Requirement',
+    component: RequirementScreen,
+    options: ({ route }) => ({
+      title: route.params.requirementId ? 'Checklist item' : 'Add an item',
+    }),
+  },
+];

@@ -1,0 +1,52 @@
+import { useSelector } from 'react-redux';
+import { XStack } from 'tamagui';
+
+import { AbsenceTile } from './AbsenceTile';
+import { NextStepsCard } from './NextStepsCard';
+import { PossibleDatesCard } from './PossibleDatesCard';
+import { ReadinessTile } from './ReadinessTile';
+import { StatusHero } from './StatusHero';
+import { RouteNotices } from '../../components/RouteNotices';
+import { Screen } from '../../components/Screen';
+import { ScreenTitle } from '../../components/ScreenTitle';
+import { GoalReachedState } from '../../components/states/GoalReachedState';
+import { NoRouteState } from '../../components/states/NoRouteState';
+import { SyncBanner } from '../../components/sync/SyncBanner';
+import { listDeadlineNotices } from '../../domain/explanation/notices';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
+import { selectPlan } from '../../store/route/selectors';
+
+export function DashboardScreen() {
+  const plan = useSelector(selectPlan);
+  const refresh = useSyncRefresh();
+  return (
+    <Screen refresh={refresh}>
+      <ScreenTitle title="Home" />
+      <SyncBanner />
+      {plan ? <RouteOverview plan={plan} /> : <NoRouteState />}
+    </Screen>
+  );
+}
+
+function RouteOverview({ plan }) {
+  if (!plan.nextStage) {
+    return (
+      <>
+        <StatusHero plan={plan} />
+        <GoalReachedState visaType={plan.currentVisa.visaType} />
+      </>
+    );
+  }
+  return (
+    <>
+      <StatusHero plan={plan} />
+      <RouteNotices notices={listDeadlineNotices(plan)} />
+      <NextStepsCard plan={plan} />
+      {plan.nextStage.outcomes.length > 1 && <PossibleDatesCard plan={plan} />}
+      <XStack flexWrap="wrap" gap="$md">
+        <ReadinessTile />
+        <AbsenceTile />
+      </XStack>
+    </>
+  );
+}

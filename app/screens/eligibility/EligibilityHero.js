@@ -1,0 +1,39 @@
+import { YStack } from 'tamagui';
+
+import { Assumptions } from '../../components/Assumptions';
+import { HeroCard } from '../../components/HeroCard';
+import { Text } from '../../components/Text';
+import { describeApplicationWindow, describeCondition } from '../../domain/explanation/summaries';
+import { formatDate } from '../../domain/format';
+
+export function EligibilityHero({ stage, plan }) {
+  const { outcomes, planned } = stage;
+  return (
+    <HeroCard tone={planned.restartDate ? 'danger' : 'primary'}>
+      <Text variant="strong" color="$onHero">
+        Eligible for {planned.pathway.stage} on
+      </Text>
+      {outcomes.map((outcome) => (
+        <YStack key={outcome.eligibilityDate}>
+          <Text variant="hero" color="$onHero" maxFontSizeMultiplier={1.05}>
+            {formatDate(outcome.eligibilityDate)}
+          </Text>
+          {outcomes.length > 1 && (
+            <Text variant="label" color="$onHero">
+              {describeCondition(outcome)}
+            </Text>
+          )}
+          <Text variant="caption" color="$onHero">
+            {describeApplicationWindow(outcome)}
+          </Text>
+          {outcome.restartDate && (
+            <Text variant="caption" color="$onHero">
+              Your days away go over the limit, so your time restarts.
+            </Text>
+          )}
+        </YStack>
+      ))}
+      <Assumptions plan={plan} color="$onHero" />
+    </HeroCard>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { ChoiceField } from '../../components/forms/ChoiceField';
+import { Screen } from '../../components/Screen';
+import { ScreenTitle } from '../../components/ScreenTitle';
+import { SourceLink } from '../../components/SourceLink';
+import { formatDate, formatMonths } from '../../domain/format';
+import { selectPlan } from '../../store/route/selectors';
+import { updateApplication } from '../../store/route/thunks';
+
+const UNDECIDED_OPTION = {
+  value: null,
+  title: 'Not sure yet',
+  description: 'Show me each possible date',
+};
+
+export function PathwayScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const plan = useSelector(selectPlan);
+  const { choices = [], isPathwayChosen } = plan?.settlement ?? {};
+  const [pathwayKey, setPathwayKey] = useState(
+    isPathwayChosen ? plan.application.pathwayKey : null,
+  );
+
+  const options = choices.map(({ key, title, description, qualifyingMonths }) => ({
+    value: key,
+    title,
+    description,
+    badge: <Chip tone="info" label={formatMonths(qualifyingMonths)} />,
+  }));
+  const citedPathway = choices.find(({ key }) => key === pathwayKey) ?? choices[0];
+
+  function savePathway() {
+    dispatch(updateApplication({ pathwayKey }));
+    navigation.goBack();
+  }
+
+  return (
+    <Screen footer={<Button label="Save" disabled={!plan} onPress={savePathway} />}>
+      <ScreenTitle title="Which describes you?" subtitle={describeQuestion(choices[0])} />
+      <ChoiceField
+        label="Your path"
+        options={[...options, UNDECIDED_OPTION]}
+        value={pathwayKey}
+        onChange={setPathwayKey}
+      />
+      {citedPathway && <SourceLink source={citedPathway} />}
+    </Screen>
+  );
+}
+
+function describeQuestion(pathway) {
+  const opening = pathway?.effectiveStartDate
+    ? `From ${formatDate(pathway.effectiveStartDate)}, your`
+    : 'Your';
+  return `${opening} answer decides how long settlement takes.`;
+}

@@ -1,0 +1,50 @@
+import { CalendarCheck } from '@tamagui/lucide-icons/icons/CalendarCheck';
+import { Crown } from '@tamagui/lucide-icons/icons/Crown';
+import { Route } from '@tamagui/lucide-icons/icons/Route';
+import { useSelector } from 'react-redux';
+
+import { ListCard } from '../../components/Card';
+import { Disclaimer } from '../../components/Disclaimer';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScreenTitle } from '../../components/ScreenTitle';
+import { SignOutButton } from '../../components/SignOutButton';
+import { SyncBanner } from '../../components/sync/SyncBanner';
+import { describePlan } from '../../domain/premium';
+import { selectToday } from '../../store/device/slice';
+import { selectProfile } from '../../store/session/slice';
+
+export function MoreScreen({ navigation }) {
+  const profile = useSelector(selectProfile);
+  const today = useSelector(selectToday);
+  return (
+    <Screen>
+      <ScreenTitle title="More" />
+      <SyncBanner />
+      <ListCard>
+        <ListRow
+          icon={Crown}
+          title={profile.email}
+          subtitle={describePlan(profile, today)}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      </ListCard>
+      <ListCard>
+        <ListRow
+          icon={Route}
+          title="Your route"
+          subtitle="Correct your visa, dates or goal"
+          onPress={() => navigation.navigate('Onboarding')}
+        />
+        <ListRow
+          icon={CalendarCheck}
+          title="Eligibility"
+          subtitle="Your dates, step by step"
+          onPress={() => navigation.navigate('Eligibility')}
+        />
+      </ListCard>
+      <SignOutButton />
+      <Disclaimer />
+    </Screen>
+  );
+}

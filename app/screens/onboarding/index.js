@@ -1,0 +1,9 @@
+import { OnboardingScreen } from './OnboardingScreen';
+
+export const ONBOARDING_SCREENS = [
+  {
+    name: 'Onboarding',
+    component: OnboardingScreen,
+    options: { title: 'Your route', headerShown: false, gestureEnabled: false },
+  },
+];

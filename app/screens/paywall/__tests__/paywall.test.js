@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+
+import { createBillingFake } from '../../../../test/billing-fake';
+import { buildApplication } from '../../../../test/builders';
+import { openTab, pressButton, renderApp } from '../../../../test/renderApp';
+
+async function openPaywall(billing) {
+  await renderApp({ records: [buildApplication()], adapters: { billing } });
+  await openTab('More');
+  await pressButton(/Free plan/);
+}
+
+test.each([
+  { outcome: 'refused', expected: /did not accept the payment/ },
+  { outcome: 'timeout', expected: /took too long/ },
+])('explains the purchase outcome $outcome', async ({ outcome, expected }) => {
+  await openPaywall(createBillingFake({ outcome }));
+  await screen.findByText('£29.99');
+
+  await pressButton('Continue');
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('restores an earlier purchase', async () => {
+  const billing = createBillingFake();
+  await billing.purchase('lifetime');
+  await openPaywall(billing);
+
+  await pressButton('Restore purchase');
+
+  expect(await screen.findByText('Premium for life')).toBeOnTheScreen();
+});
+
+test('says when there is no purchase to restore', async () => {
+  await openPaywall(createBillingFake());
+
+  await pressButton('Restore purchase');
+
+  expect(await screen.findByText(/no active purchase/)).toBeOnTheScreen();
+});
+
+test('says that purchases are unavailable without a billing adapter', async () => {
+  await openPaywall(undefined);
+
+  expect(await screen.findByText('Purchases are unavailable')).toBeOnTheScreen();
+});

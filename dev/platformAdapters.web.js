@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { DatePicker } from './browser/DatePicker';
+import { links } from './browser/links';
+import { network } from './browser/network';
+import { secureStore } from './browser/secureStore';
+
+// End-to-end tests pass the port in the address, because Metro caches inlined variables.
+const apiPort =
+  new URLSearchParams(window.location.search).get('apiPort') ??
+  process.env.EXPO_PUBLIC_DEV_API_PORT;
+
+/** Stand-ins for the phone's capabilities in the browser preview. */
+export const platformAdapters = {
+  apiUrl: `http://${window.location.hostname}:${apiPort}`,
+  clock: { getNow: () => Date.now() },
+  crypto: window.crypto,
+  DatePicker,
+  haptics: { playSelection() {}, playSuccess() {} },
+  links,
+  network,
+  secureStore,
+  storage: AsyncStorage,
+};

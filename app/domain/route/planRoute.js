@@ -33,7 +33,9 @@ export function planRoute({ application, visas, absences, content, today }) {
     .sort((left, right) => compareDates(left.startDate, right.startDate));
   const visaHistory = [...earlierVisas, currentVisa];
 
-  const route = {
+  return addStages({
+    dependant: null,
+    sponsorPlan: null,
     application,
     template,
     content,
@@ -41,7 +43,11 @@ export function planRoute({ application, visas, absences, content, today }) {
     visaHistory,
     absences: [...absences, ...listEntryAbsences(visaHistory)],
     today,
-  };
+  });
+}
+
+/** Completes one person's route into a plan. sponsorPlan is the plan that it cannot precede. */
+export function addStages(route) {
   const settlement = planSettlement(route);
   const citizenship = planCitizenship(route, settlement);
   return { ...route, settlement, citizenship, nextStage: settlement ?? citizenship };

@@ -1,7 +1,8 @@
 import { addMonths, compareDates, getLatestDate, MAX_DATE } from '../dates';
 import { findAbsenceRule, listPathways } from './content';
-import { findQualifyingPeriod } from './qualifyingPeriod';
+import { findDependantPeriod, findQualifyingPeriod } from './qualifyingPeriod';
 import { createStage } from './stage';
+import { getAssessmentDate } from './submission';
 import {
   calculateApplicationDeadline,
   calculatePathwayDeadline,
@@ -11,6 +12,7 @@ import { calculateEligibility } from '../eligibility/calculateEligibility';
 /**
  * Returns the settlement Stage, with these fields too:
  * - choices: the pathways that the user can pick.
+ * - pathwayOutcomes: the outcome of every pathway, by its key.
  * - closing: the outcome of a closing pathway that can still be met, whatever was picked.
  * - missed: the outcome of a one-off chance whose deadline has passed.
  * - switchVisa: the assumed future visa, where time on the current one does not count.
@@ -34,6 +36,7 @@ export function planSettlement(route) {
   return {
     ...createStage(possible.length > 0 ? possible : [outcomes.at(-1)]),
     choices: pathways.filter((pathway) => !isClosing(pathway)),
+    pathwayOutcomes: Object.fromEntries(outcomes.map((outcome) => [outcome.pathway.key, outcome])),
     isPathwayChosen: Boolean(chosen),
     closing:
       outcomes.find((outcome) => isClosing(outcome.pathway) && canMeetClosingDate(outcome)) ?? null,
@@ -43,7 +46,9 @@ export function planSettlement(route) {
   };
 }
 
-function planSwitchVisa({ application, template, currentVisa, today }, { countedVisaTypes }) {
+function planSwitchVisa(route, { countedVisaTypes }) {
+  const { application, template, currentVisa, sponsorPlan, today } = route;
+  if (sponsorPlan) return sponsorPlan.settlement?.switchVisa ?? null;
   if (countedVisaTypes.includes(currentVisa.visaType)) return null;
   // A switch that has not been recorded cannot have happened before today.
   const startDate = getLatestDate(application.switchDate ?? currentVisa.expiryDate, today);
@@ -54,36 +59,38 @@ function planSwitchVisa({ application, template, currentVisa, today }, { counted
   };
 }
 
-function calculateOutcome({ application, template, content, absences, today }, visas, pathway) {
+function calculateOutcome(route, visas, pathway) {
+  const { application, template, content, currentVisa, sponsorPlan, absences, today } = route;
   const rule = findAbsenceRule(content, template, pathway);
-  const period = findQualifyingPeriod(visas, pathway);
+  const sponsorOutcome = sponsorPlan?.settlement?.pathwayOutcomes[pathway.key] ?? null;
+  const period = sponsorPlan
+    ? findDependantPeriod(currentVisa, sponsorOutcome?.period)
+    : findQualifyingPeriod(visas, pathway);
   const eligibility = calculateEligibility({
     absences,
     rule,
     periodStartDate: period.startDate,
     qualifyingMonths: pathway.qualifyingMonths,
     earlyApplicationDays: pathway.earlyApplicationDays,
+    notBeforeDate: sponsorOutcome?.eligibilityDate,
     today,
   });
   const { visaStart, visaExpiry } = application;
   const deadlineInput = { ...eligibility, pathway, visaStart, visaExpiry };
   const pathwayDeadline = calculatePathwayDeadline(deadlineInput);
+  const isPastDeadline =
+    pathwayDeadline !== null && pathwayDeadline < getAssessmentDate(route, 'settlement');
 
   return {
     ...eligibility,
     pathway,
     rule,
     period,
+    sponsorOutcome,
     deadlineDate: calculateApplicationDeadline(deadlineInput),
     needsExtension: visas.at(-1).expiryDate < eligibility.applyFromDate,
-    isMissed: pathwayDeadline !== null && pathwayDeadline < getApplicationDate(application, today),
+    isMissed: isPastDeadline || Boolean(sponsorOutcome?.isMissed),
   };
-}
-
-/** Returns the day of a pending settlement application, or else today. */
-function getApplicationDate({ status, submissionKind, submittedDate }, today) {
-  const isPending = status === 'submitted' && submissionKind === 'settlement';
-  return (isPending && submittedDate) || today;
 }
 
 function isClosing(pathway) {

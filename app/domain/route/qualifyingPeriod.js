@@ -26,6 +26,15 @@ export function findQualifyingPeriod(visas, { countedVisaTypes, periodStartBasis
   };
 }
 
+/** A partner's time counts only while the main applicant's does. sponsorPeriod is optional. */
+export function findDependantPeriod(visa, sponsorPeriod) {
+  const { startDate, firstVisa } =
+    sponsorPeriod?.startDate > visa.startDate
+      ? sponsorPeriod
+      : { startDate: visa.startDate, firstVisa: visa };
+  return { startDate, firstVisa, gap: null, excludedVisa: null };
+}
+
 /** Returns the days without permission between two visas. Applying before expiry bridges them. */
 export function findGap(visa, nextVisa) {
   const startDate = addDays(visa.expiryDate, 1);

@@ -4,6 +4,7 @@ import { SELF_ID } from '../../domain/ids';
 import { buildRoadmap } from '../../domain/roadmap/buildRoadmap';
 import { listRoadmapRecords, trackProgress } from '../../domain/roadmap/progress';
 import { summarizeAbsences } from '../../domain/route/absenceStatus';
+import { planDependant } from '../../domain/route/planDependant';
 import { planRoute } from '../../domain/route/planRoute';
 import { selectContent } from '../content/slice';
 import { selectToday } from '../device/slice';
@@ -42,6 +43,26 @@ export const selectPlan = createSelector(
   (isLoaded, application, visas, absences, content, today) =>
     isLoaded && application ? planRoute({ application, visas, absences, content, today }) : null,
 );
+
+/** Returns the result of planDependant for each dependant, or none while there is no route. */
+export const selectDependantPlans = createSelector(
+  [
+    selectPlan,
+    (state) => selectRecords(state, 'dependant'),
+    (state) => selectRecords(state, 'absence'),
+  ],
+  (mainPlan, dependants, allAbsences) =>
+    (mainPlan ? dependants : []).map((dependant) => {
+      const absences = allAbsences.filter((absence) => absence.personId === dependant.id);
+      return planDependant({ dependant, absences, mainPlan });
+    }),
+);
+
+/** Returns the plan of SELF_ID or of a dependant, or null without a route or such a person. */
+export function selectPersonPlan(state, personId) {
+  if (personId === SELF_ID) return selectPlan(state);
+  return selectDependantPlans(state).find(({ dependant }) => dependant.id === personId) ?? null;
+}
 
 const selectPlannedSteps = createSelector([selectPlan], (plan) => (plan ? buildRoadmap(plan) : []));
 

@@ -62,7 +62,14 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
-    files: ['**/*.config.js', 'bench/**', 'dev/start.js', 'e2e/**', 'plugins/**', 'scripts/**'],
+    files: [
+      '**/*.config.js',
+      'bench/**',
+      'dev/{printer,start}.js',
+      'e2e/**',
+      'plugins/**',
+      'scripts/**',
+    ],
     languageOptions: { globals: globals.node },
   },
 ]);

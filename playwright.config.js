@@ -1,14 +1,8 @@
-const { execSync } = require('node:child_process');
-
 const { defineConfig } = require('@playwright/test');
 
 const { API_PORT, API_URL, PREVIEW_PORT } = require('./e2e/support/addresses');
 const { getDatabaseUrl } = require('./scripts/database-url');
-
-function findChromium() {
-  const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
-  return process.env.CHROMIUM_PATH ?? execSync(command, { encoding: 'utf8' }).trim();
-}
+const { findChromium } = require('./scripts/find-chromium');
 
 module.exports = defineConfig({
   testDir: 'e2e',

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DatePicker } from './browser/DatePicker';
 import { links } from './browser/links';
 import { network } from './browser/network';
+import { print } from './browser/print';
 import { secureStore } from './browser/secureStore';
 
 // End-to-end tests pass the port in the address, because Metro caches inlined variables.
@@ -19,6 +20,7 @@ export const platformAdapters = {
   haptics: { playSelection() {}, playSuccess() {} },
   links,
   network,
+  print,
   secureStore,
   storage: AsyncStorage,
 };

@@ -17,6 +17,7 @@ export function createAdaptersFake(overrides) {
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
     network: createNetworkFake(),
+    print: { renderPdf: jest.fn(async (html) => new TextEncoder().encode(`%PDF-${html}`)) },
     secureStore: createSecureStoreFake(),
     storage: createStorageFake(),
     ...overrides,

@@ -5,6 +5,7 @@ import { DatePicker } from './DatePicker';
 import { haptics } from './haptics';
 import { links } from './links';
 import { network } from './network';
+import { print } from './print';
 import { secureStore } from './secureStore';
 
 /**
@@ -31,6 +32,7 @@ export const deviceAdapters = {
   haptics,
   links,
   network,
+  print,
   secureStore,
   storage: AsyncStorage,
 };

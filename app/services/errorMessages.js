@@ -14,6 +14,7 @@ const MESSAGES = {
   network_error: 'Needs connection. Check your internet and try again.',
   no_purchase: 'We found no active purchase for your store account.',
   premium_required: 'This needs Premium.',
+  print_failed: 'We could not make the PDF. Check that your phone has free space and try again.',
   purchase_in_use: 'This purchase belongs to another Stayward account. Sign in to that account.',
   purchases_unavailable:
     'We cannot confirm purchases right now. If you were charged, tap Restore purchase later.',

@@ -1,3 +1,4 @@
+import '@shopify/flash-list/jestSetup';
 import { configure } from '@testing-library/react-native';
 
 jest.mock(

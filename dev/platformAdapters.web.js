@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { DatePicker } from './browser/DatePicker';
+import { files } from './browser/files';
 import { links } from './browser/links';
 import { network } from './browser/network';
 import { print } from './browser/print';
+import { pickers } from './browser/pickers';
 import { secureStore } from './browser/secureStore';
+import { share } from './browser/share';
 
 // End-to-end tests pass the port in the address, because Metro caches inlined variables.
 const apiPort =
@@ -17,10 +20,13 @@ export const platformAdapters = {
   clock: { getNow: () => Date.now() },
   crypto: window.crypto,
   DatePicker,
+  files,
   haptics: { playSelection() {}, playSuccess() {} },
   links,
   network,
   print,
+  pickers,
   secureStore,
+  share,
   storage: AsyncStorage,
 };

@@ -1,6 +1,7 @@
 import { createBillingFake } from './billing-fake';
 import { TODAY } from './builders';
 import { cryptoFake } from './crypto-fake';
+import { createFileAdaptersFake } from './files-fake';
 
 /** Starts at noon on TODAY in the local time zone, and advances with Date.now. */
 export function createClockFake(offsetMs = 0) {
@@ -20,6 +21,7 @@ export function createAdaptersFake(overrides) {
     print: { renderPdf: jest.fn(async (html) => new TextEncoder().encode(`%PDF-${html}`)) },
     secureStore: createSecureStoreFake(),
     storage: createStorageFake(),
+    ...createFileAdaptersFake(overrides?.httpAdapter),
     ...overrides,
   };
 }

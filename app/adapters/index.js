@@ -2,11 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { crypto } from './crypto';
 import { DatePicker } from './DatePicker';
+import { files } from './files';
 import { haptics } from './haptics';
 import { links } from './links';
 import { network } from './network';
 import { print } from './print';
+import { pickers } from './pickers';
 import { secureStore } from './secureStore';
+import { share } from './share';
 
 /**
  * The app stores' billing. A failure is an AppError with the code billing_refused or
@@ -29,10 +32,13 @@ export const deviceAdapters = {
   clock: { getNow: () => Date.now() },
   crypto,
   DatePicker,
+  files,
   haptics,
   links,
   network,
   print,
+  pickers,
   secureStore,
+  share,
   storage: AsyncStorage,
 };

@@ -6,6 +6,7 @@ const MESSAGES = {
   billing_timeout: 'The store took too long to answer. If you were charged, tap Restore purchase.',
   cache_read_failed:
     'We could not open your data on this phone. If it keeps happening, sign out and in again to download it.',
+  camera_denied: 'Stayward is not allowed to use the camera. You can choose a file instead.',
   database_unavailable: 'Stayward is not available right now. Try again in a few minutes.',
   invalid_code: 'Code invalid or expired',
   invalid_receipt: 'The store could not confirm this purchase.',
@@ -13,6 +14,7 @@ const MESSAGES = {
   mail_unavailable: 'We could not send the e-mail. Try again in a few minutes.',
   network_error: 'Needs connection. Check your internet and try again.',
   no_purchase: 'We found no active purchase for your store account.',
+  picker_failed: 'We could not get that file. If it is in cloud storage, download it first.',
   premium_required: 'This needs Premium.',
   print_failed: 'We could not make the PDF. Check that your phone has free space and try again.',
   purchase_in_use: 'This purchase belongs to another Stayward account. Sign in to that account.',
@@ -20,6 +22,7 @@ const MESSAGES = {
     'We cannot confirm purchases right now. If you were charged, tap Restore purchase later.',
   record_limit_exceeded: 'Your account is full. The limit is 50,000 items.',
   resend_too_soon: 'We have just sent a code. Wait 30 seconds before you ask for another.',
+  share_failed: 'We could not pass the file to another app. Please try again.',
   timeout: 'This is taking too long. Check your internet and try again.',
   too_many_attempts: 'Too many wrong codes. For your safety, try again in 24 hours.',
   too_many_codes: 'You have asked for many codes. Try again in an hour.',

@@ -48,10 +48,10 @@ async fn run_dev_server() -> anyhow::Result<()> {
     };
     let state = AppState::new(&config.server, pool, adapters)?;
     // Only the browser preview needs CORS.
-    let router = http::build_router(state)
+    let router = http::build_router(state.clone())
         .merge(routes::build_router(mailer))
         .layer(CorsLayer::very_permissive().expose_headers([ETAG]));
-    http::serve_router(config.server.bind_address, router).await
+    http::serve_router(config.server.bind_address, router, &state).await
 }
 
 async fn create_database(config: &DevConfig) -> sqlx::Result<()> {

@@ -65,12 +65,18 @@ async fn run_server(config: &ServerConfig, smtp: SmtpConfig) -> anyhow::Result<(
     let pool = database::connect_pool(&config.database).await?;
     database::run_migrations(&pool).await?;
     let state = AppState::new(config, pool, adapters)?;
-    http::serve_router(config.bind_address, http::build_router(state)).await
+    http::serve_router(
+        config.bind_address,
+        http::build_router(state.clone()),
+        &state,
+    )
+    .await
 }
 
 /// Logs to standard error, at the level in `RUST_LOG`.
 pub fn init_logging() {
-    let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| "info,sqlx=warn".into());
+    let filter = EnvFilter::try_from_default_env()
+        .unwrap_or_else(|_| "info,sqlx=warn,tokio_cron_scheduler=warn".into());
     tracing_subscriber::fmt()
         .with_env_filter(filter)
         .with_writer(stderr)

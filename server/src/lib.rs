@@ -2,6 +2,7 @@
 
 pub mod accounts;
 pub mod auth;
+pub mod cleanup;
 pub mod cli;
 pub mod config;
 pub mod content;
@@ -10,8 +11,10 @@ pub mod database;
 pub mod error;
 pub mod health;
 pub mod http;
+pub mod live;
 pub mod mail;
 pub mod purchases;
 pub mod rate_limit;
 pub mod records;
+pub mod scheduler;
 pub mod state;

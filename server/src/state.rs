@@ -4,7 +4,9 @@ use anyhow::Context;
 use axum_client_ip::ClientIpSource;
 use sqlx::PgPool;
 
-use crate::{config::ServerConfig, crypto::Cipher, mail::Mailer, purchases::PurchaseVerifier};
+use crate::{
+    config::ServerConfig, crypto::Cipher, live::LiveHub, mail::Mailer, purchases::PurchaseVerifier,
+};
 
 /// External services, passed in by the entry point.
 pub struct Adapters {
@@ -15,6 +17,7 @@ pub struct Adapters {
 #[derive(Clone)]
 pub struct AppState {
     pub pool: PgPool,
+    pub live: LiveHub,
     pub master_cipher: Arc<Cipher>,
     pub client_ip_source: ClientIpSource,
     pub mailer: Arc<dyn Mailer>,
@@ -27,6 +30,7 @@ impl AppState {
             .context("ENCRYPTION_KEY must be 32 bytes in base64")?;
         Ok(Self {
             pool,
+            live: LiveHub::default(),
             master_cipher: Arc::new(master_cipher),
             client_ip_source: config.client_ip_source.clone(),
             mailer: adapters.mailer,

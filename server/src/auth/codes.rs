@@ -9,7 +9,7 @@ use crate::{
     state::AppState,
 };
 
-const CODE_LIFETIME: Duration = Duration::minutes(10);
+pub const CODE_LIFETIME: Duration = Duration::minutes(10);
 const MAX_ATTEMPTS_PER_CODE: i32 = 5;
 
 const RESEND_COOLDOWN: RateLimit = RateLimit {

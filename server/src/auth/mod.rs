@@ -6,6 +6,9 @@ mod hashing;
 mod routes;
 mod sessions;
 
+pub use codes::CODE_LIFETIME;
 pub use email_address::EmailAddress;
 pub use routes::build_router;
-pub use sessions::{PremiumSession, Session, create_session};
+pub use sessions::{
+    PremiumSession, SESSION_IDLE_TIMEOUT, Session, create_session, find_bearer_token,
+};

@@ -1,6 +1,6 @@
 use axum::{
     extract::FromRequestParts,
-    http::{header::AUTHORIZATION, request::Parts},
+    http::{HeaderMap, header::AUTHORIZATION, request::Parts},
 };
 use base64::prelude::{BASE64_URL_SAFE_NO_PAD, Engine};
 use sqlx::{PgExecutor, PgPool};
@@ -16,7 +16,7 @@ use crate::{
     state::AppState,
 };
 
-const IDLE_TIMEOUT: Duration = Duration::days(90);
+pub const SESSION_IDLE_TIMEOUT: Duration = Duration::days(90);
 /// `last_used_at` is written at most this often, so that reads stay reads.
 const RENEWAL_INTERVAL: Duration = Duration::HOUR;
 
@@ -49,7 +49,7 @@ impl Session {
         };
 
         let idle_duration = OffsetDateTime::now_utc() - row.last_used_at;
-        if idle_duration > IDLE_TIMEOUT || !hashing::verify_hash(secret, &row.secret_hash) {
+        if idle_duration > SESSION_IDLE_TIMEOUT || !hashing::verify_hash(secret, &row.secret_hash) {
             return Err(ApiError::Unauthorized);
         }
         if idle_duration > RENEWAL_INTERVAL {
@@ -86,11 +86,7 @@ impl FromRequestParts<AppState> for Session {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let token = parts
-            .headers
-            .get(AUTHORIZATION)
-            .and_then(|header| header.to_str().ok()?.strip_prefix("Bearer "))
-            .ok_or(ApiError::Unauthorized)?;
+        let token = find_bearer_token(&parts.headers).ok_or(ApiError::Unauthorized)?;
         Self::from_token(&state.pool, token).await
     }
 }
@@ -118,6 +114,14 @@ pub async fn create_session(executor: impl PgExecutor<'_>, account_id: Uuid) -> 
     .execute(executor)
     .await?;
     Ok(format!("{id}.{secret}"))
+}
+
+pub fn find_bearer_token(headers: &HeaderMap) -> Option<&str> {
+    headers
+        .get(AUTHORIZATION)?
+        .to_str()
+        .ok()?
+        .strip_prefix("Bearer ")
 }
 
 fn parse_token(token: &str) -> Option<(Uuid, &str)> {

@@ -13,6 +13,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::auth::build_router())
         .merge(crate::content::build_router())
         .merge(crate::health::build_router())
+        .merge(crate::live::build_router())
         .merge(crate::purchases::build_router())
         .merge(crate::records::build_router())
 }

@@ -6,6 +6,7 @@ mod absences;
 mod cli;
 mod content;
 mod dependants;
+mod live;
 mod purchases;
 mod record_validation;
 mod records;

@@ -1,5 +1,6 @@
 mod app;
 pub mod fixtures;
+mod live;
 #[path = "../../../dev/mailer_fake.rs"]
 mod mailer_fake;
 mod user;
@@ -9,6 +10,7 @@ mod verifier_fake;
 pub use app::{ENCRYPTION_KEY, TestApp};
 use axum::http::StatusCode;
 use axum_test::TestResponse;
+pub use live::LiveSocket;
 use serde_json::Value;
 pub use user::TestUser;
 

@@ -16,5 +16,6 @@ pub mod mail;
 pub mod purchases;
 pub mod rate_limit;
 pub mod records;
+pub mod reminders;
 pub mod scheduler;
 pub mod state;

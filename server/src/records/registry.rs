@@ -95,6 +95,8 @@ declare_record_types! {
     visa::Visa => "visas",
     dependant::Dependant => "dependants",
     absence::Absence => "absences",
+    reminder_settings::ReminderSettings => "reminder_settings",
+    reminder::Reminder => "reminders",
     route_step::RouteStep => "route_steps",
     requirement::Requirement => "requirements",
 }

@@ -10,6 +10,7 @@ mod live;
 mod purchases;
 mod record_validation;
 mod records;
+mod reminders;
 mod sessions;
 mod sign_in;
 mod smtp;

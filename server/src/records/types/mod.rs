@@ -3,6 +3,8 @@
 pub mod absence;
 pub mod application;
 pub mod dependant;
+pub mod reminder;
+pub mod reminder_settings;
 pub mod requirement;
 pub mod route_step;
 pub mod visa;

@@ -1,0 +1,52 @@
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::reminder::ReminderKind;
+use crate::{
+    error::ApiResult,
+    records::{AccountScope, StoredRecord},
+};
+
+/// The reminder choices that an account's phones share. They all derive the same `id`.
+#[derive(Deserialize, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct ReminderSettings {
+    pub id: Uuid,
+    pub disabled_kinds: Vec<ReminderKind>,
+    /// Days before an expiry or a last day to apply.
+    pub lead_days: Vec<i32>,
+    pub email_enabled: bool,
+}
+
+impl StoredRecord for ReminderSettings {
+    async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
+        sqlx::query!(
+            "INSERT INTO reminder_settings (account_id, id, disabled_kinds, lead_days, email_enabled)
+             VALUES ($1, $2, $3, $4, $5)
+             ON CONFLICT (account_id, id) DO UPDATE SET
+                 disabled_kinds = $3, lead_days = $4, email_enabled = $5",
+            scope.account_id,
+            self.id,
+            &self.disabled_kinds as _,
+            &self.lead_days,
+            self.email_enabled,
+        )
+        .execute(&mut *scope.transaction)
+        .await?;
+        Ok(())
+    }
+
+    async fn fetch_rows(scope: &mut AccountScope, ids: &[Uuid]) -> ApiResult<Vec<Self>> {
+        let rows = sqlx::query_as!(
+            Self,
+            r#"SELECT id, disabled_kinds AS "disabled_kinds: _", lead_days, email_enabled
+               FROM reminder_settings WHERE account_id = $1 AND id = ANY($2)"#,
+            scope.account_id,
+            ids,
+        )
+        .fetch_all(&mut *scope.transaction)
+        .await?;
+        Ok(rows)
+    }
+}

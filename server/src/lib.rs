@@ -8,6 +8,7 @@ pub mod config;
 pub mod content;
 pub mod crypto;
 pub mod database;
+pub mod directory;
 pub mod error;
 pub mod health;
 pub mod http;

@@ -4,7 +4,9 @@ mod absence_rules;
 mod fees;
 mod pathways;
 mod requirements;
+mod resources;
 mod routes;
+mod salary_thresholds;
 mod templates;
 mod vocabulary;
 

@@ -19,6 +19,8 @@ use super::{
     fees::{Fee, fetch_fees},
     pathways::{Pathway, fetch_pathways},
     requirements::{RequirementTemplate, fetch_requirement_templates},
+    resources::{Resource, fetch_resources},
+    salary_thresholds::{SalaryThreshold, fetch_salary_thresholds},
     templates::{RouteTemplate, fetch_route_templates},
 };
 use crate::{auth::Session, database::begin_snapshot, error::ApiResult, state::AppState};
@@ -35,6 +37,8 @@ pub struct Content {
     requirements: Vec<RequirementTemplate>,
     absence_rules: Vec<AbsenceRule>,
     fees: Vec<Fee>,
+    resources: Vec<Resource>,
+    salary_thresholds: Vec<SalaryThreshold>,
 }
 
 /// Get all rules and templates
@@ -78,6 +82,8 @@ pub async fn fetch_content(pool: &PgPool) -> sqlx::Result<Content> {
         requirements: fetch_requirement_templates(&mut snapshot).await?,
         absence_rules: fetch_absence_rules(&mut snapshot).await?,
         fees: fetch_fees(&mut snapshot).await?,
+        resources: fetch_resources(&mut snapshot).await?,
+        salary_thresholds: fetch_salary_thresholds(&mut snapshot).await?,
     };
     snapshot.commit().await?;
     Ok(content)

@@ -12,6 +12,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(BaseDocument::openapi())
         .merge(crate::auth::build_router())
         .merge(crate::content::build_router())
+        .merge(crate::directory::build_router())
         .merge(crate::health::build_router())
         .merge(crate::live::build_router())
         .merge(crate::purchases::build_router())

@@ -93,6 +93,8 @@ macro_rules! declare_record_types {
 declare_record_types! {
     application::Application => "applications",
     visa::Visa => "visas",
+    saved_item::SavedItem => "saved_items",
+    job_application::JobApplication => "job_applications",
     dependant::Dependant => "dependants",
     absence::Absence => "absences",
     reminder_settings::ReminderSettings => "reminder_settings",

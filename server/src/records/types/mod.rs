@@ -3,8 +3,10 @@
 pub mod absence;
 pub mod application;
 pub mod dependant;
+pub mod job_application;
 pub mod reminder;
 pub mod reminder_settings;
 pub mod requirement;
 pub mod route_step;
+pub mod saved_item;
 pub mod visa;

@@ -1,0 +1,86 @@
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::{
+    error::ApiResult,
+    records::{AccountScope, StoredRecord},
+};
+
+#[derive(Clone, Copy, Deserialize, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "job_application_state", rename_all = "snake_case")]
+pub enum JobApplicationState {
+    Saved,
+    Applied,
+    Interview,
+    Offer,
+    Rejected,
+}
+
+/// A tracked job. It holds its own copy of the advert's details.
+#[derive(Deserialize, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct JobApplication {
+    pub id: Uuid,
+    /// Null for a job found elsewhere.
+    pub job_id: Option<Uuid>,
+    pub state: JobApplicationState,
+    #[serde(default)]
+    pub title: String,
+    #[serde(default)]
+    pub employer: String,
+    #[serde(default)]
+    pub city: String,
+    /// Pounds a year.
+    pub salary_min: Option<i32>,
+    pub apply_url: Option<String>,
+    #[serde(default)]
+    pub description: String,
+    #[serde(default)]
+    pub notes: String,
+}
+
+impl StoredRecord for JobApplication {
+    const REQUIRES_PREMIUM: bool = true;
+
+    async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
+        sqlx::query!(
+            "INSERT INTO job_applications (
+                 account_id, id, job_id, state, title, employer, city, salary_min, apply_url, description, notes
+             )
+             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+             ON CONFLICT (account_id, id) DO UPDATE SET
+                 job_id = $3, state = $4, title = $5, employer = $6, city = $7, salary_min = $8,
+                 apply_url = $9, description = $10, notes = $11",
+            scope.account_id,
+            self.id,
+            self.job_id,
+            self.state as _,
+            self.title,
+            self.employer,
+            self.city as _,
+            self.salary_min as _,
+            self.apply_url as _,
+            self.description,
+            self.notes,
+        )
+        .execute(&mut *scope.transaction)
+        .await?;
+        Ok(())
+    }
+
+    async fn fetch_rows(scope: &mut AccountScope, ids: &[Uuid]) -> ApiResult<Vec<Self>> {
+        let rows = sqlx::query_as!(
+            Self,
+            r#"SELECT id, job_id, state AS "state: _", title, employer, city, salary_min, apply_url,
+                   description, notes
+               FROM job_applications WHERE account_id = $1 AND id = ANY($2)"#,
+            scope.account_id,
+            ids,
+        )
+        .fetch_all(&mut *scope.transaction)
+        .await?;
+        Ok(rows)
+    }
+}

@@ -1,0 +1,80 @@
+use serde::{Deserialize, Serialize};
+use time::Date;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::{
+    error::ApiResult,
+    records::{AccountScope, StoredRecord},
+};
+
+#[derive(Clone, Copy, Deserialize, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "saved_item_kind", rename_all = "snake_case")]
+pub enum SavedItemKind {
+    Solicitor,
+    Resource,
+    Job,
+}
+
+/// A bookmark. The fields after `itemId` copy the item, so that it can be read without the original.
+#[derive(Deserialize, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SavedItem {
+    pub id: Uuid,
+    pub kind: SavedItemKind,
+    pub item_id: String,
+    #[serde(default)]
+    pub title: String,
+    #[serde(default)]
+    pub summary: String,
+    pub url: Option<String>,
+    pub phone: Option<String>,
+    pub email: Option<String>,
+    #[serde(default)]
+    pub tags: Vec<String>,
+    pub body: Option<String>,
+    pub source_date: Option<Date>,
+}
+
+impl StoredRecord for SavedItem {
+    async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
+        sqlx::query!(
+            "INSERT INTO saved_items (
+                 account_id, id, kind, item_id, title, summary, url, phone, email, tags, body, source_date
+             )
+             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
+             ON CONFLICT (account_id, id) DO UPDATE SET
+                 kind = $3, item_id = $4, title = $5, summary = $6, url = $7, phone = $8, email = $9,
+                 tags = $10, body = $11, source_date = $12",
+            scope.account_id,
+            self.id,
+            self.kind as _,
+            self.item_id,
+            self.title,
+            self.summary,
+            self.url as _,
+            self.phone,
+            self.email,
+            &self.tags,
+            self.body,
+            self.source_date as _,
+        )
+        .execute(&mut *scope.transaction)
+        .await?;
+        Ok(())
+    }
+
+    async fn fetch_rows(scope: &mut AccountScope, ids: &[Uuid]) -> ApiResult<Vec<Self>> {
+        let rows = sqlx::query_as!(
+            Self,
+            r#"SELECT id, kind AS "kind: _", item_id, title, summary, url, phone, email, tags, body, source_date
+               FROM saved_items WHERE account_id = $1 AND id = ANY($2)"#,
+            scope.account_id,
+            ids,
+        )
+        .fetch_all(&mut *scope.transaction)
+        .await?;
+        Ok(rows)
+    }
+}

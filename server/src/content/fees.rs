@@ -31,3 +31,22 @@ pub async fn fetch_fees(connection: &mut PgConnection) -> sqlx::Result<Vec<Fee>>
     .fetch_all(connection)
     .await
 }
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct FeeOverride {
+    fee_key: String,
+    requires_health_and_care: bool,
+    max_visa_months: Option<i32>,
+    replacement_fee_key: Option<String>,
+}
+
+pub async fn fetch_fee_overrides(connection: &mut PgConnection) -> sqlx::Result<Vec<FeeOverride>> {
+    sqlx::query_as!(
+        FeeOverride,
+        "SELECT fee_key, requires_health_and_care, max_visa_months, replacement_fee_key
+         FROM fee_overrides ORDER BY fee_key, position"
+    )
+    .fetch_all(connection)
+    .await
+}

@@ -1,6 +1,7 @@
 //! Rules and templates that the content editor maintains. The tables' column comments document each field.
 
 mod absence_rules;
+mod dependant_requirements;
 mod fees;
 mod pathways;
 mod requirements;
@@ -11,4 +12,4 @@ mod templates;
 mod vocabulary;
 
 pub use routes::{build_router, fetch_content};
-pub use vocabulary::{Country, Goal, RequirementCategory, VisaType};
+pub use vocabulary::{Country, Goal, Relationship, RequirementCategory, VisaType};

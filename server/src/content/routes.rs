@@ -16,7 +16,8 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 
 use super::{
     absence_rules::{AbsenceRule, fetch_absence_rules},
-    fees::{Fee, fetch_fees},
+    dependant_requirements::{DependantRequirement, fetch_dependant_requirements},
+    fees::{Fee, FeeOverride, fetch_fee_overrides, fetch_fees},
     pathways::{Pathway, fetch_pathways},
     requirements::{RequirementTemplate, fetch_requirement_templates},
     resources::{Resource, fetch_resources},
@@ -35,8 +36,10 @@ pub struct Content {
     templates: Vec<RouteTemplate>,
     pathways: Vec<Pathway>,
     requirements: Vec<RequirementTemplate>,
+    dependant_requirements: Vec<DependantRequirement>,
     absence_rules: Vec<AbsenceRule>,
     fees: Vec<Fee>,
+    fee_overrides: Vec<FeeOverride>,
     resources: Vec<Resource>,
     salary_thresholds: Vec<SalaryThreshold>,
 }
@@ -80,8 +83,10 @@ pub async fn fetch_content(pool: &PgPool) -> sqlx::Result<Content> {
         templates: fetch_route_templates(&mut snapshot).await?,
         pathways: fetch_pathways(&mut snapshot).await?,
         requirements: fetch_requirement_templates(&mut snapshot).await?,
+        dependant_requirements: fetch_dependant_requirements(&mut snapshot).await?,
         absence_rules: fetch_absence_rules(&mut snapshot).await?,
         fees: fetch_fees(&mut snapshot).await?,
+        fee_overrides: fetch_fee_overrides(&mut snapshot).await?,
         resources: fetch_resources(&mut snapshot).await?,
         salary_thresholds: fetch_salary_thresholds(&mut snapshot).await?,
     };

@@ -49,3 +49,12 @@ pub enum RequirementCategory {
     Financial,
     Other,
 }
+
+#[derive(Clone, Copy, Debug, Deserialize, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "relationship", rename_all = "snake_case")]
+pub enum Relationship {
+    Partner,
+    Child,
+    Other,
+}

@@ -58,6 +58,13 @@ pub struct Application {
     /// What was applied for, once `status` is `submitted`.
     pub submission_kind: Option<SubmissionKind>,
     pub submitted_date: Option<Date>,
+    /// Submission date of a refused settlement application, which ends a one-off chance.
+    pub refused_settlement_date: Option<Date>,
+    /// Expected length of each future visa. Null means the template's `nextVisaMonths`.
+    pub next_visa_months: Option<i32>,
+    /// Whether future visas are Health and Care visas, which have their own fees.
+    #[serde(default)]
+    pub is_health_and_care: bool,
 }
 
 impl StoredRecord for Application {
@@ -67,15 +74,17 @@ impl StoredRecord for Application {
                  account_id, id, template_id, visa_start, visa_expiry, goal,
                  dependant_ids, status, pathway_key, first_entry_date,
                  residence_start_date, has_british_spouse, switch_date,
-                 extension_count, submission_kind, submitted_date
+                 extension_count, submission_kind, submitted_date,
+                 refused_settlement_date, next_visa_months, is_health_and_care
              )
-             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)
+             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19)
              ON CONFLICT (account_id, id) DO UPDATE SET
                  template_id = $3, visa_start = $4, visa_expiry = $5, goal = $6,
                  dependant_ids = $7, status = $8, pathway_key = $9,
                  first_entry_date = $10, residence_start_date = $11,
                  has_british_spouse = $12, switch_date = $13, extension_count = $14,
-                 submission_kind = $15, submitted_date = $16",
+                 submission_kind = $15, submitted_date = $16, refused_settlement_date = $17,
+                 next_visa_months = $18, is_health_and_care = $19",
             scope.account_id,
             self.id,
             self.template_id,
@@ -92,6 +101,9 @@ impl StoredRecord for Application {
             self.extension_count,
             self.submission_kind as _,
             self.submitted_date as _,
+            self.refused_settlement_date as _,
+            self.next_visa_months,
+            self.is_health_and_care,
         )
         .execute(&mut *scope.transaction)
         .await?;
@@ -105,7 +117,8 @@ impl StoredRecord for Application {
                    dependant_ids, status AS "status: _", pathway_key,
                    first_entry_date, residence_start_date, has_british_spouse,
                    switch_date, extension_count,
-                   submission_kind AS "submission_kind: _", submitted_date
+                   submission_kind AS "submission_kind: _", submitted_date,
+                   refused_settlement_date, next_visa_months, is_health_and_care
                FROM applications WHERE account_id = $1 AND id = ANY($2)"#,
             scope.account_id,
             ids,

@@ -5,19 +5,10 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::{
-    content::VisaType,
+    content::{Relationship, VisaType},
     error::{ApiError, ApiResult},
     records::{AccountScope, StoredRecord},
 };
-
-#[derive(Clone, Copy, Debug, Deserialize, Serialize, ToSchema, sqlx::Type)]
-#[serde(rename_all = "snake_case")]
-#[sqlx(type_name = "relationship", rename_all = "snake_case")]
-pub enum Relationship {
-    Partner,
-    Child,
-    Other,
-}
 
 /// A family member managed under the account.
 #[derive(Deserialize, Serialize, ToSchema)]
@@ -36,6 +27,10 @@ pub struct Dependant {
     /// Null for ILR and citizenship.
     pub visa_expiry: Option<Date>,
     pub first_entry_date: Option<Date>,
+    /// The day a partner came to live in the country, on any visa. Null means `visaStart`.
+    pub residence_start_date: Option<Date>,
+    /// The settlement pathway of a partner who holds a visa of their own.
+    pub pathway_key: Option<String>,
 }
 
 impl StoredRecord for Dependant {
@@ -46,13 +41,13 @@ impl StoredRecord for Dependant {
         sqlx::query!(
             "INSERT INTO dependants (
                  account_id, id, name, relationship, dob, encrypted_passport_number, passport_expiry,
-                 visa_type, visa_start, visa_expiry, first_entry_date
+                 visa_type, visa_start, visa_expiry, first_entry_date, residence_start_date, pathway_key
              )
-             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
              ON CONFLICT (account_id, id) DO UPDATE SET
                  name = $3, relationship = $4, dob = $5, encrypted_passport_number = $6,
                  passport_expiry = $7, visa_type = $8, visa_start = $9, visa_expiry = $10,
-                 first_entry_date = $11",
+                 first_entry_date = $11, residence_start_date = $12, pathway_key = $13",
             scope.account_id,
             self.id,
             self.name,
@@ -64,6 +59,8 @@ impl StoredRecord for Dependant {
             self.visa_start as _,
             self.visa_expiry as _,
             self.first_entry_date as _,
+            self.residence_start_date as _,
+            self.pathway_key,
         )
         .execute(&mut *scope.transaction)
         .await?;
@@ -73,7 +70,8 @@ impl StoredRecord for Dependant {
     async fn fetch_rows(scope: &mut AccountScope, ids: &[Uuid]) -> ApiResult<Vec<Self>> {
         let rows = sqlx::query!(
             r#"SELECT id, name, relationship AS "relationship: Relationship", dob, encrypted_passport_number,
-                   passport_expiry, visa_type AS "visa_type: VisaType", visa_start, visa_expiry, first_entry_date
+                   passport_expiry, visa_type AS "visa_type: VisaType", visa_start, visa_expiry, first_entry_date,
+                   residence_start_date, pathway_key
                FROM dependants WHERE account_id = $1 AND id = ANY($2)"#,
             scope.account_id,
             ids,
@@ -98,6 +96,8 @@ impl StoredRecord for Dependant {
                     visa_start: row.visa_start,
                     visa_expiry: row.visa_expiry,
                     first_entry_date: row.first_entry_date,
+                    residence_start_date: row.residence_start_date,
+                    pathway_key: row.pathway_key,
                 })
             })
             .collect()

@@ -36,6 +36,9 @@ pub fn build_application() -> Value {
         "extensionCount": 1,
         "submissionKind": "extension",
         "submittedDate": "2026-12-01",
+        "refusedSettlementDate": "2026-06-01",
+        "nextVisaMonths": 36,
+        "isHealthAndCare": true,
     });
     build_record("application", fields)
 }
@@ -97,6 +100,8 @@ pub fn build_dependant() -> Value {
         "visaStart": "2024-05-01",
         "visaExpiry": "2029-01-10",
         "firstEntryDate": "2024-05-20",
+        "residenceStartDate": "2024-05-21",
+        "pathwayKey": "work_standard",
     });
     build_record("dependant", fields)
 }

@@ -4,6 +4,10 @@ use stayward_server::config::ServerConfig;
 /// Values for the settings that production requires. The environment overrides them.
 const DEFAULTS: &[(&str, &str)] = &[
     ("database_url", "postgres:///stayward_dev"),
+    (
+        "storage_url",
+        concat!("file://", env!("CARGO_MANIFEST_DIR"), "/.storage"),
+    ),
     // All interfaces, so that a phone on the same network can connect.
     ("bind_address", "0.0.0.0:8080"),
     (

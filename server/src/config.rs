@@ -5,6 +5,8 @@ use std::net::SocketAddr;
 use axum_client_ip::ClientIpSource;
 use clap::{Args, Parser};
 
+use crate::storage::StorageConfig;
+
 #[derive(Args)]
 pub struct DatabaseConfig {
     /// PostgreSQL address, such as postgres://user:password@host/stayward
@@ -16,6 +18,9 @@ pub struct DatabaseConfig {
 pub struct ServerConfig {
     #[command(flatten)]
     pub database: DatabaseConfig,
+
+    #[command(flatten)]
+    pub storage: StorageConfig,
 
     /// IP address and port to listen on
     #[arg(long, env, default_value = "127.0.0.1:8080")]

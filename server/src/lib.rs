@@ -1,6 +1,7 @@
 //! The Stayward API server: identity, record storage, entitlements and content.
 
 pub mod accounts;
+pub mod attachments;
 pub mod auth;
 pub mod cleanup;
 pub mod cli;
@@ -20,3 +21,4 @@ pub mod records;
 pub mod reminders;
 pub mod scheduler;
 pub mod state;
+pub mod storage;

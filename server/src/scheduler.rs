@@ -41,6 +41,7 @@ impl Scheduler {
     async fn register_pollers(&self) -> anyhow::Result<()> {
         self.add_poller(Duration::from_secs(5), crate::reminders::deliver_due_reminders).await?;
         self.add_poller(Duration::from_secs(5), crate::reminders::send_reminder_mails).await?;
+        self.add_poller(Duration::from_mins(10), crate::attachments::collect_unreferenced_uploads).await?;
         self.add_poller(Duration::from_mins(10), crate::cleanup::delete_expired_rows).await?;
         Ok(())
     }

@@ -6,6 +6,7 @@ use sqlx::PgPool;
 
 use crate::{
     config::ServerConfig, crypto::Cipher, live::LiveHub, mail::Mailer, purchases::PurchaseVerifier,
+    storage::Storage,
 };
 
 /// External services, passed in by the entry point.
@@ -19,6 +20,7 @@ pub struct AppState {
     pub pool: PgPool,
     pub live: LiveHub,
     pub master_cipher: Arc<Cipher>,
+    pub storage: Storage,
     pub client_ip_source: ClientIpSource,
     pub mailer: Arc<dyn Mailer>,
     pub purchase_verifier: Option<Arc<dyn PurchaseVerifier>>,
@@ -32,6 +34,7 @@ impl AppState {
             pool,
             live: LiveHub::default(),
             master_cipher: Arc::new(master_cipher),
+            storage: Storage::open(&config.storage)?,
             client_ip_source: config.client_ip_source.clone(),
             mailer: adapters.mailer,
             purchase_verifier: adapters.purchase_verifier,

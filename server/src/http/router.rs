@@ -10,6 +10,7 @@ use crate::{error::ApiError, state::AppState};
 
 fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(BaseDocument::openapi())
+        .merge(crate::attachments::build_router())
         .merge(crate::auth::build_router())
         .merge(crate::content::build_router())
         .merge(crate::directory::build_router())

@@ -101,4 +101,6 @@ declare_record_types! {
     reminder::Reminder => "reminders",
     route_step::RouteStep => "route_steps",
     requirement::Requirement => "requirements",
+    attachment::Attachment => "attachments",
+    badge::Badge => "badges",
 }

@@ -7,7 +7,7 @@ use tokio::{
 };
 use url::Url;
 
-use crate::support::{ENCRYPTION_KEY, TestApp};
+use crate::support::{ENCRYPTION_KEY, STORAGE_URL, TestApp};
 
 /// Returns the production binary with a valid configuration.
 fn build_command(pool: &PgPool) -> Command {
@@ -18,6 +18,7 @@ fn build_command(pool: &PgPool) -> Command {
         ("DATABASE_URL", database_url.as_str()),
         ("BIND_ADDRESS", "127.0.0.1:0"),
         ("ENCRYPTION_KEY", ENCRYPTION_KEY),
+        ("STORAGE_URL", STORAGE_URL),
         ("SMTP_URL", "smtp://localhost"),
         ("MAIL_FROM", "hello@example.com"),
     ]);
@@ -30,6 +31,7 @@ async fn invalid_setting_stops_startup_with_its_name(pool: PgPool) {
         "DATABASE_URL",
         "BIND_ADDRESS",
         "ENCRYPTION_KEY",
+        "STORAGE_URL",
         "SMTP_URL",
         "MAIL_FROM",
     ] {

@@ -3,6 +3,8 @@
 mod support;
 
 mod absences;
+mod attachment_quota;
+mod attachments;
 mod cli;
 mod content;
 mod dependants;
@@ -14,4 +16,6 @@ mod reminders;
 mod sessions;
 mod sign_in;
 mod smtp;
+mod storage;
+mod storage_s3;
 mod sync;

@@ -2,6 +2,8 @@
 
 pub mod absence;
 pub mod application;
+pub mod attachment;
+pub mod badge;
 pub mod dependant;
 pub mod job_application;
 pub mod reminder;

@@ -20,6 +20,8 @@ use uuid::Uuid;
 use super::{TestUser, mailer_fake::FakeMailer, verifier_fake::FakeVerifier};
 
 pub const ENCRYPTION_KEY: &str = "AAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAA=";
+/// Shared by all tests, because every path in it starts with an account id.
+pub const STORAGE_URL: &str = concat!("file://", env!("CARGO_TARGET_TMPDIR"), "/storage");
 
 pub struct TestApp {
     pub server: TestServer,
@@ -38,6 +40,7 @@ impl TestApp {
             "test",
             "--database-url=unused",
             "--client-ip-source=RightmostXForwardedFor",
+            &format!("--storage-url={STORAGE_URL}"),
             &format!("--encryption-key={ENCRYPTION_KEY}"),
         ]);
         let mailer = Arc::new(FakeMailer::default());

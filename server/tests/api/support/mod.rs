@@ -1,4 +1,5 @@
 mod app;
+pub mod attachments;
 pub mod fixtures;
 mod live;
 #[path = "../../../dev/mailer_fake.rs"]
@@ -7,7 +8,7 @@ mod user;
 #[path = "../../../dev/verifier_fake.rs"]
 mod verifier_fake;
 
-pub use app::{ENCRYPTION_KEY, TestApp};
+pub use app::{ENCRYPTION_KEY, STORAGE_URL, TestApp};
 use axum::http::StatusCode;
 use axum_test::TestResponse;
 pub use live::LiveSocket;

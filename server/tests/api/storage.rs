@@ -1,0 +1,148 @@
+use std::fs;
+
+use axum::http::StatusCode;
+use sqlx::PgPool;
+use stayward_server::{attachments::collect_unreferenced_uploads, storage::CHUNK_BYTES};
+
+use crate::support::{
+    TestApp, assert_error,
+    attachments::{PDF, build_attachment, build_pdf},
+};
+
+async fn collect_after_25_hours(app: &TestApp) {
+    app.execute_sql(
+        "UPDATE uploads SET unreferenced_since = unreferenced_since - interval '25 hours'",
+    )
+    .await;
+    collect_unreferenced_uploads(app.state.clone())
+        .await
+        .unwrap();
+}
+
+#[sqlx::test]
+async fn stored_chunk_holds_no_plaintext(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+
+    user.attach_file(PDF).await;
+
+    let chunk = fs::read(&user.list_stored_chunks().await[0]).unwrap();
+    assert!(!String::from_utf8_lossy(&chunk).contains("payslip"));
+}
+
+#[sqlx::test]
+async fn chunk_at_another_index_is_not_served(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+    let attachment = user.attach_file(&build_pdf(CHUNK_BYTES + 1)).await;
+    let chunk_path = user.list_stored_chunks().await.remove(0);
+
+    fs::copy(
+        chunk_path.with_file_name("1"),
+        chunk_path.with_file_name("0"),
+    )
+    .unwrap();
+
+    let response = user.download_file(&attachment).await;
+    assert_error(
+        &response,
+        StatusCode::SERVICE_UNAVAILABLE,
+        "storage_unavailable",
+    );
+}
+
+#[sqlx::test]
+async fn unreferenced_upload_is_kept_for_24_hours(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+    user.upload_file(PDF).await;
+    app.execute_sql("UPDATE uploads SET unreferenced_since = now() - interval '23 hours'")
+        .await;
+
+    collect_unreferenced_uploads(app.state.clone())
+        .await
+        .unwrap();
+
+    assert_eq!(user.list_stored_chunks().await.len(), 1);
+}
+
+#[sqlx::test]
+async fn record_of_a_collected_upload_is_refused(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+    let attachment = build_attachment(user.upload_file(PDF).await.json());
+
+    collect_after_25_hours(&app).await;
+
+    let response = user.put_record(&attachment).await;
+    assert_error(
+        &response,
+        StatusCode::UNPROCESSABLE_ENTITY,
+        "upload_not_found",
+    );
+}
+
+#[sqlx::test]
+async fn file_of_a_deleted_attachment_is_collected(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+    user.delete_record(&user.attach_file(PDF).await).await;
+
+    collect_after_25_hours(&app).await;
+
+    assert!(user.list_stored_chunks().await.is_empty());
+}
+
+#[sqlx::test]
+async fn file_is_kept_while_a_second_attachment_refers_to_it(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+    let kept_attachment = user.attach_file(PDF).await;
+    user.delete_record(&user.attach_file(PDF).await).await;
+
+    collect_after_25_hours(&app).await;
+
+    assert_eq!(user.download_file(&kept_attachment).await.as_bytes(), PDF);
+}
+
+#[sqlx::test]
+async fn repeated_upload_does_not_expose_an_attached_file_to_collection(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+    let attachment = user.attach_file(PDF).await;
+    user.upload_file(PDF).await;
+
+    collect_after_25_hours(&app).await;
+
+    assert_eq!(user.download_file(&attachment).await.as_bytes(), PDF);
+}
+
+#[sqlx::test]
+async fn delete_account_files_spares_other_accounts(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let (user, other_user) = (app.create_user().await, app.create_user().await);
+    user.attach_file(PDF).await;
+    other_user.attach_file(PDF).await;
+
+    app.state
+        .storage
+        .delete_account_files(user.fetch_account_id().await)
+        .await
+        .unwrap();
+
+    assert!(user.list_stored_chunks().await.is_empty());
+    assert_eq!(other_user.list_stored_chunks().await.len(), 1);
+}
+
+#[sqlx::test]
+async fn deleting_an_account_deletes_its_upload_rows(pool: PgPool) {
+    let app = TestApp::new(pool);
+    app.create_user().await.attach_file(PDF).await;
+
+    app.execute_sql("DELETE FROM accounts").await;
+
+    let rows = sqlx::query("SELECT FROM uploads")
+        .fetch_all(&app.state.pool)
+        .await;
+    assert!(rows.unwrap().is_empty());
+}

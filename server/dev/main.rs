@@ -3,6 +3,7 @@
 mod config;
 mod mailer_fake;
 mod routes;
+mod samples;
 mod verifier_fake;
 
 use std::{process::ExitCode, sync::Arc};
@@ -40,6 +41,8 @@ async fn run_dev_server() -> anyhow::Result<()> {
         );
         return Ok(());
     }
+
+    samples::load_samples(&pool).await?;
 
     let mailer = Arc::new(FakeMailer::default());
     let adapters = Adapters {

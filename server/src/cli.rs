@@ -1,5 +1,6 @@
 use std::{
     io::{IsTerminal, stderr},
+    path::PathBuf,
     process::ExitCode,
     sync::Arc,
 };
@@ -12,6 +13,7 @@ use crate::{
     auth::EmailAddress,
     config::{DatabaseConfig, ServerConfig},
     database, http,
+    import::{ImportKind, ImportOptions, import_file},
     mail::{SmtpConfig, SmtpMailer},
     purchases,
     state::{Adapters, AppState},
@@ -29,6 +31,15 @@ pub enum Command {
     },
     /// Print the OpenAPI document
     Openapi,
+    /// Run pending migrations, then import a CSV file in one transaction
+    Import {
+        kind: ImportKind,
+        file: PathBuf,
+        #[command(flatten)]
+        options: ImportOptions,
+        #[command(flatten)]
+        database: DatabaseConfig,
+    },
     /// Set the plan of an existing account, starting today
     GrantPremium {
         email: EmailAddress,
@@ -43,6 +54,16 @@ impl Command {
         match self {
             Self::Serve { server, smtp } => run_server(&server, smtp).await?,
             Self::Openapi => println!("{}", http::build_openapi().to_pretty_json()?),
+            Self::Import {
+                kind,
+                file,
+                options,
+                database,
+            } => {
+                let pool = database::connect_pool(&database).await?;
+                database::run_migrations(&pool).await?;
+                println!("{}", import_file(&pool, kind, &file, options).await?);
+            }
             Self::GrantPremium {
                 email,
                 tier,

@@ -13,6 +13,7 @@ pub mod directory;
 pub mod error;
 pub mod health;
 pub mod http;
+pub mod import;
 pub mod live;
 pub mod mail;
 pub mod purchases;

@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import content from './fixtures/content.json';
 import { SELF_ID } from '../app/domain/ids';
 import { applyRouteAnswers, toRouteAnswers } from '../app/domain/route/application';
+import { planDependant } from '../app/domain/route/planDependant';
 import { planRoute } from '../app/domain/route/planRoute';
 
 export const TODAY = '2027-01-08';
@@ -72,8 +73,19 @@ export function buildDependant(fields) {
     visaStart: '2024-05-01',
     visaExpiry: '2029-01-10',
     firstEntryDate: null,
+    residenceStartDate: null,
+    pathwayKey: null,
     ...fields,
   });
+}
+
+/** Returns the plans of a main applicant who includes all of dependants in their application. */
+export function buildFamilyPlans(dependants, answers) {
+  const plan = buildPlan({ dependantIds: dependants.map(({ id }) => id), ...answers });
+  const dependantPlans = dependants.map((dependant) =>
+    planDependant({ dependant, absences: [], mainPlan: plan }),
+  );
+  return { plan, dependantPlans };
 }
 
 export function buildPlan({ visas = [], absences = [], today = TODAY, ...answers } = {}) {

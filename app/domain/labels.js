@@ -26,3 +26,7 @@ export const CATEGORY_LABELS = {
   biometrics: 'Biometrics',
   other: 'Other',
 };
+
+export function pickLabels(labels, keys) {
+  return Object.fromEntries(keys.map((key) => [key, labels[key]]));
+}

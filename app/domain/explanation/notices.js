@@ -6,7 +6,9 @@
  * @property {boolean} [needsAdvice] The user should talk to a solicitor.
  */
 
+import { getEarliestDate } from '../dates';
 import { formatCount, formatDate, formatDateRange, formatMonths } from '../format';
+import { getPronouns } from './pronouns';
 import { describeApplicationWindow } from './summaries';
 import { getVisaName } from '../route/visas';
 
@@ -19,13 +21,23 @@ export function listDeadlineNotices({ settlement }) {
       title: `${describeApplicationWindow(closing)} to settle after ${formatMonths(closing.pathway.qualifyingMonths)}.`,
       text: `The rules then change. Who can use this: ${closing.pathway.description}`,
     },
-    missed && {
-      tone: 'danger',
-      title: `The last day for the one-off chance was ${formatDate(missed.deadlineDate)}.`,
-      text: 'You have not recorded an application, so we show the dates that are still open. A solicitor can check your options.',
-      needsAdvice: true,
-    },
+    missed && explainMissedChance(missed),
   ].filter(Boolean);
+}
+
+function explainMissedChance({ sponsorOutcome, isRefused, deadlineDate }) {
+  if (sponsorOutcome?.isMissed) return explainMissedChance(sponsorOutcome);
+  const cause = isRefused
+    ? 'You have recorded a refusal'
+    : 'You have not recorded an application in time';
+  return {
+    tone: 'danger',
+    title: isRefused
+      ? 'A refusal ends the one-off chance.'
+      : `The last day for the one-off chance was ${formatDate(deadlineDate)}.`,
+    text: `${cause}, so we show the dates that are still open. A solicitor can check your options.`,
+    needsAdvice: true,
+  };
 }
 
 /** @returns {RouteNotice[]} What the user must know about one outcome. */
@@ -42,12 +54,13 @@ export function listOutcomeNotices(outcome, plan) {
     .filter(Boolean);
 }
 
-function explainExcludedVisa({ period: { excludedVisa }, pathway }) {
+function explainExcludedVisa({ period: { excludedVisa, firstVisa }, pathway }, plan) {
   if (!excludedVisa) return null;
-  const years = `${excludedVisa.startDate.slice(0, 4)}–${excludedVisa.expiryDate.slice(0, 4)}`;
+  const endDate = getEarliestDate(excludedVisa.expiryDate, firstVisa.startDate);
+  const years = `${excludedVisa.startDate.slice(0, 4)}–${endDate.slice(0, 4)}`;
   return {
     tone: 'info',
-    text: `Your ${getVisaName(excludedVisa.visaType)} (${years}) does not count towards these ${formatMonths(pathway.qualifyingMonths)}.`,
+    text: `${getPronouns(plan).Your} ${getVisaName(excludedVisa.visaType)} (${years}) does not count towards these ${formatMonths(pathway.qualifyingMonths)}.`,
   };
 }
 
@@ -65,29 +78,33 @@ function explainRestart({ restartDate }) {
   if (!restartDate) return null;
   return {
     tone: 'info',
-    text: 'Restarting on the day you came back is the cautious reading of the rules. A solicitor may find an earlier date.',
+    text: 'Restarting on the day of the return is the cautious reading of the rules. A solicitor may find an earlier date.',
     needsAdvice: true,
   };
 }
 
-function explainExtension({ needsExtension }, { settlement, currentVisa }) {
+function explainExtension({ needsExtension }, plan) {
   if (!needsExtension) return null;
+  const { settlement, currentVisa } = plan;
+  const { You, Your, you } = getPronouns(plan);
   return {
     tone: 'warning',
-    title: 'You must extend first.',
+    title: `${You} must extend first.`,
     text: settlement.switchVisa
       ? 'One work visa does not last long enough for this path.'
-      : `Your visa ends on ${formatDate(currentVisa.expiryDate)}, before you can apply.`,
+      : `${Your} visa ends on ${formatDate(currentVisa.expiryDate)}, before ${you} can apply.`,
   };
 }
 
-function explainDeadline({ deadlineDate, pathway }, { currentVisa, settlement }) {
-  if (!deadlineDate) return null;
-  const chance = settlement.isPathwayChosen ? 'You get' : 'You may get only';
+function explainDeadline({ deadlineDate, submittedDate, pathway }, plan) {
+  if (!deadlineDate || submittedDate) return null;
+  const { currentVisa, settlement } = plan;
+  const { You, Your } = getPronouns(plan);
+  const chance = settlement.isPathwayChosen ? `${You} get` : `${You} may get only`;
   const sentences = [
     pathway.deadlineDays !== null &&
       `${chance} one chance to settle after ${formatMonths(pathway.qualifyingMonths)}.`,
-    deadlineDate === currentVisa.expiryDate && 'Your visa ends that day.',
+    deadlineDate === currentVisa.expiryDate && `${Your} visa ends that day.`,
   ];
   return {
     tone: 'warning',
@@ -96,23 +113,24 @@ function explainDeadline({ deadlineDate, pathway }, { currentVisa, settlement })
   };
 }
 
-function explainIneligibleRanges({ ineligibleRanges }) {
-  if (ineligibleRanges.length === 0) return null;
+function explainIneligibleRanges({ ineligibleRanges, submittedDate }) {
+  if (ineligibleRanges.length === 0 || submittedDate) return null;
   const ranges = ineligibleRanges.map(({ startDate, endDate }) =>
     formatDateRange(startDate, endDate),
   );
   return {
     tone: 'warning',
     title: 'Do not apply on these later days.',
-    text: `Your period would start while you were abroad, or hold too many days away: ${ranges.join('; ')}.`,
+    text: `The period would start on a day abroad, or hold too many days away: ${ranges.join('; ')}.`,
   };
 }
 
 /** Explains the condition on discretionaryDate. */
-export function describeDiscretion(outcome, { currentVisa }) {
+export function describeDiscretion(outcome, plan) {
+  const { currentVisa } = plan;
   const { period, pathway, peakWindow, rule, discretionaryDate } = outcome;
   const excess = formatCount(peakWindow.dayCount - rule.maxDaysInWindow, 'day');
   const condition = `Only if the Home Office excuses the extra days: ${formatDate(period.startDate)} + ${formatMonths(pathway.qualifyingMonths)} + ${excess} over.`;
   if (discretionaryDate <= currentVisa.expiryDate) return condition;
-  return `${condition} Your visa ends on ${formatDate(currentVisa.expiryDate)}, before both dates.`;
+  return `${condition} ${getPronouns(plan).Your} visa ends on ${formatDate(currentVisa.expiryDate)}, before both dates.`;
 }

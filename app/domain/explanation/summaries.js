@@ -1,7 +1,9 @@
 /** One-line descriptions of outcomes and steps, in the user's words. */
 
+import { getShortName } from '../family/dependants';
 import { formatDate, formatDateRange, formatMonths, formatTimeUntil } from '../format';
 import { GOAL_LABELS, VISA_TYPE_LABELS } from '../labels';
+import { getPronouns } from './pronouns';
 
 /** Names the condition of one of several possible dates: "On a 5-year path". */
 export function describeCondition(outcome) {
@@ -10,24 +12,40 @@ export function describeCondition(outcome) {
   return `On a ${length} path`;
 }
 
-export function describeApplicationWindow({ applyFromDate, deadlineDate, needsExtension }) {
+export function describeApplicationWindow(outcome) {
+  const { applyFromDate, deadlineDate, submittedDate, needsExtension } = outcome;
+  if (submittedDate) return describeSubmission(submittedDate);
   const action = needsExtension ? 'Extend first, then apply' : 'Apply';
   if (!deadlineDate) return `${action} from ${formatDate(applyFromDate)}`;
   if (deadlineDate === applyFromDate) return `${action} on ${formatDate(deadlineDate)} only`;
   return `${action} ${formatDateRange(applyFromDate, deadlineDate)}`;
 }
 
+export function describeSubmission(submittedDate) {
+  return `Submitted on ${formatDate(submittedDate)}`;
+}
+
 /** Returns what every date of the plan takes for granted. */
-export function listAssumptions({ settlement }, { areAbsencesChecked }) {
-  const switchDate = settlement?.switchVisa?.startDate;
+export function listAssumptions(plan, { areAbsencesChecked }) {
+  const { you } = getPronouns(plan.sponsorPlan ?? plan);
+  const switchDate = plan.settlement?.switchVisa?.startDate;
   return [
-    switchDate && `If you switch to a work visa on ${formatDate(switchDate)}.`,
+    switchDate && `If ${you} switch to a work visa on ${formatDate(switchDate)}.`,
     !areAbsencesChecked && 'This assumes no long absences.',
   ].filter(Boolean);
 }
 
-/** Describes when a step is due, with one line for each date that is still possible. */
-export function describeStepTiming({ kind, stage, dueDate, isEstimate }, today) {
+/** Describes when a step is due, with a line for each dependant who applies on other dates. */
+export function describeStepTiming(step, today) {
+  const dependantLines = (step.dependantSteps ?? [])
+    .filter((other) => other.kind !== 'preparation' && other.dueDate !== step.dueDate)
+    .map((other) => `${getShortName(other.dependant)}: ${describePersonTiming(other, today)}`);
+  return [describePersonTiming(step, today), ...dependantLines].join('\n');
+}
+
+/** Returns one line for each date that is still possible. */
+function describePersonTiming({ kind, stage, dueDate, submittedDate, isEstimate }, today) {
+  if (submittedDate) return describeSubmission(submittedDate);
   if (stage?.outcomes.length > 1) {
     return stage.outcomes
       .map((outcome) => `${describeCondition(outcome)}: ${describeApplicationWindow(outcome)}`)

@@ -1,18 +1,20 @@
 import { deriveId } from '../ids';
 import { findTemplate } from './content';
+import { NO_SUBMISSION } from './submission';
 import { hasExpiry } from './visas';
+
+const NO_ROUTE_CHOICES = { pathwayKey: null, nextVisaMonths: null, isHealthAndCare: false };
 
 const NEW_APPLICATION = {
   type: 'application',
   // An account has one application. A fixed id merges routes that two devices set up.
   id: deriveId('application'),
-  status: 'planning',
+  ...NO_SUBMISSION,
+  ...NO_ROUTE_CHOICES,
   dependantIds: [],
-  pathwayKey: null,
   switchDate: null,
   extensionCount: 0,
-  submissionKind: null,
-  submittedDate: null,
+  refusedSettlementDate: null,
 };
 
 /** Converts the route form's answers to Application fields, dropping those that do not apply. */
@@ -29,9 +31,25 @@ function toApplicationFields(answers, content) {
   };
 }
 
+/**
+ * Returns the Application fields that a change of visa type resets. Settling keeps the route's
+ * choices, because a partner still follows them.
+ */
+export function getVisaTypeResets(previousVisaType, visaType) {
+  if (previousVisaType === visaType) return {};
+  const isSwitch = hasExpiry(previousVisaType) && hasExpiry(visaType);
+  return { ...NO_SUBMISSION, ...(isSwitch && NO_ROUTE_CHOICES), switchDate: null };
+}
+
 /** Applies the route form's answers to an existing application, or to a new one if it is null. */
 export function applyRouteAnswers(application, answers, content) {
-  return { ...NEW_APPLICATION, ...application, ...toApplicationFields(answers, content) };
+  const previousTemplate = content.templates.find(({ id }) => id === application?.templateId);
+  return {
+    ...NEW_APPLICATION,
+    ...application,
+    ...(previousTemplate && getVisaTypeResets(previousTemplate.visaType, answers.visaType)),
+    ...toApplicationFields(answers, content),
+  };
 }
 
 /** Returns the route form's initial answers. plan is null for a user without a route. */

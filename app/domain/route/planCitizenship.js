@@ -1,6 +1,7 @@
 import { addMonths, getLatestDate } from '../dates';
 import { findAbsenceRule, listPathways } from './content';
 import { createStage } from './stage';
+import { findSubmittedDate } from './submission';
 import { calculateEligibility } from '../eligibility/calculateEligibility';
 
 /** Returns the citizenship Stage. settlement is null for a user who already has ILR. */
@@ -25,6 +26,8 @@ function calculateOutcome(route, pathway, settlementOutcome) {
   const settledDate = settlementOutcome
     ? getLatestDate(settlementOutcome.eligibilityDate, today)
     : application.visaStart;
+  const submittedDate = findSubmittedDate(application, 'citizenship');
+  const applicationDate = submittedDate ?? today;
 
   const eligibility = calculateEligibility({
     absences,
@@ -33,14 +36,16 @@ function calculateOutcome(route, pathway, settlementOutcome) {
     qualifyingMonths: pathway.qualifyingMonths,
     earlyApplicationDays: pathway.earlyApplicationDays,
     notBeforeDate: addMonths(settledDate, pathway.waitMonths),
-    today,
+    today: applicationDate,
   });
   return {
     ...eligibility,
     pathway,
     rule,
     period,
+    applicationDate,
     deadlineDate: null,
+    submittedDate: eligibility.applyFromDate === submittedDate ? submittedDate : null,
     settledDate,
     settlementOutcome,
   };

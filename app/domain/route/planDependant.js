@@ -1,5 +1,6 @@
 import { findTemplate } from './content';
 import { addStages } from './planRoute';
+import { findPendingSubmission, NO_SUBMISSION } from './submission';
 import { hasExpiry, listEntryAbsences } from './visas';
 
 // Partner visas need a settled sponsor, so beside a temporary visa this type means `dependant`.
@@ -35,8 +36,22 @@ export function planDependant({ dependant, absences, mainPlan }) {
     today,
   };
   const hasStages = dependant.relationship === 'partner' && dependant.visaStart && template;
-  if (hasStages) return addStages(route);
-  return { ...route, settlement: null, citizenship: null, nextStage: null };
+  if (!hasStages) return { ...route, settlement: null, citizenship: null, nextStage: null };
+
+  const plan = addStages(route);
+  if (!isSubmissionPremature(plan)) return plan;
+  return addStages({ ...route, application: { ...route.application, ...NO_SUBMISSION } });
+}
+
+/** Whether a dependant's status allows them to join the main applicant's application of kind. */
+export function canJoinSubmission(dependant, mainPlan, kind) {
+  return kind === 'citizenship' ? dependant.visaType === 'ilr' : isSponsored(dependant, mainPlan);
+}
+
+/** A partner whose own period is not complete is no part of the pending application. */
+function isSubmissionPremature({ application, settlement, citizenship }) {
+  const stage = { settlement, citizenship }[findPendingSubmission(application)?.kind];
+  return Boolean(stage) && !stage.planned.submittedDate;
 }
 
 function isSponsored({ visaType }, { currentVisa }) {
@@ -54,14 +69,22 @@ function findSponsorTemplate({ content, template, visaHistory }) {
 
 function toDependantApplication(dependant, mainPlan) {
   const { application, currentVisa } = mainPlan;
+  const isApplicant =
+    application.dependantIds.includes(dependant.id) &&
+    canJoinSubmission(dependant, mainPlan, application.submissionKind);
   return {
     ...application,
-    ...(!isSponsored(dependant, mainPlan) && { pathwayKey: null, switchDate: null }),
-    status: application.dependantIds.includes(dependant.id) ? application.status : 'planning',
+    ...(!isSponsored(dependant, mainPlan) && {
+      pathwayKey: dependant.pathwayKey,
+      switchDate: null,
+      nextVisaMonths: null,
+      refusedSettlementDate: null,
+    }),
+    ...(!isApplicant && NO_SUBMISSION),
     visaStart: dependant.visaStart,
     visaExpiry: dependant.visaExpiry,
     firstEntryDate: dependant.firstEntryDate,
-    residenceStartDate: dependant.residenceStartDate ?? null,
+    residenceStartDate: dependant.residenceStartDate ?? dependant.firstEntryDate,
     hasBritishSpouse: currentVisa.visaType === 'citizenship',
   };
 }

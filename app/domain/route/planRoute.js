@@ -1,7 +1,6 @@
-import { compareDates } from '../dates';
 import { planCitizenship } from './planCitizenship';
 import { planSettlement } from './planSettlement';
-import { listEntryAbsences } from './visas';
+import { listEntryAbsences, sortVisas } from './visas';
 
 /**
  * The dates of one pathway for one user: the result of calculateEligibility, and:
@@ -11,6 +10,8 @@ import { listEntryAbsences } from './visas';
  * @property {import('../../services/api/schema').SchemaAbsenceRule} rule
  * @property {{ startDate: string }} period For settlement, the result of findQualifyingPeriod.
  * @property {string | null} deadlineDate The last day to apply.
+ * @property {string | null} submittedDate The date of a pending application that it allows.
+ * @property {Outcome | null} [sponsorOutcome] Settlement: the main applicant's, for their partner.
  * @property {boolean} [needsExtension] Settlement: permission ends before applyFromDate.
  * @property {Outcome | null} [settlementOutcome] Citizenship: the settlement that it follows.
  *
@@ -28,9 +29,7 @@ export function planRoute({ application, visas, absences, content, today }) {
     expiryDate: application.visaExpiry,
     firstEntryDate: application.firstEntryDate,
   };
-  const earlierVisas = visas
-    .filter((visa) => visa.startDate < currentVisa.startDate)
-    .sort((left, right) => compareDates(left.startDate, right.startDate));
+  const earlierVisas = sortVisas(visas).filter((visa) => visa.startDate < currentVisa.startDate);
   const visaHistory = [...earlierVisas, currentVisa];
 
   return addStages({

@@ -1,20 +1,16 @@
-import { addMonths, compareDates, getLatestDate, MAX_DATE } from '../dates';
-import { findAbsenceRule, listPathways } from './content';
-import { findDependantPeriod, findQualifyingPeriod } from './qualifyingPeriod';
+import { addMonths, compareDates, getEarliestDate, getLatestDate, MAX_DATE } from '../dates';
+import { listPathways } from './content';
+import { calculateSettlementOutcome } from './settlementOutcome';
 import { createStage } from './stage';
-import { getAssessmentDate } from './submission';
-import {
-  calculateApplicationDeadline,
-  calculatePathwayDeadline,
-} from '../eligibility/calculateApplicationDeadline';
-import { calculateEligibility } from '../eligibility/calculateEligibility';
+import { isPermissionExtended } from './submission';
+import { getNextVisaMonths } from './visas';
 
 /**
  * Returns the settlement Stage, with these fields too:
  * - choices: the pathways that the user can pick.
  * - pathwayOutcomes: the outcome of every pathway, by its key.
  * - closing: the outcome of a closing pathway that can still be met, whatever was picked.
- * - missed: the outcome of a one-off chance whose deadline has passed.
+ * - missed: the outcome of a one-off chance whose deadline has passed, or that was refused.
  * - switchVisa: the assumed future visa, where time on the current one does not count.
  * - permissionEndDate: the expiry of switchVisa, or else of the current visa.
  */
@@ -25,12 +21,17 @@ export function planSettlement(route) {
   const switchVisa = planSwitchVisa(route, pathways[0]);
   const visas = switchVisa ? [...route.visaHistory, switchVisa] : route.visaHistory;
   const outcomes = pathways
-    .map((pathway) => calculateOutcome(route, visas, pathway))
+    .map((pathway) => calculateSettlementOutcome(route, visas, pathway))
     .sort(compareUrgency);
 
   const selectable = outcomes.filter(({ pathway }) => !isClosing(pathway));
   const chosen = selectable.find(({ pathway }) => pathway.key === route.application.pathwayKey);
-  const candidates = chosen ? [chosen] : selectable;
+  const closing = outcomes.filter(
+    (outcome) => isClosing(outcome.pathway) && canMeetClosingDate(outcome),
+  );
+  const picked = chosen ? [chosen] : selectable;
+  const submitted = [...closing, ...picked].filter((outcome) => outcome.submittedDate);
+  const candidates = submitted.length > 0 ? submitted : picked;
   const possible = candidates.filter((outcome) => !outcome.isMissed);
 
   return {
@@ -38,8 +39,7 @@ export function planSettlement(route) {
     choices: pathways.filter((pathway) => !isClosing(pathway)),
     pathwayOutcomes: Object.fromEntries(outcomes.map((outcome) => [outcome.pathway.key, outcome])),
     isPathwayChosen: Boolean(chosen),
-    closing:
-      outcomes.find((outcome) => isClosing(outcome.pathway) && canMeetClosingDate(outcome)) ?? null,
+    closing: closing.find((outcome) => !outcome.submittedDate) ?? null,
     missed: candidates.find((outcome) => outcome.isMissed) ?? null,
     switchVisa,
     permissionEndDate: visas.at(-1).expiryDate,
@@ -47,49 +47,17 @@ export function planSettlement(route) {
 }
 
 function planSwitchVisa(route, { countedVisaTypes }) {
-  const { application, template, currentVisa, sponsorPlan, today } = route;
+  const { application, currentVisa, sponsorPlan, today } = route;
   if (sponsorPlan) return sponsorPlan.settlement?.switchVisa ?? null;
   if (countedVisaTypes.includes(currentVisa.visaType)) return null;
+  const plannedDate = application.switchDate ?? currentVisa.expiryDate;
+  const lastStartDate = isPermissionExtended(route) ? null : currentVisa.expiryDate;
   // A switch that has not been recorded cannot have happened before today.
-  const startDate = getLatestDate(application.switchDate ?? currentVisa.expiryDate, today);
+  const startDate = getLatestDate(getEarliestDate(plannedDate, lastStartDate), today);
   return {
     visaType: countedVisaTypes[0],
     startDate,
-    expiryDate: addMonths(startDate, template.nextVisaMonths),
-  };
-}
-
-function calculateOutcome(route, visas, pathway) {
-  const { application, template, content, currentVisa, sponsorPlan, absences, today } = route;
-  const rule = findAbsenceRule(content, template, pathway);
-  const sponsorOutcome = sponsorPlan?.settlement?.pathwayOutcomes[pathway.key] ?? null;
-  const period = sponsorPlan
-    ? findDependantPeriod(currentVisa, sponsorOutcome?.period)
-    : findQualifyingPeriod(visas, pathway);
-  const eligibility = calculateEligibility({
-    absences,
-    rule,
-    periodStartDate: period.startDate,
-    qualifyingMonths: pathway.qualifyingMonths,
-    earlyApplicationDays: pathway.earlyApplicationDays,
-    notBeforeDate: sponsorOutcome?.eligibilityDate,
-    today,
-  });
-  const { visaStart, visaExpiry } = application;
-  const deadlineInput = { ...eligibility, pathway, visaStart, visaExpiry };
-  const pathwayDeadline = calculatePathwayDeadline(deadlineInput);
-  const isPastDeadline =
-    pathwayDeadline !== null && pathwayDeadline < getAssessmentDate(route, 'settlement');
-
-  return {
-    ...eligibility,
-    pathway,
-    rule,
-    period,
-    sponsorOutcome,
-    deadlineDate: calculateApplicationDeadline(deadlineInput),
-    needsExtension: visas.at(-1).expiryDate < eligibility.applyFromDate,
-    isMissed: isPastDeadline || Boolean(sponsorOutcome?.isMissed),
+    expiryDate: addMonths(startDate, getNextVisaMonths(route)),
   };
 }
 

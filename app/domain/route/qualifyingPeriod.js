@@ -1,4 +1,5 @@
 import { addDays } from '../dates';
+import { hasExpiry } from './visas';
 
 /**
  * Finds where the unbroken run of visas that count for a pathway starts.
@@ -26,13 +27,16 @@ export function findQualifyingPeriod(visas, { countedVisaTypes, periodStartBasis
   };
 }
 
-/** A partner's time counts only while the main applicant's does. sponsorPeriod is optional. */
-export function findDependantPeriod(visa, sponsorPeriod) {
-  const { startDate, firstVisa } =
-    sponsorPeriod?.startDate > visa.startDate
-      ? sponsorPeriod
-      : { startDate: visa.startDate, firstVisa: visa };
-  return { startDate, firstVisa, gap: null, excludedVisa: null };
+/** A partner's time counts only from the day on which the main applicant's does. */
+export function findDependantPeriod(visa, sponsorPlan, pathway) {
+  const period = findQualifyingPeriod([visa], pathway);
+  const sponsorVisas = [...sponsorPlan.visaHistory, sponsorPlan.settlement?.switchVisa].filter(
+    (sponsorVisa) => sponsorVisa && hasExpiry(sponsorVisa.visaType),
+  );
+  if (sponsorVisas.length === 0) return period;
+
+  const { startDate, firstVisa } = findQualifyingPeriod(sponsorVisas, pathway);
+  return startDate > period.startDate ? { ...period, startDate, firstVisa } : period;
 }
 
 /** Returns the days without permission between two visas. Applying before expiry bridges them. */

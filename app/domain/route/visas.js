@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween } from '../dates';
+import { addDays, compareDates, countDaysBetween } from '../dates';
 import { VISA_TYPE_LABELS } from '../labels';
 
 const EXPIRY_WARNING_DAYS = 90;
@@ -11,6 +11,15 @@ export function hasExpiry(visaType) {
 export function getVisaName(visaType) {
   const label = VISA_TYPE_LABELS[visaType];
   return hasExpiry(visaType) ? `${label} visa` : label;
+}
+
+export function sortVisas(visas) {
+  return [...visas].sort((left, right) => compareDates(left.startDate, right.startDate));
+}
+
+/** Returns the assumed length of a visa that a future switch or extension grants. */
+export function getNextVisaMonths({ application, template }) {
+  return application.nextVisaMonths ?? template.nextVisaMonths;
 }
 
 /** A visa is valid through expiryDate, so remainingDayCount is 0 on that day. */

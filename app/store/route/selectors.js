@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { sortDependants } from '../../domain/family/dependants';
 import { SELF_ID } from '../../domain/ids';
 import { buildRoadmap } from '../../domain/roadmap/buildRoadmap';
 import { listRoadmapRecords, trackProgress } from '../../domain/roadmap/progress';
@@ -52,19 +53,22 @@ export const selectDependantPlans = createSelector(
     (state) => selectRecords(state, 'absence'),
   ],
   (mainPlan, dependants, allAbsences) =>
-    (mainPlan ? dependants : []).map((dependant) => {
+    (mainPlan ? sortDependants(dependants) : []).map((dependant) => {
       const absences = allAbsences.filter((absence) => absence.personId === dependant.id);
       return planDependant({ dependant, absences, mainPlan });
     }),
 );
 
 /** Returns the plan of SELF_ID or of a dependant, or null without a route or such a person. */
-export function selectPersonPlan(state, personId) {
+export function selectPersonPlan(state, personId = SELF_ID) {
   if (personId === SELF_ID) return selectPlan(state);
   return selectDependantPlans(state).find(({ dependant }) => dependant.id === personId) ?? null;
 }
 
-const selectPlannedSteps = createSelector([selectPlan], (plan) => (plan ? buildRoadmap(plan) : []));
+const selectPlannedSteps = createSelector(
+  [selectPlan, selectDependantPlans],
+  (plan, dependantPlans) => (plan ? buildRoadmap(plan, dependantPlans) : []),
+);
 
 export const selectRoadmap = createSelector(
   [

@@ -18,3 +18,10 @@ export function updateApplication(fields) {
     dispatch(saveRecord({ ...selectApplication(getState()), ...fields }));
   };
 }
+
+/** A partner with a visa of their own has their own pathway. Everyone else shares one. */
+export function choosePathway({ dependant, sponsorPlan }, pathwayKey) {
+  return dependant && !sponsorPlan
+    ? saveRecord({ ...dependant, pathwayKey })
+    : updateApplication({ pathwayKey });
+}

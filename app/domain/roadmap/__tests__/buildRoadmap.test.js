@@ -62,3 +62,7 @@ test('keeps step ids when the dates change', () => {
 
   expect(listIds({ visaStart: '2024-01-01' })).toEqual(listIds({}));
 });
+
+test('asks to confirm the path before the shorter pathway’s date on a longer visa', () => {
+  expect(listDueDates({ visaExpiry: '2031-01-10' }, 'path_confirmation')).toEqual(['2028-09-10']);
+});

@@ -53,3 +53,15 @@ test('measures a partner’s own trips', () => {
 test('gives a child no stages', () => {
   expect(planPartner({ relationship: 'child', visaStart: null }).nextStage).toBeNull();
 });
+
+test('still excludes time as a student’s dependant after the main applicant settles', () => {
+  const visas = [
+    buildVisa({ visaType: 'student', startDate: '2019-09-01', expiryDate: '2021-07-01' }),
+    buildVisa({ startDate: '2021-06-01', expiryDate: '2026-07-01' }),
+  ];
+  const answers = { visaType: 'ilr', visaStart: '2026-06-20', visas };
+
+  const { settlement } = planPartner({ answers, visaStart: '2019-09-01' });
+
+  expect(settlement.planned.period.startDate).toBe('2021-06-01');
+});

@@ -1,0 +1,32 @@
+import { describeCondition } from '../explanation/summaries';
+import { getShortName } from '../family/dependants';
+import { formatCount, formatDate, formatPence } from '../format';
+import { findPendingSubmission } from '../route/submission';
+
+/** dependant is null for the main applicant. */
+export function getPayerName(dependant) {
+  return dependant ? getShortName(dependant) : 'You';
+}
+
+export function describeCostBasis({ application, settlement }) {
+  return [
+    'At today’s prices.',
+    settlement?.outcomes.length > 1 &&
+      `${describeCondition(settlement.planned)}. A longer path needs more visas.`,
+    findPendingSubmission(application) && 'The application that you submitted is not counted.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function describePaymentDate({ step, date }, today) {
+  if (date === today) return 'Now';
+  if (step.stage) return `From ${formatDate(date)}`;
+  return `${step.isEstimate ? 'Around' : 'By'} ${formatDate(date)}`;
+}
+
+export function describeCharge({ step, fee, yearCount }) {
+  const name = getPayerName(step.dependant);
+  if (yearCount === null) return name;
+  return `${name} · ${formatCount(yearCount, 'year')} at ${formatPence(fee.amountPence)}`;
+}

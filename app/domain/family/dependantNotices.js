@@ -1,0 +1,35 @@
+import { formatDate } from '../format';
+import { isPermissionExtended } from '../route/submission';
+import { hasExpiry } from '../route/visas';
+
+/** @returns {import('../explanation/notices').RouteNotice[]} */
+export function listDependantNotices(plan) {
+  return [findVisaNotice(plan), findPassportNotice(plan.dependant, plan.today)].filter(Boolean);
+}
+
+export function findPassportNotice({ passportExpiry, visaType, visaExpiry }, today) {
+  if (!passportExpiry) return null;
+  if (passportExpiry < today) return { tone: 'danger', text: 'This passport has expired.' };
+  if (hasExpiry(visaType) && passportExpiry < visaExpiry) {
+    return { tone: 'warning', text: 'This passport expires before the visa.' };
+  }
+  return null;
+}
+
+function findVisaNotice(plan) {
+  const { currentVisa, sponsorPlan, today } = plan;
+  if (!currentVisa.expiryDate) return null;
+  if (isPermissionExtended(plan)) {
+    const text = 'If they applied with you, their permission continues until the decision.';
+    return { tone: 'info', text };
+  }
+  if (currentVisa.expiryDate < today) {
+    const text = 'This visa has expired. If they have a new one, update its date.';
+    return { tone: 'danger', text, needsAdvice: true };
+  }
+  if (currentVisa.expiryDate < sponsorPlan?.currentVisa.expiryDate) {
+    const text = `This visa ends before yours. They must apply by ${formatDate(currentVisa.expiryDate)}.`;
+    return { tone: 'warning', text };
+  }
+  return null;
+}

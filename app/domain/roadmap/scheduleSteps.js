@@ -1,0 +1,91 @@
+import { addMonths, getEarliestDate } from '../dates';
+import { deriveId } from '../ids';
+import { findSubmittedDate } from '../route/submission';
+import { getNextVisaMonths } from '../route/visas';
+
+const RENEWAL_KINDS = ['extension', 'path_confirmation'];
+const VISA_KINDS = ['extension', 'switch'];
+
+/** Returns the dated steps of one person's plan, in order. */
+export function scheduleSteps(plan) {
+  const steps = listFixedSteps(plan);
+  for (const renewalStep of listRenewalSteps(plan)) insertByDueDate(steps, renewalStep);
+
+  const nextVisaStep = steps.find((step) => VISA_KINDS.includes(step.kind));
+  return steps.map((step) => ({
+    ...step,
+    id: deriveId(plan.application.id, step.key, step.occurrence),
+    visaMonths: getNextVisaMonths(plan),
+    submittedDate:
+      step === nextVisaStep
+        ? findSubmittedDate(plan.application, ...VISA_KINDS)
+        : (step.stage?.planned.submittedDate ?? null),
+  }));
+}
+
+export function insertByDueDate(steps, newStep) {
+  const laterIndex = steps.findIndex((step) => step.dueDate > newStep.dueDate);
+  steps.splice(laterIndex === -1 ? steps.length : laterIndex, 0, newStep);
+}
+
+function listFixedSteps({ application, template, settlement, citizenship }) {
+  const anchorDates = {
+    visa_start: application.visaStart,
+    visa_expiry: application.visaExpiry,
+    // The application to switch is due by the expiry, even if the new visa starts later.
+    switch_date: getEarliestDate(settlement?.switchVisa?.startDate, application.visaExpiry),
+    settlement_date: settlement?.planned.eligibilityDate,
+    citizenship_date: citizenship?.planned.eligibilityDate,
+  };
+  const stagesByKind = { settlement, citizenship };
+
+  return template.steps
+    .filter((step) => !RENEWAL_KINDS.includes(step.kind) && anchorDates[step.anchor])
+    .map((step) => {
+      const stage = stagesByKind[step.kind] ?? null;
+      const targetDate = addMonths(anchorDates[step.anchor], step.offsetMonths);
+      return {
+        ...step,
+        occurrence: 0,
+        stage,
+        anchorDate: anchorDates[step.anchor],
+        dueDate: getEarliestDate(targetDate, stage?.planned.deadlineDate),
+      };
+    });
+}
+
+/**
+ * Returns an extension for each visa that expires before the planned application, and a path
+ * confirmation where only a longer pathway, which is still possible, would need one more.
+ */
+function listRenewalSteps(plan) {
+  const { application, template, settlement } = plan;
+  if (!settlement?.permissionEndDate) return [];
+  const steps = [];
+  let expiryDate = settlement.permissionEndDate;
+  let occurrence = application.extensionCount;
+
+  function addSteps(kind, anchorDate) {
+    for (const step of template.steps.filter((candidate) => candidate.kind === kind)) {
+      const dueDate = addMonths(anchorDate, step.offsetMonths);
+      steps.push({
+        ...step,
+        occurrence,
+        anchorDate,
+        dueDate,
+        isEstimate: kind === 'extension' && anchorDate !== application.visaExpiry,
+      });
+    }
+  }
+
+  while (expiryDate < settlement.planned.applyFromDate) {
+    addSteps('extension', expiryDate);
+    expiryDate = addMonths(expiryDate, getNextVisaMonths(plan));
+    occurrence++;
+  }
+  if (expiryDate < settlement.outcomes.at(-1).applyFromDate) {
+    // The answer is needed before the shorter pathway's date too, which can be a one-off chance.
+    addSteps('path_confirmation', getEarliestDate(expiryDate, settlement.planned.eligibilityDate));
+  }
+  return steps;
+}

@@ -1,0 +1,108 @@
+/** The record changes that follow from a granted extension, switch, settlement or citizenship. */
+
+import { getVisaTypeResets } from './application';
+import { findTemplate } from './content';
+import { findGap } from './qualifyingPeriod';
+import { NO_SUBMISSION } from './submission';
+import { hasExpiry } from './visas';
+
+/**
+ * @typedef {object} Grant
+ * @property {'extension' | 'switch' | 'settlement' | 'citizenship'} kind
+ * @property {string | null} visaType Read only for a switch.
+ * @property {string} visaStart
+ * @property {string | null} visaExpiry
+ * @property {string | null} firstEntryDate
+ * @property {boolean | null} appliedBeforeExpiry Read only where visaStart leaves a gap.
+ */
+
+export function getGrantedVisaType({ kind, visaType }, currentVisa) {
+  return {
+    extension: currentVisa.visaType,
+    switch: visaType,
+    settlement: 'ilr',
+    citizenship: 'citizenship',
+  }[kind];
+}
+
+export function listSwitchVisaTypes({ content, template }) {
+  return content.templates
+    .filter(({ country, goal }) => country === template.country && goal === template.goal)
+    .map(({ visaType }) => visaType)
+    .filter((visaType) => hasExpiry(visaType) && visaType !== template.visaType);
+}
+
+export function hasGapBefore(visaStart, currentVisa) {
+  return Boolean(
+    visaStart && currentVisa.expiryDate && findGap(currentVisa, { startDate: visaStart }),
+  );
+}
+
+/** Returns the updated application, and the current visa as a new record of the history. */
+export function applyGrant(plan, grant) {
+  const { application, currentVisa } = plan;
+  const grantedVisa = {
+    visaType: getGrantedVisaType(grant, currentVisa),
+    startDate: grant.visaStart,
+    expiryDate: grant.visaExpiry,
+    firstEntryDate: grant.firstEntryDate,
+  };
+  const hasGap = hasGapBefore(grant.visaStart, currentVisa);
+  return {
+    application: {
+      ...replaceCurrentVisa(plan, grantedVisa),
+      extensionCount: application.extensionCount + Number(grant.kind === 'extension'),
+    },
+    earlierVisa: {
+      ...currentVisa,
+      type: 'visa',
+      expiryDate: currentVisa.expiryDate ?? grant.visaStart,
+      appliedBeforeExpiry: hasGap ? grant.appliedBeforeExpiry : null,
+    },
+  };
+}
+
+/** Returns a dependant who received the same grant as the main applicant. */
+export function applyDependantGrant(dependant, grant) {
+  if (grant.kind === 'extension' || grant.kind === 'switch') {
+    return { ...dependant, visaExpiry: grant.visaExpiry };
+  }
+  return {
+    ...dependant,
+    visaType: getGrantedVisaType(grant, dependant),
+    visaStart: grant.visaStart,
+    visaExpiry: null,
+    firstEntryDate: null,
+    residenceStartDate:
+      dependant.residenceStartDate ?? dependant.firstEntryDate ?? dependant.visaStart,
+  };
+}
+
+/** Returns the visa that becomes current again if the last grant is undone, or null. */
+export function findRestorableVisa({ content, template, visaHistory }) {
+  const visa = visaHistory.at(-2);
+  return visa && findTemplate(content, { ...template, visaType: visa.visaType }) ? visa : null;
+}
+
+/** Returns the application with visa, the result of findRestorableVisa, as its current visa. */
+export function revertGrant(plan, visa) {
+  const wasExtension = visa.visaType === plan.currentVisa.visaType;
+  return {
+    ...replaceCurrentVisa(plan, visa),
+    extensionCount: Math.max(0, plan.application.extensionCount - Number(wasExtension)),
+  };
+}
+
+function replaceCurrentVisa({ application, template, content }, visa) {
+  const { visaType, startDate, expiryDate, firstEntryDate } = visa;
+  return {
+    ...application,
+    ...getVisaTypeResets(template.visaType, visaType),
+    ...NO_SUBMISSION,
+    templateId: findTemplate(content, { ...template, visaType }).id,
+    visaStart: startDate,
+    visaExpiry: hasExpiry(visaType) ? expiryDate : null,
+    firstEntryDate: hasExpiry(visaType) ? firstEntryDate : null,
+    switchDate: null,
+  };
+}

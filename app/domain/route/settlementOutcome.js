@@ -1,0 +1,62 @@
+import { getLatestDate, MAX_DATE, MIN_DATE } from '../dates';
+import { findAbsenceRule } from './content';
+import { findDependantPeriod, findQualifyingPeriod } from './qualifyingPeriod';
+import { findSubmittedDate } from './submission';
+import {
+  calculateApplicationDeadline,
+  calculatePathwayDeadline,
+} from '../eligibility/calculateApplicationDeadline';
+import { calculateEligibility } from '../eligibility/calculateEligibility';
+
+/** Returns the Outcome of one settlement pathway. visas ends with the planned switch, if any. */
+export function calculateSettlementOutcome(route, visas, pathway) {
+  const { application, template, content, currentVisa, sponsorPlan, absences, today } = route;
+  const rule = findAbsenceRule(content, template, pathway);
+  const sponsorOutcome = sponsorPlan?.settlement?.pathwayOutcomes[pathway.key] ?? null;
+  const period = sponsorPlan
+    ? findDependantPeriod(currentVisa, sponsorPlan, pathway)
+    : findQualifyingPeriod(visas, pathway);
+  const submittedDate = findSubmittedDate(application, 'settlement');
+  const applicationDate = submittedDate ?? today;
+  const eligibility = calculateEligibility({
+    absences,
+    rule,
+    periodStartDate: period.startDate,
+    qualifyingMonths: pathway.qualifyingMonths,
+    earlyApplicationDays: pathway.earlyApplicationDays,
+    notBeforeDate: sponsorOutcome?.eligibilityDate,
+    today: applicationDate,
+  });
+
+  const deadlineInput = { ...eligibility, ...getHeldVisaDates(route, visas), pathway };
+  const isRefused = isOneOffRefused(pathway, application);
+  const isLate = (calculatePathwayDeadline(deadlineInput) ?? MAX_DATE) < applicationDate;
+  const isMissed = isRefused || isLate || Boolean(sponsorOutcome?.isMissed);
+
+  return {
+    ...eligibility,
+    pathway,
+    rule,
+    period,
+    sponsorOutcome,
+    deadlineDate: calculateApplicationDeadline(deadlineInput),
+    submittedDate: !isMissed && eligibility.applyFromDate <= applicationDate ? submittedDate : null,
+    needsExtension: visas.at(-1).expiryDate < eligibility.applyFromDate,
+    isRefused,
+    isMissed,
+  };
+}
+
+function getHeldVisaDates({ currentVisa, sponsorPlan }, visas) {
+  return {
+    // A partner's startDate is their first visa's. They are taken to renew with their sponsor.
+    visaStart: getLatestDate(currentVisa.startDate, sponsorPlan?.currentVisa.startDate),
+    // The expiry of a visa that must be switched is no deadline for settlement.
+    visaExpiry: visas.at(-1) === currentVisa ? currentVisa.expiryDate : null,
+  };
+}
+
+function isOneOffRefused({ deadlineDays, effectiveStartDate }, { refusedSettlementDate }) {
+  if (deadlineDays === null || !refusedSettlementDate) return false;
+  return refusedSettlementDate >= (effectiveStartDate ?? MIN_DATE);
+}

@@ -1,0 +1,122 @@
+import { buildApplication, buildVisa } from '../../../test/builders';
+import { createEnvironment, createSignedInStore, waitUntilIdle } from '../../../test/environment';
+import { toRouteAnswers } from '../../domain/route/application';
+import { saveRecord } from '../records/thunks';
+import { selectPlan, selectRoadmap, selectStep } from '../route/selectors';
+import { saveRoute } from '../route/thunks';
+import { deleteEarlierVisa, recordGrant, restoreVisa } from '../route/visaThunks';
+
+const EXTENSION = {
+  kind: 'extension',
+  visaType: null,
+  visaStart: '2027-01-01',
+  visaExpiry: '2030-01-01',
+  firstEntryDate: null,
+  appliedBeforeExpiry: null,
+};
+const SWITCH = { ...EXTENSION, kind: 'switch', visaType: 'spouse_partner' };
+const SETTLEMENT = { ...EXTENSION, kind: 'settlement' };
+
+let store;
+afterEach(() => waitUntilIdle(store));
+
+async function createRouteStore(answers, visas = []) {
+  const application = buildApplication({ pathwayKey: 'work_standard', ...answers });
+  store = await createSignedInStore(
+    createEnvironment({ records: [application, ...visas] }).adapters,
+  );
+}
+
+const getPlan = () => selectPlan(store.getState());
+const getPeriodStartDate = () => getPlan().settlement.planned.period.startDate;
+const findStep = (kind) => selectRoadmap(store.getState()).steps.find((step) => step.kind === kind);
+
+function tickRequirement(step) {
+  return store.dispatch(saveRecord({ ...step.requirements[0], done: true, notes: 'Ref 42' }));
+}
+
+test.each([EXTENSION, SWITCH, SETTLEMENT])('$kind keeps ticks and notes', async (grant) => {
+  await createRouteStore();
+  const { id, stepId } = tickRequirement(findStep('extension'));
+
+  store.dispatch(recordGrant(grant));
+
+  expect(selectStep(store.getState(), stepId).requirements).toMatchObject([
+    { id, done: true, notes: 'Ref 42' },
+  ]);
+});
+
+test('an extension that overlaps the old visa keeps the period', async () => {
+  await createRouteStore();
+
+  store.dispatch(recordGrant(EXTENSION));
+
+  expect(getPeriodStartDate()).toBe('2024-01-10');
+});
+
+test('the step for the next extension starts unticked', async () => {
+  await createRouteStore();
+  tickRequirement(findStep('extension'));
+
+  store.dispatch(recordGrant(EXTENSION));
+
+  expect(findStep('extension')).toMatchObject({
+    dueDate: '2030-01-01',
+    readiness: { doneCount: 0 },
+  });
+});
+
+test('undoing an extension restores its step', async () => {
+  await createRouteStore();
+  tickRequirement(findStep('extension'));
+  store.dispatch(recordGrant(EXTENSION));
+
+  store.dispatch(restoreVisa(getPlan().visaHistory[0]));
+
+  expect(findStep('extension')).toMatchObject({
+    dueDate: '2029-01-10',
+    readiness: { doneCount: 1 },
+  });
+});
+
+test('a switch clears the pathway', async () => {
+  await createRouteStore({ visaType: 'family', pathwayKey: 'family_ten_year' });
+
+  store.dispatch(recordGrant(SWITCH));
+
+  expect(getPlan().settlement.isPathwayChosen).toBe(false);
+});
+
+test('correcting the visa type clears a pending application', async () => {
+  await createRouteStore({
+    status: 'submitted',
+    submissionKind: 'settlement',
+    submittedDate: '2027-01-01',
+  });
+
+  store.dispatch(saveRoute({ ...toRouteAnswers(getPlan()), visaType: 'ilr' }));
+
+  expect(getPlan().application.status).toBe('planning');
+});
+
+test('settlement starts the wait for citizenship', async () => {
+  await createRouteStore({ goal: 'citizenship', residenceStartDate: '2020-01-01' });
+
+  store.dispatch(recordGrant(SETTLEMENT));
+
+  expect(getPlan().citizenship.planned.eligibilityDate).toBe('2028-01-01');
+});
+
+test('deleting a visa does not let an earlier gap answer bridge its years', async () => {
+  const firstVisa = buildVisa({
+    startDate: '2019-01-01',
+    expiryDate: '2021-01-01',
+    appliedBeforeExpiry: true,
+  });
+  const secondVisa = buildVisa({ startDate: '2021-02-01', expiryDate: '2024-02-01' });
+  await createRouteStore({}, [firstVisa, secondVisa]);
+
+  store.dispatch(deleteEarlierVisa(secondVisa));
+
+  expect(getPeriodStartDate()).toBe('2024-01-10');
+});

@@ -1,14 +1,22 @@
+import { APPLICATION_SCREENS } from '../screens/application';
 import { CHECKLIST_SCREENS } from '../screens/checklist';
+import { COSTS_SCREENS } from '../screens/costs';
 import { ELIGIBILITY_SCREENS } from '../screens/eligibility';
+import { FAMILY_SCREENS } from '../screens/family';
 import { MORE_SCREENS } from '../screens/more';
 import { ONBOARDING_SCREENS } from '../screens/onboarding';
 import { PAYWALL_SCREENS } from '../screens/paywall';
+import { VISA_SCREENS } from '../screens/visas';
 
 /** The screens that open over the tabs. Each area lists its own in its index.js. */
 export const STACK_SCREENS = [
+  ...APPLICATION_SCREENS,
   ...CHECKLIST_SCREENS,
+  ...COSTS_SCREENS,
   ...ELIGIBILITY_SCREENS,
+  ...FAMILY_SCREENS,
   ...MORE_SCREENS,
   ...ONBOARDING_SCREENS,
   ...PAYWALL_SCREENS,
+  ...VISA_SCREENS,
 ];

@@ -12,3 +12,7 @@ export function limitLength(maxLength) {
 export function requireText(message, maxLength) {
   return { ...limitLength(maxLength), validate: (text) => Boolean(text?.trim()) || message };
 }
+
+export function requireDate(validate) {
+  return { required: 'Choose the date.', validate };
+}

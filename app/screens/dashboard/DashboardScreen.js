@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 import { XStack } from 'tamagui';
 
 import { AbsenceTile } from './AbsenceTile';
+import { ExpiredVisaCard } from './ExpiredVisaCard';
 import { NextStepsCard } from './NextStepsCard';
 import { PossibleDatesCard } from './PossibleDatesCard';
 import { ReadinessTile } from './ReadinessTile';
@@ -12,7 +13,9 @@ import { ScreenTitle } from '../../components/ScreenTitle';
 import { GoalReachedState } from '../../components/states/GoalReachedState';
 import { NoRouteState } from '../../components/states/NoRouteState';
 import { SyncBanner } from '../../components/sync/SyncBanner';
+import { isVisaExpired, listStatusNotices } from '../../domain/explanation/applicationStatus';
 import { listDeadlineNotices } from '../../domain/explanation/notices';
+import { findPendingSubmission } from '../../domain/route/submission';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectPlan } from '../../store/route/selectors';
 
@@ -40,6 +43,8 @@ function RouteOverview({ plan }) {
   return (
     <>
       <StatusHero plan={plan} />
+      <RouteNotices notices={listStatusNotices(plan)} />
+      {isVisaExpired(plan) && !findPendingSubmission(plan.application) && <ExpiredVisaCard />}
       <RouteNotices notices={listDeadlineNotices(plan)} />
       <NextStepsCard plan={plan} />
       {plan.nextStage.outcomes.length > 1 && <PossibleDatesCard plan={plan} />}

@@ -13,6 +13,7 @@ import { describeApplicationWindow, describeStepTiming } from '../../domain/expl
 import { formatDate } from '../../domain/format';
 import { useOpenStep } from '../../hooks/useOpenStep';
 import { selectRoadmap } from '../../store/route/selectors';
+import { ApplicationStatusRow } from '../application/ApplicationStatusRow';
 
 /** The next step, followed by the eligibility dates once only one of each is possible. */
 export function NextStepsCard({ plan }) {
@@ -43,6 +44,7 @@ export function NextStepsCard({ plan }) {
           onPress={() => navigation.navigate('Eligibility', { stage: 'citizenship' })}
         />
       )}
+      <ApplicationStatusRow application={plan.application} />
     </ListCard>
   );
 }

@@ -1,10 +1,12 @@
 import { CircleAlert } from '@tamagui/lucide-icons/icons/CircleAlert';
 import { Clock } from '@tamagui/lucide-icons/icons/Clock';
+import { Hourglass } from '@tamagui/lucide-icons/icons/Hourglass';
 import { ShieldCheck } from '@tamagui/lucide-icons/icons/ShieldCheck';
 
 import { CountdownHero } from './CountdownHero';
 import { countDaysBetween } from '../../domain/dates';
 import { formatDate } from '../../domain/format';
+import { findSubmittedDate, isPermissionExtended } from '../../domain/route/submission';
 import { calculateExpiryCountdown, getVisaName } from '../../domain/route/visas';
 
 const EXPIRY_APPEARANCES = {
@@ -14,6 +16,7 @@ const EXPIRY_APPEARANCES = {
   expired: { tone: 'danger', chip: { label: 'Expired', icon: CircleAlert } },
 };
 const NO_EXPIRY_CHIP = { label: 'No expiry', icon: ShieldCheck };
+const PENDING_CHIP = { label: 'Decision pending', icon: Hourglass };
 
 /** Counts down to the visa's expiry or, for a status without one, to the next milestone. */
 export function StatusHero({ plan }) {
@@ -21,7 +24,18 @@ export function StatusHero({ plan }) {
   return <CountdownHero title={getVisaName(plan.currentVisa.visaType)} {...content} />;
 }
 
-function describeVisa({ currentVisa, today }) {
+function describeExtendedPermission({ application, currentVisa }) {
+  return {
+    chip: PENDING_CHIP,
+    headline: 'Permission continues',
+    startLabel: `You applied on ${formatDate(application.submittedDate)}, so you can stay past ${formatDate(currentVisa.expiryDate)} while you wait for the decision.`,
+  };
+}
+
+function describeVisa(plan) {
+  if (isPermissionExtended(plan)) return describeExtendedPermission(plan);
+
+  const { currentVisa, today } = plan;
   const { status, remainingDayCount, elapsedFraction } = calculateExpiryCountdown(
     currentVisa,
     today,
@@ -30,18 +44,21 @@ function describeVisa({ currentVisa, today }) {
   return {
     ...EXPIRY_APPEARANCES[status],
     dayCount: Math.abs(remainingDayCount),
-    dayCountSuffix: isExpired ? 'ago' : 'left',
+    dayCountSuffix: isExpired ? 'since it expired' : 'left',
     percent: elapsedFraction * 100,
     startLabel: `${currentVisa.startDate > today ? 'Starts' : 'Started'} ${formatDate(currentVisa.startDate)}`,
     endLabel: `${isExpired ? 'Expired' : 'Expires'} ${formatDate(currentVisa.expiryDate)}`,
   };
 }
 
-function describePermanentStatus({ currentVisa, citizenship, today }) {
+function describePermanentStatus({ application, currentVisa, citizenship, today }) {
   const content = {
     chip: NO_EXPIRY_CHIP,
     startLabel: `Granted ${formatDate(currentVisa.startDate)}`,
   };
+  if (findSubmittedDate(application, 'citizenship')) {
+    return { ...content, chip: PENDING_CHIP, headline: 'Applied for citizenship' };
+  }
   if (!citizenship)
     return { ...content, headline: currentVisa.visaType === 'ilr' ? 'Settled' : 'Citizen' };
 

@@ -3,15 +3,19 @@ import { YStack } from 'tamagui';
 import { Assumptions } from '../../components/Assumptions';
 import { HeroCard } from '../../components/HeroCard';
 import { Text } from '../../components/Text';
+import { getPronouns } from '../../domain/explanation/pronouns';
 import { describeApplicationWindow, describeCondition } from '../../domain/explanation/summaries';
+import { getShortName } from '../../domain/family/dependants';
 import { formatDate } from '../../domain/format';
 
 export function EligibilityHero({ stage, plan }) {
   const { outcomes, planned } = stage;
+  const subject = plan.dependant ? `${getShortName(plan.dependant)} is eligible` : 'Eligible';
+  const { Your, your } = getPronouns(plan);
   return (
     <HeroCard tone={planned.restartDate ? 'danger' : 'primary'}>
       <Text variant="strong" color="$onHero">
-        Eligible for {planned.pathway.stage} on
+        {subject} for {planned.pathway.stage} on
       </Text>
       {outcomes.map((outcome) => (
         <YStack key={outcome.eligibilityDate}>
@@ -28,7 +32,7 @@ export function EligibilityHero({ stage, plan }) {
           </Text>
           {outcome.restartDate && (
             <Text variant="caption" color="$onHero">
-              Your days away go over the limit, so your time restarts.
+              {Your} days away go over the limit, so {your} time restarts.
             </Text>
           )}
         </YStack>

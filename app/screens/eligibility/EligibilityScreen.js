@@ -11,15 +11,16 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { GoalReachedState } from '../../components/states/GoalReachedState';
 import { NoRouteState } from '../../components/states/NoRouteState';
 import { listDeadlineNotices } from '../../domain/explanation/notices';
-import { selectPlan } from '../../store/route/selectors';
+import { selectPersonPlan } from '../../store/route/selectors';
 
 const STAGE_OPTIONS = [
   { value: 'settlement', label: 'Settlement' },
   { value: 'citizenship', label: 'Citizenship' },
 ];
 
+/** Explains the dates of the main applicant, or of the partner in the `personId` parameter. */
 export function EligibilityScreen({ route }) {
-  const plan = useSelector(selectPlan);
+  const plan = useSelector((state) => selectPersonPlan(state, route.params?.personId));
   const [stageName, setStageName] = useState(route.params?.stage ?? 'settlement');
   if (!plan?.nextStage) {
     return (

@@ -7,9 +7,10 @@ import { ChoiceField } from '../../components/forms/ChoiceField';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { SourceLink } from '../../components/SourceLink';
+import { getShortName } from '../../domain/family/dependants';
 import { formatDate, formatMonths } from '../../domain/format';
-import { selectPlan } from '../../store/route/selectors';
-import { updateApplication } from '../../store/route/thunks';
+import { selectPersonPlan } from '../../store/route/selectors';
+import { choosePathway } from '../../store/route/thunks';
 
 const UNDECIDED_OPTION = {
   value: null,
@@ -17,9 +18,9 @@ const UNDECIDED_OPTION = {
   description: 'Show me each possible date',
 };
 
-export function PathwayScreen({ navigation }) {
+export function PathwayScreen({ navigation, route }) {
   const dispatch = useDispatch();
-  const plan = useSelector(selectPlan);
+  const plan = useSelector((state) => selectPersonPlan(state, route.params?.personId));
   const { choices = [], isPathwayChosen } = plan?.settlement ?? {};
   const [pathwayKey, setPathwayKey] = useState(
     isPathwayChosen ? plan.application.pathwayKey : null,
@@ -31,16 +32,18 @@ export function PathwayScreen({ navigation }) {
     description,
     badge: <Chip tone="info" label={formatMonths(qualifyingMonths)} />,
   }));
+  const { dependant } = plan?.sponsorPlan ?? plan ?? {};
+  const subject = dependant ? getShortName(dependant) : 'you';
   const citedPathway = choices.find(({ key }) => key === pathwayKey) ?? choices[0];
 
   function savePathway() {
-    dispatch(updateApplication({ pathwayKey }));
+    dispatch(choosePathway(plan, pathwayKey));
     navigation.goBack();
   }
 
   return (
     <Screen footer={<Button label="Save" disabled={!plan} onPress={savePathway} />}>
-      <ScreenTitle title="Which describes you?" subtitle={describeQuestion(choices[0])} />
+      <ScreenTitle title={`Which describes ${subject}?`} subtitle={describeQuestion(choices[0])} />
       <ChoiceField
         label="Your path"
         options={[...options, UNDECIDED_OPTION]}

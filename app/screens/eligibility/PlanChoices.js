@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { IdCard } from '@tamagui/lucide-icons/icons/IdCard';
 import { Signpost } from '@tamagui/lucide-icons/icons/Signpost';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
@@ -16,17 +17,25 @@ export function PlanChoices({ plan }) {
   const chosenPathway = choices.find(({ key }) => key === plan.application.pathwayKey);
   return (
     <>
-      {choices.length > 1 && (
-        <ListCard>
+      <ListCard>
+        {choices.length > 1 && (
           <ListRow
             icon={Signpost}
             title="Your path"
             subtitle={chosenPathway?.title ?? 'Not sure yet. Find out which is yours'}
-            onPress={() => navigation.navigate('Pathway')}
+            onPress={() => navigation.navigate('Pathway', { personId: plan.dependant?.id })}
           />
-        </ListCard>
-      )}
-      {switchVisa && <SwitchDateField plan={plan} />}
+        )}
+        {!plan.dependant && (
+          <ListRow
+            icon={IdCard}
+            title="Your earlier visas"
+            subtitle="Time on them can count too"
+            onPress={() => navigation.navigate('VisaHistory')}
+          />
+        )}
+      </ListCard>
+      {switchVisa && !plan.dependant && <SwitchDateField plan={plan} />}
     </>
   );
 }
@@ -36,7 +45,7 @@ function SwitchDateField({ plan }) {
   const [error, setError] = useState();
 
   function changeSwitchDate(switchDate) {
-    const message = validateSwitchDate(switchDate, plan.application, plan.today);
+    const message = validateSwitchDate(switchDate, plan);
     setError(message);
     if (!message) dispatch(updateApplication({ switchDate }));
   }

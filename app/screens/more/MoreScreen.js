@@ -13,6 +13,8 @@ import { SyncBanner } from '../../components/sync/SyncBanner';
 import { describePlan } from '../../domain/premium';
 import { selectToday } from '../../store/device/slice';
 import { selectProfile } from '../../store/session/slice';
+import { FamilyRow } from '../family/FamilyRow';
+import { VisaHistoryRow } from '../visas/VisaHistoryRow';
 
 export function MoreScreen({ navigation }) {
   const profile = useSelector(selectProfile);
@@ -28,6 +30,10 @@ export function MoreScreen({ navigation }) {
           subtitle={describePlan(profile, today)}
           onPress={() => navigation.navigate('Paywall')}
         />
+      </ListCard>
+      <ListCard>
+        <FamilyRow />
+        <VisaHistoryRow />
       </ListCard>
       <ListCard>
         <ListRow

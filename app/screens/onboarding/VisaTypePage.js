@@ -1,3 +1,4 @@
+import { NewVisaNotice } from './NewVisaNotice';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { FormField } from '../../components/forms/FormField';
 import { Notice } from '../../components/Notice';
@@ -26,6 +27,7 @@ export function VisaTypePage() {
         title="What do you hold now?"
         subtitle="Your eVisa shows the name of your visa or status."
       />
+      <NewVisaNotice />
       <FormField
         component={ChoiceField}
         name="visaType"

@@ -19,6 +19,7 @@ import { describeRoute } from '../../domain/explanation/summaries';
 import { useOpenStep } from '../../hooks/useOpenStep';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectPlan, selectRoadmap } from '../../store/route/selectors';
+import { CostsCard } from '../costs/CostsCard';
 
 export function RoadmapScreen() {
   const plan = useSelector(selectPlan);
@@ -36,7 +37,7 @@ export function RoadmapScreen() {
 
 function Timeline({ plan }) {
   const { steps } = useSelector(selectRoadmap);
-  if (!plan.nextStage) return <GoalReachedState visaType={plan.currentVisa.visaType} />;
+  if (steps.length === 0) return <GoalReachedState visaType={plan.currentVisa.visaType} />;
   return (
     <>
       <RouteNotices notices={listDeadlineNotices(plan)} />
@@ -52,6 +53,7 @@ function Timeline({ plan }) {
         ))}
       </YStack>
       <Assumptions plan={plan} textAlign="center" />
+      <CostsCard />
     </>
   );
 }
@@ -61,7 +63,7 @@ function RetiredSteps() {
   const openStep = useOpenStep();
   if (retiredSteps.length === 0) return null;
   return (
-    <Section title="No longer on your route">
+    <Section title="Earlier steps">
       <ListCard>
         {retiredSteps.map((step) => (
           <ListRow

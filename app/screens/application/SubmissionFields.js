@@ -1,0 +1,43 @@
+import { DateField } from '../../components/forms/DateField';
+import { FormField } from '../../components/forms/FormField';
+import { requireDate } from '../../components/forms/rules';
+import { SelectField } from '../../components/forms/SelectField';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { SUBMISSION_KIND_LABELS } from '../../domain/explanation/applicationStatus';
+import { pickLabels } from '../../domain/labels';
+import { listSubmissionKinds } from '../../domain/route/submission';
+import { validateSubmittedDate } from '../../domain/route/validation';
+
+const DECISION_OPTIONS = [
+  { value: 'granted', label: 'Granted' },
+  { value: 'refused', label: 'Refused' },
+];
+
+/** What was sent and when. A grant has a form of its own, so it needs neither. */
+export function SubmissionFields({ plan, isDecided, isGranted }) {
+  const kinds = listSubmissionKinds(plan.currentVisa.visaType);
+  return (
+    <>
+      {isDecided && (
+        <FormField component={SegmentedControl} name="decision" options={DECISION_OPTIONS} />
+      )}
+      {!isGranted && (
+        <>
+          <FormField
+            component={SelectField}
+            name="submissionKind"
+            label="Applied for"
+            optionLabels={pickLabels(SUBMISSION_KIND_LABELS, kinds)}
+          />
+          <FormField
+            component={DateField}
+            name="submittedDate"
+            rules={requireDate((date) => validateSubmittedDate(date, plan))}
+            label="Date submitted"
+            hint="The day you sent the online form and paid."
+          />
+        </>
+      )}
+    </>
+  );
+}

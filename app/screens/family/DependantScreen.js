@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { DependantVisaFields } from './DependantVisaFields';
+import { IdentityFields } from './IdentityFields';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { DeleteButton } from '../../components/DeleteButton';
+import { FormExitGuard } from '../../components/forms/FormExitGuard';
+import { FormField } from '../../components/forms/FormField';
+import { SwitchField } from '../../components/forms/SwitchField';
+import { Screen } from '../../components/Screen';
+import { NEW_DEPENDANT, toDependant } from '../../domain/family/dependantForm';
+import { useEditedRecord } from '../../hooks/useEditedRecord';
+import { deleteDependant, saveDependant } from '../../store/family/thunks';
+import { selectIsPremium } from '../../store/session/slice';
+
+/** Edits the dependant dependantId, or adds one. */
+export function DependantScreen({ route, plan }) {
+  const { record, isDeleted } = useEditedRecord('dependant', route.params?.dependantId);
+  return isDeleted ? null : <DependantForm dependant={record ?? NEW_DEPENDANT} mainPlan={plan} />;
+}
+
+function DependantForm({ dependant, mainPlan }) {
+  const { application, today } = mainPlan;
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const isPremium = useSelector(selectIsPremium);
+  const form = useForm({
+    defaultValues: {
+      ...dependant,
+      isIncluded: !dependant.id || application.dependantIds.includes(dependant.id),
+    },
+  });
+
+  const submitForm = form.handleSubmit(({ isIncluded, ...values }) => {
+    dispatch(saveDependant(toDependant(values), { isIncluded }));
+  });
+  const openPaywall = () => navigation.navigate('Paywall');
+
+  return (
+    <Screen footer={<Button label="Save" onPress={isPremium ? submitForm : openPaywall} />}>
+      <FormProvider {...form}>
+        <IdentityFields today={today} />
+        <DependantVisaFields goal={application.goal} today={today} />
+        <ListCard>
+          <FormField
+            component={SwitchField}
+            name="isIncluded"
+            label="Include in application"
+            hint="Adds their documents to your checklists, and their fees to your costs."
+          />
+        </ListCard>
+      </FormProvider>
+      {dependant.id && (
+        <DeleteButton
+          label="Delete family member"
+          consequence="Their details and trips are deleted. Ticks, notes and files in your checklists are kept. You cannot undo this."
+          onDelete={() => dispatch(deleteDependant(dependant))}
+        />
+      )}
+      <FormExitGuard control={form.control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildApplication, buildDependant } from '../../../../test/builders';
+import { fillField, openTab, pressButton, renderApp } from '../../../../test/renderApp';
+
+async function renderFamily({ dependants = [], premiumTier = 'lifetime' } = {}) {
+  await renderApp({
+    premiumTier,
+    records: [buildApplication(), ...dependants],
+  });
+  await openTab('More');
+  await pressButton(/^Family/);
+}
+
+test('is locked for a free user', async () => {
+  await renderFamily({ premiumTier: 'free' });
+
+  expect(screen.getByRole('button', { name: 'See Premium' })).toBeOnTheScreen();
+});
+
+test('masks the passport number', async () => {
+  await renderFamily({ dependants: [buildDependant()] });
+
+  expect(screen.getByText('Passport ••••4821')).toBeOnTheScreen();
+});
+
+test('warns when the passport expires before the visa', async () => {
+  await renderFamily({ dependants: [buildDependant({ passportExpiry: '2028-06-02' })] });
+
+  expect(screen.getByText('This passport expires before the visa.')).toBeOnTheScreen();
+});
+
+test('refuses a short passport number', async () => {
+  await renderFamily();
+  await pressButton('Add a family member');
+
+  await fillField('Passport number', 'AB123');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter 6 to 12 letters or numbers.')).toBeOnTheScreen();
+});
+
+test('deletes a dependant after premium has lapsed', async () => {
+  await renderFamily({ dependants: [buildDependant()], premiumTier: 'free' });
+  await pressButton(/Amara Okafor/);
+
+  await pressButton('Delete family member');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Your family in one account')).toBeOnTheScreen();
+});

@@ -20,6 +20,7 @@ pub mod purchases;
 pub mod rate_limit;
 pub mod records;
 pub mod reminders;
+pub mod restore;
 pub mod scheduler;
 pub mod state;
 pub mod storage;

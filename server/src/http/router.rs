@@ -18,6 +18,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::live::build_router())
         .merge(crate::purchases::build_router())
         .merge(crate::records::build_router())
+        .merge(crate::restore::build_router())
 }
 
 pub fn build_openapi() -> utoipa::openapi::OpenApi {

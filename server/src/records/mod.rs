@@ -13,7 +13,7 @@ use utoipa_axum::router::OpenApiRouter;
 pub use registry::{Record, RecordType, StoredRecord};
 pub use scope::AccountScope;
 pub use version::{RecordVersion, VersionedRecord};
-pub use writer::RecordWriter;
+pub use writer::{RecordWriter, validate_record_count};
 
 use crate::state::AppState;
 

@@ -106,17 +106,20 @@ impl RecordWriter {
         .fetch_one(&mut *self.scope.transaction)
         .await?
         .unsigned_abs();
-
-        if record_count > MAX_RECORDS_PER_ACCOUNT {
-            return Err(ApiError::LimitExceeded {
-                code: "record_limit_exceeded",
-                parameter: "record_count",
-                value: record_count,
-                limit: MAX_RECORDS_PER_ACCOUNT,
-            });
-        }
-        Ok(())
+        validate_record_count(record_count)
     }
+}
+
+pub fn validate_record_count(record_count: u64) -> ApiResult<()> {
+    if record_count > MAX_RECORDS_PER_ACCOUNT {
+        return Err(ApiError::LimitExceeded {
+            code: "record_limit_exceeded",
+            parameter: "record_count",
+            value: record_count,
+            limit: MAX_RECORDS_PER_ACCOUNT,
+        });
+    }
+    Ok(())
 }
 
 fn validate_updated_at(updated_at: OffsetDateTime) -> ApiResult<()> {

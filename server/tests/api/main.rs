@@ -13,6 +13,7 @@ mod purchases;
 mod record_validation;
 mod records;
 mod reminders;
+mod restore;
 mod sessions;
 mod sign_in;
 mod smtp;

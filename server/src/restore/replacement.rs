@@ -1,0 +1,96 @@
+use std::cmp::Reverse;
+
+use time::OffsetDateTime;
+use uuid::Uuid;
+
+use crate::{
+    error::ApiResult,
+    records::{AccountScope, Record, RecordType},
+};
+
+/// `scope` must belong to a `RecordWriter`, which locks the account and advances its revision.
+pub async fn replace_records(scope: &mut AccountScope, mut records: Vec<Record>) -> ApiResult<()> {
+    // Phones compare edit times in whole milliseconds.
+    let restored_at = OffsetDateTime::now_utc().truncate_to_millisecond();
+    suppress_past_reminders(scope, &records, restored_at).await?;
+    // Updating in place would check each restored trip or file against rows that are yet to go.
+    delete_all_records(scope, restored_at).await?;
+
+    insert_versions(scope, &records, restored_at).await?;
+    records.sort_by_key(Record::record_type);
+    for record in &records {
+        record.upsert_row(scope).await?;
+    }
+    Ok(())
+}
+
+/// Records a delivery for each past reminder that the account lacks, so that it is not sent late.
+async fn suppress_past_reminders(
+    scope: &mut AccountScope,
+    records: &[Record],
+    restored_at: OffsetDateTime,
+) -> ApiResult<()> {
+    let reminder_ids: Vec<Uuid> = records
+        .iter()
+        .filter(|record| matches!(record, Record::Reminder(reminder) if reminder.fire_at <= restored_at))
+        .map(Record::id)
+        .collect();
+    sqlx::query!(
+        "INSERT INTO reminder_deliveries (account_id, reminder_id)
+         SELECT $1::uuid, unnest($2::uuid[]) EXCEPT SELECT account_id, id FROM reminders WHERE account_id = $1
+         ON CONFLICT DO NOTHING",
+        scope.account_id,
+        &reminder_ids,
+    )
+    .execute(&mut *scope.transaction)
+    .await?;
+    Ok(())
+}
+
+/// Leaves each record a tombstone that is later than its last edit, even one stamped in the future.
+async fn delete_all_records(
+    scope: &mut AccountScope,
+    restored_at: OffsetDateTime,
+) -> ApiResult<()> {
+    let mut versions = sqlx::query!(
+        r#"UPDATE record_versions
+           SET revision = (SELECT revision FROM accounts WHERE id = $1),
+               updated_at = greatest($2, updated_at + interval '1 millisecond')
+           WHERE account_id = $1
+           RETURNING record_type AS "record_type: RecordType", id, deleted"#,
+        scope.account_id,
+        restored_at,
+    )
+    .fetch_all(&mut *scope.transaction)
+    .await?;
+
+    versions.retain(|version| !version.deleted);
+    versions.sort_by_key(|version| Reverse(version.record_type));
+    for version in versions {
+        version.record_type.delete_row(scope, version.id).await?;
+    }
+    Ok(())
+}
+
+/// A record that has a tombstone takes over that tombstone's edit time.
+async fn insert_versions(
+    scope: &mut AccountScope,
+    records: &[Record],
+    restored_at: OffsetDateTime,
+) -> ApiResult<()> {
+    let record_types: Vec<RecordType> = records.iter().map(Record::record_type).collect();
+    let ids: Vec<Uuid> = records.iter().map(Record::id).collect();
+    sqlx::query!(
+        "INSERT INTO record_versions (account_id, record_type, id, revision, updated_at)
+         SELECT $1, restored.record_type, restored.id, (SELECT revision FROM accounts WHERE id = $1), $4
+         FROM unnest($2::text[], $3::uuid[]) AS restored (record_type, id)
+         ON CONFLICT (account_id, record_type, id) DO UPDATE SET deleted = false",
+        scope.account_id,
+        record_types as _,
+        &ids,
+        restored_at,
+    )
+    .execute(&mut *scope.transaction)
+    .await?;
+    Ok(())
+}

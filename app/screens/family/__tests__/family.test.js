@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { buildApplication, buildDependant } from '../../../../test/builders';
 import { fillField, openTab, pressButton, renderApp } from '../../../../test/renderApp';
 
-async function renderFamily({ dependants = [], premiumTier = 'lifetime' } = {}) {
+async function renderFamily({ dependants = [], isPremium = true } = {}) {
   await renderApp({
-    premiumTier,
+    isPremium,
     records: [buildApplication(), ...dependants],
   });
   await openTab('More');
@@ -13,7 +13,7 @@ async function renderFamily({ dependants = [], premiumTier = 'lifetime' } = {}) 
 }
 
 test('is locked for a free user', async () => {
-  await renderFamily({ premiumTier: 'free' });
+  await renderFamily({ isPremium: false });
 
   expect(screen.getByRole('button', { name: 'See Premium' })).toBeOnTheScreen();
 });
@@ -41,7 +41,7 @@ test('refuses a short passport number', async () => {
 });
 
 test('deletes a dependant after premium has lapsed', async () => {
-  await renderFamily({ dependants: [buildDependant()], premiumTier: 'free' });
+  await renderFamily({ dependants: [buildDependant()], isPremium: false });
   await pressButton(/Amara Okafor/);
 
   await pressButton('Delete family member');

@@ -2,6 +2,7 @@ import { addMonths, countDaysBetween, getLatestDate } from '../dates';
 import { formatCount, formatDate, formatDateRange, formatMonths } from '../format';
 import { getPronouns } from './pronouns';
 import { describeCondition } from './summaries';
+import { getAssessmentDate } from '../route/submission';
 import { getVisaName } from '../route/visas';
 
 /** Explains an outcome step by step, as rows of { title, detail, value }. */
@@ -84,7 +85,7 @@ function listCitizenshipRows(outcome, plan, areAbsencesChecked) {
   const { pathway, rule, period, baseDate, eligibilityDate, settledDate, settlementOutcome } =
     outcome;
   const delayDayCount = countDaysBetween(
-    getLatestDate(baseDate, outcome.applicationDate),
+    getLatestDate(baseDate, getAssessmentDate(plan, 'citizenship')),
     eligibilityDate,
   );
   const limits = `At most ${rule.maxTotalDays} days away, ${rule.finalYearMax} in the last year, and in the UK on the period’s first day`;

@@ -1,7 +1,7 @@
 import { addMonths, getLatestDate } from '../dates';
 import { findAbsenceRule, listPathways } from './content';
 import { createStage } from './stage';
-import { findSubmittedDate } from './submission';
+import { findSubmittedDate, getAssessmentDate } from './submission';
 import { calculateEligibility } from '../eligibility/calculateEligibility';
 
 /** Returns the citizenship Stage. settlement is null for a user who already has ILR. */
@@ -27,7 +27,6 @@ function calculateOutcome(route, pathway, settlementOutcome) {
     ? getLatestDate(settlementOutcome.eligibilityDate, today)
     : application.visaStart;
   const submittedDate = findSubmittedDate(application, 'citizenship');
-  const applicationDate = submittedDate ?? today;
 
   const eligibility = calculateEligibility({
     absences,
@@ -36,14 +35,13 @@ function calculateOutcome(route, pathway, settlementOutcome) {
     qualifyingMonths: pathway.qualifyingMonths,
     earlyApplicationDays: pathway.earlyApplicationDays,
     notBeforeDate: addMonths(settledDate, pathway.waitMonths),
-    today: applicationDate,
+    today: getAssessmentDate(route, 'citizenship'),
   });
   return {
     ...eligibility,
     pathway,
     rule,
     period,
-    applicationDate,
     deadlineDate: null,
     submittedDate: eligibility.applyFromDate === submittedDate ? submittedDate : null,
     settledDate,

@@ -1,7 +1,7 @@
 import { getLatestDate, MAX_DATE, MIN_DATE } from '../dates';
 import { findAbsenceRule } from './content';
 import { findDependantPeriod, findQualifyingPeriod } from './qualifyingPeriod';
-import { findSubmittedDate } from './submission';
+import { findSubmittedDate, getAssessmentDate } from './submission';
 import {
   calculateApplicationDeadline,
   calculatePathwayDeadline,
@@ -10,14 +10,14 @@ import { calculateEligibility } from '../eligibility/calculateEligibility';
 
 /** Returns the Outcome of one settlement pathway. visas ends with the planned switch, if any. */
 export function calculateSettlementOutcome(route, visas, pathway) {
-  const { application, template, content, currentVisa, sponsorPlan, absences, today } = route;
+  const { application, template, content, currentVisa, sponsorPlan, absences } = route;
   const rule = findAbsenceRule(content, template, pathway);
   const sponsorOutcome = sponsorPlan?.settlement?.pathwayOutcomes[pathway.key] ?? null;
   const period = sponsorPlan
     ? findDependantPeriod(currentVisa, sponsorPlan, pathway)
     : findQualifyingPeriod(visas, pathway);
   const submittedDate = findSubmittedDate(application, 'settlement');
-  const applicationDate = submittedDate ?? today;
+  const assessmentDate = getAssessmentDate(route, 'settlement');
   const eligibility = calculateEligibility({
     absences,
     rule,
@@ -25,12 +25,12 @@ export function calculateSettlementOutcome(route, visas, pathway) {
     qualifyingMonths: pathway.qualifyingMonths,
     earlyApplicationDays: pathway.earlyApplicationDays,
     notBeforeDate: sponsorOutcome?.eligibilityDate,
-    today: applicationDate,
+    today: assessmentDate,
   });
 
   const deadlineInput = { ...eligibility, ...getHeldVisaDates(route, visas), pathway };
   const isRefused = isOneOffRefused(pathway, application);
-  const isLate = (calculatePathwayDeadline(deadlineInput) ?? MAX_DATE) < applicationDate;
+  const isLate = (calculatePathwayDeadline(deadlineInput) ?? MAX_DATE) < assessmentDate;
   const isMissed = isRefused || isLate || Boolean(sponsorOutcome?.isMissed);
 
   return {
@@ -40,7 +40,7 @@ export function calculateSettlementOutcome(route, visas, pathway) {
     period,
     sponsorOutcome,
     deadlineDate: calculateApplicationDeadline(deadlineInput),
-    submittedDate: !isMissed && eligibility.applyFromDate <= applicationDate ? submittedDate : null,
+    submittedDate: !isMissed && eligibility.applyFromDate <= assessmentDate ? submittedDate : null,
     needsExtension: visas.at(-1).expiryDate < eligibility.applyFromDate,
     isRefused,
     isMissed,

@@ -16,6 +16,11 @@ export function findSubmittedDate(application, ...kinds) {
   return kinds.includes(submission?.kind) ? submission.date : null;
 }
 
+/** Returns the day on which a stage's rules are tested: its pending application's, or today. */
+export function getAssessmentDate({ application, today }, stageName) {
+  return findSubmittedDate(application, stageName) ?? today;
+}
+
 /** Whether a pending application keeps the visa valid past its expiry. Naturalisation never does. */
 export function isPermissionExtended({ application, currentVisa }) {
   const submittedDate = findSubmittedDate(application, 'extension', 'switch', 'settlement');

@@ -30,7 +30,7 @@ test('Student and Graduate time does not start a Skilled Worker’s period', asy
     expiryDate: '2025-12-01',
   });
 
-  await expect(device.getText('Does not count')).toHaveCount(2);
+  await expect(device.getText('Not counted for settlement')).toHaveCount(2);
   await device.goBack();
   await expect(getCalculationRow(device, 'Your time starts')).toContainText([
     '1 Sep 2025',

@@ -3,9 +3,9 @@
 import { randomUUID } from 'node:crypto';
 
 import content from './fixtures/content.json';
+import { planFamily } from '../app/domain/family/planFamily';
 import { SELF_ID } from '../app/domain/ids';
 import { applyRouteAnswers, toRouteAnswers } from '../app/domain/route/application';
-import { planDependant } from '../app/domain/route/planDependant';
 import { planRoute } from '../app/domain/route/planRoute';
 
 export const TODAY = '2027-01-08';
@@ -82,10 +82,7 @@ export function buildDependant(fields) {
 /** Returns the plans of a main applicant who includes all of dependants in their application. */
 export function buildFamilyPlans(dependants, answers) {
   const plan = buildPlan({ dependantIds: dependants.map(({ id }) => id), ...answers });
-  const dependantPlans = dependants.map((dependant) =>
-    planDependant({ dependant, absences: [], mainPlan: plan }),
-  );
-  return { plan, dependantPlans };
+  return { plan, dependantPlans: planFamily({ mainPlan: plan, dependants, absences: [] }) };
 }
 
 export function buildPlan({ visas = [], absences = [], today = TODAY, ...answers } = {}) {

@@ -1,6 +1,7 @@
 import { formatDate } from '../format';
+import { getShortName } from './dependants';
 import { isPermissionExtended } from '../route/submission';
-import { hasExpiry } from '../route/visas';
+import { calculateExpiryCountdown, hasExpiry } from '../route/visas';
 
 /** @returns {import('../explanation/notices').RouteNotice[]} */
 export function listDependantNotices(plan) {
@@ -14,6 +15,23 @@ export function findPassportNotice({ passportExpiry, visaType, visaExpiry }, tod
     return { tone: 'warning', text: 'This passport expires before the visa.' };
   }
   return null;
+}
+
+/** Warns of a dependant's near or past expiry that the main applicant's countdown does not show. */
+export function findExpiryNotice(plan) {
+  const { dependant, currentVisa, sponsorPlan, today } = plan;
+  const { expiryDate } = currentVisa;
+  const isShared =
+    expiryDate === sponsorPlan?.currentVisa.expiryDate && !isPermissionExtended(sponsorPlan);
+  if (!expiryDate || isShared || isPermissionExtended(plan)) return null;
+
+  const { status } = calculateExpiryCountdown(currentVisa, today);
+  if (status === 'valid') return null;
+  const verb = status === 'expired' ? 'expired' : 'expires';
+  return {
+    tone: status === 'warning' ? 'warning' : 'danger',
+    title: `${getShortName(dependant)}’s visa ${verb} on ${formatDate(expiryDate)}.`,
+  };
 }
 
 function findVisaNotice(plan) {

@@ -1,6 +1,7 @@
 import { getLatestDate } from '../dates';
 import { scheduleSteps } from './scheduleSteps';
 import { calculateAge } from '../family/dependants';
+import { findParentPlan } from '../family/parentPlan';
 import { deriveId, SELF_ID } from '../ids';
 import { findRequirementTemplate } from '../route/content';
 import { findPendingSubmission } from '../route/submission';
@@ -17,12 +18,12 @@ export function listPersonSteps(mainPlan, dependantPlans) {
   const ownSteps = scheduleSteps(mainPlan).map((step) =>
     addRequirements(step, { keys: step.requirementKeys, dependant: null }, mainPlan.content),
   );
-  // A child has no period, and applies with the first adult who has yet to settle.
-  const unsettledPlan = [mainPlan, ...includedPlans].find((plan) => plan.settlement) ?? mainPlan;
-  const dependantSteps = includedPlans.flatMap((plan) => {
-    const adultPlan = hasExpiry(plan.dependant.visaType) ? unsettledPlan : mainPlan;
-    return listDependantSteps(plan, plan.nextStage ? plan : adultPlan);
-  });
+  const dependantSteps = includedPlans.flatMap((plan) =>
+    listDependantSteps(
+      plan,
+      plan.nextStage ? plan : findParentPlan(plan, mainPlan, dependantPlans),
+    ),
+  );
   return [...ownSteps, ...dependantSteps];
 }
 

@@ -7,6 +7,7 @@ import { ChoiceField } from '../../components/forms/ChoiceField';
 import { DateField } from '../../components/forms/DateField';
 import { FormExitGuard } from '../../components/forms/FormExitGuard';
 import { FormField } from '../../components/forms/FormField';
+import { showInvalidFormToast } from '../../components/forms/showInvalidFormToast';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { STATUS_LABELS } from '../../domain/explanation/applicationStatus';
@@ -43,7 +44,7 @@ export function ApplicationStatusScreen({ navigation, route, plan }) {
 
   const submitForm = form.handleSubmit((values) => {
     dispatch(updateApplication(toStatusFields(values)));
-  });
+  }, showInvalidFormToast);
   const footer = isGranted ? (
     <Button
       label="Continue"

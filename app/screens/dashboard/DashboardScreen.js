@@ -18,6 +18,7 @@ import { listDeadlineNotices } from '../../domain/explanation/notices';
 import { findPendingSubmission } from '../../domain/route/submission';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectPlan } from '../../store/route/selectors';
+import { FamilyExpiryNotices } from '../family/FamilyExpiryNotices';
 
 export function DashboardScreen() {
   const plan = useSelector(selectPlan);
@@ -36,6 +37,7 @@ function RouteOverview({ plan }) {
     return (
       <>
         <StatusHero plan={plan} />
+        <FamilyExpiryNotices />
         <GoalReachedState visaType={plan.currentVisa.visaType} />
       </>
     );
@@ -46,6 +48,7 @@ function RouteOverview({ plan }) {
       <RouteNotices notices={listStatusNotices(plan)} />
       {isVisaExpired(plan) && !findPendingSubmission(plan.application) && <ExpiredVisaCard />}
       <RouteNotices notices={listDeadlineNotices(plan)} />
+      <FamilyExpiryNotices />
       <NextStepsCard plan={plan} />
       {plan.nextStage.outcomes.length > 1 && <PossibleDatesCard plan={plan} />}
       <XStack flexWrap="wrap" gap="$md">

@@ -9,6 +9,7 @@ import { ListCard } from '../../components/Card';
 import { DeleteButton } from '../../components/DeleteButton';
 import { FormExitGuard } from '../../components/forms/FormExitGuard';
 import { FormField } from '../../components/forms/FormField';
+import { showInvalidFormToast } from '../../components/forms/showInvalidFormToast';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { Screen } from '../../components/Screen';
 import { NEW_DEPENDANT, toDependant } from '../../domain/family/dependantForm';
@@ -36,7 +37,7 @@ function DependantForm({ dependant, mainPlan }) {
 
   const submitForm = form.handleSubmit(({ isIncluded, ...values }) => {
     dispatch(saveDependant(toDependant(values), { isIncluded }));
-  });
+  }, showInvalidFormToast);
   const openPaywall = () => navigation.navigate('Paywall');
 
   return (

@@ -13,7 +13,8 @@ import { summarizeAbsences } from '../../domain/route/absenceStatus';
 /** A partner's own eligibility dates and absence status, which open their calculation. */
 export function PartnerDates({ plan }) {
   const navigation = useNavigation();
-  const { outcomes } = plan.nextStage;
+  const { outcomes, planned } = plan.nextStage;
+  const isDateKnown = outcomes.length === 1;
   const { status, total } = summarizeAbsences(plan);
   const stageLabel = plan.settlement ? 'Eligible on' : 'Citizenship from';
 
@@ -24,10 +25,10 @@ export function PartnerDates({ plan }) {
           {outcomes.map((outcome) => (
             <DetailCell
               key={outcome.eligibilityDate}
-              label={outcomes.length > 1 ? describeCondition(outcome) : stageLabel}
+              label={isDateKnown ? stageLabel : describeCondition(outcome)}
               value={formatDate(outcome.eligibilityDate)}
             >
-              <Text variant="caption">{describeApplicationWindow(outcome)}</Text>
+              {!isDateKnown && <Text variant="caption">{describeApplicationWindow(outcome)}</Text>}
             </DetailCell>
           ))}
           <DetailCell
@@ -37,6 +38,7 @@ export function PartnerDates({ plan }) {
             <AbsenceStatusChip status={status} alignSelf="flex-start" />
           </DetailCell>
         </DetailGrid>
+        {isDateKnown && <Text variant="caption">{describeApplicationWindow(planned)}</Text>}
         <Assumptions plan={plan} />
         <Text variant="label" color="$primary">
           How we worked it out

@@ -14,7 +14,7 @@ export function TimelineRail({ step, previousStep, isLast }) {
   return (
     <YStack aria-hidden width={RAIL_WIDTH} marginLeft={-4} alignItems="center">
       <Connector fromStep={previousStep} />
-      <Marker step={step} isLast={isLast} />
+      <Marker step={step} isGoal={isLast && !step.dependant} />
       <Connector fromStep={isLast ? undefined : step} />
     </YStack>
   );
@@ -37,7 +37,7 @@ function Connector({ fromStep }) {
   );
 }
 
-function Marker({ step, isLast }) {
+function Marker({ step, isGoal }) {
   if (step.status === 'done') return <CheckMark isChecked size={MARKER_SIZE} />;
 
   const isCurrent = step.status === 'current';
@@ -50,7 +50,7 @@ function Marker({ step, isLast }) {
         borderColor={isCurrent ? color : '$border'}
         backgroundColor="$surface"
       >
-        {isLast ? (
+        {isGoal ? (
           <House size={16} color={color} />
         ) : (
           <Text variant="label" color={color} maxFontSizeMultiplier={1.2}>

@@ -7,6 +7,7 @@ import { GrantFields } from './GrantFields';
 import { Button } from '../../components/Button';
 import { FormExitGuard } from '../../components/forms/FormExitGuard';
 import { FormField } from '../../components/forms/FormField';
+import { showInvalidFormToast } from '../../components/forms/showInvalidFormToast';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { showToast } from '../../components/Toasts';
@@ -41,7 +42,7 @@ export function GrantScreen({ route, plan: latestPlan }) {
     const grantedDependants = candidates.filter(({ id }) => dependantIds.includes(id));
     dispatch(recordGrant(grant, grantedDependants));
     showToast('Congratulations. Your dates and steps are updated.');
-  });
+  }, showInvalidFormToast);
 
   return (
     <Screen footer={<Button label="Save" onPress={submitForm} />}>

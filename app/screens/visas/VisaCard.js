@@ -35,12 +35,16 @@ export function VisaCard({ recordId, visa, isCurrent, isCounted, replacedDate })
       >
         {firstEntryDate && <Text variant="caption">Arrived {formatDate(firstEntryDate)}</Text>}
         {replacedDate && <Text variant="caption">Replaced {formatDate(replacedDate)}</Text>}
-        <XStack flexWrap="wrap" gap="$xs" marginTop="$xs">
+      </ListRow>
+      {(isCurrent || isCounted !== null) && (
+        <XStack flexWrap="wrap" gap="$sm" paddingBottom="$md">
           {isCurrent && <Chip tone="info" label="Current" />}
           {isCounted && <Chip icon={Check} label="Counts for settlement" />}
-          {isCounted === false && <Chip tone="neutral" icon={Minus} label="Does not count" />}
+          {isCounted === false && (
+            <Chip tone="neutral" icon={Minus} label="Not counted for settlement" />
+          )}
         </XStack>
-      </ListRow>
+      )}
       <RecordSyncStatus recordId={recordId} onEdit={editVisa} />
     </Card>
   );

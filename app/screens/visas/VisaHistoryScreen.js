@@ -68,7 +68,7 @@ function RestoreVisaButton({ plan }) {
   if (!visa) return null;
   return (
     <DeleteButton
-      label="Delete the latest entry"
+      label="Delete current visa or status"
       consequence={`Do this if you recorded it by mistake. Your ${getVisaName(visa.visaType)} from ${formatDate(visa.startDate)} becomes current again. Ticks, notes, files and your family’s details do not change.`}
       onDelete={() => dispatch(restoreVisa(visa))}
     />

@@ -1,11 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { sortDependants } from '../../domain/family/dependants';
+import { planFamily } from '../../domain/family/planFamily';
 import { SELF_ID } from '../../domain/ids';
 import { buildRoadmap } from '../../domain/roadmap/buildRoadmap';
 import { listRoadmapRecords, trackProgress } from '../../domain/roadmap/progress';
 import { summarizeAbsences } from '../../domain/route/absenceStatus';
-import { planDependant } from '../../domain/route/planDependant';
 import { planRoute } from '../../domain/route/planRoute';
 import { selectContent } from '../content/slice';
 import { selectToday } from '../device/slice';
@@ -45,18 +44,15 @@ export const selectPlan = createSelector(
     isLoaded && application ? planRoute({ application, visas, absences, content, today }) : null,
 );
 
-/** Returns the result of planDependant for each dependant, or none while there is no route. */
+/** Returns the dependants' plans, or none while there is no route. */
 export const selectDependantPlans = createSelector(
   [
     selectPlan,
     (state) => selectRecords(state, 'dependant'),
     (state) => selectRecords(state, 'absence'),
   ],
-  (mainPlan, dependants, allAbsences) =>
-    (mainPlan ? sortDependants(dependants) : []).map((dependant) => {
-      const absences = allAbsences.filter((absence) => absence.personId === dependant.id);
-      return planDependant({ dependant, absences, mainPlan });
-    }),
+  (mainPlan, dependants, absences) =>
+    mainPlan ? planFamily({ mainPlan, dependants, absences }) : [],
 );
 
 /** Returns the plan of SELF_ID or of a dependant, or null without a route or such a person. */

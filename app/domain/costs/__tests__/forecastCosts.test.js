@@ -23,7 +23,9 @@ test.each([
 });
 
 test('charges a child the full fees and the reduced surcharge', () => {
-  const dependants = [buildDependant({ relationship: 'child', dob: '2020-06-01' })];
+  const dependants = [
+    buildDependant({ relationship: 'child', dob: '2020-06-01', ...EXTENSION_ANSWERS }),
+  ];
 
   const { people } = buildForecast({ ...EXTENSION_ANSWERS, dependants });
 
@@ -65,4 +67,16 @@ test('keeps the fee of a partner who could not join the pending settlement appli
   expect(payments.filter(({ step }) => step.kind === 'settlement')).toMatchObject([
     { date: '2029-04-03' },
   ]);
+});
+
+test('dates a child’s settlement fee by the later parent', () => {
+  const dependants = [
+    buildDependant(),
+    buildDependant({ relationship: 'child', dob: '2020-06-01' }),
+  ];
+
+  expect(buildForecast({ dependants }).payments.at(-1)).toMatchObject({
+    date: '2029-04-03',
+    totalPence: 2 * 322_600,
+  });
 });

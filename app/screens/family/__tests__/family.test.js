@@ -49,3 +49,9 @@ test('deletes a dependant after premium has lapsed', async () => {
 
   expect(await screen.findByText('Your family in one account')).toBeOnTheScreen();
 });
+
+test('Home warns of a dependant’s visa that expires soon', async () => {
+  await renderApp({ records: [buildApplication(), buildDependant({ visaExpiry: '2027-03-01' })] });
+
+  expect(screen.getByText('Amara’s visa expires on 1 Mar 2027.')).toBeOnTheScreen();
+});

@@ -6,13 +6,14 @@ mod routes;
 mod samples;
 mod verifier_fake;
 
-use std::{process::ExitCode, sync::Arc};
+use std::{env, process::ExitCode, sync::Arc};
 
 use anyhow::anyhow;
 use axum::http::header::ETAG;
+use clap::Parser;
 use sqlx::{Postgres, migrate::MigrateDatabase};
 use stayward_server::{
-    cli::{init_logging, report_outcome},
+    cli::{Command, init_logging, report_outcome},
     content::fetch_content,
     database, http,
     state::{Adapters, AppState},
@@ -24,6 +25,10 @@ use crate::{config::DevConfig, mailer_fake::FakeMailer, verifier_fake::FakeVerif
 #[tokio::main]
 async fn main() -> ExitCode {
     init_logging();
+    // The server reads each CV in a child process of its own executable.
+    if env::args().nth(1).as_deref() == Some("extract-text") {
+        return report_outcome(Command::parse().run().await);
+    }
     report_outcome(run_dev_server().await)
 }
 

@@ -12,6 +12,7 @@ use crate::{
     accounts::PremiumTier,
     auth::EmailAddress,
     config::{DatabaseConfig, ServerConfig},
+    cv::extraction::print_extracted_text,
     database, http,
     import::{ImportKind, ImportOptions, import_file},
     mail::{SmtpConfig, SmtpMailer},
@@ -40,6 +41,8 @@ pub enum Command {
         #[command(flatten)]
         database: DatabaseConfig,
     },
+    /// Print the text of a PDF or DOCX file as JSON. The server runs this for each CV
+    ExtractText { file: PathBuf },
     /// Set the plan of an existing account, starting today
     GrantPremium {
         email: EmailAddress,
@@ -64,6 +67,7 @@ impl Command {
                 database::run_migrations(&pool).await?;
                 println!("{}", import_file(&pool, kind, &file, options).await?);
             }
+            Self::ExtractText { file } => print_extracted_text(&file)?,
             Self::GrantPremium {
                 email,
                 tier,

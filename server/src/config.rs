@@ -5,6 +5,7 @@ use std::net::SocketAddr;
 use axum_client_ip::ClientIpSource;
 use clap::{Args, Parser};
 
+use crate::cv::provider::AiConfig;
 use crate::storage::StorageConfig;
 
 #[derive(Args)]
@@ -21,6 +22,9 @@ pub struct ServerConfig {
 
     #[command(flatten)]
     pub storage: StorageConfig,
+
+    #[command(flatten)]
+    pub ai: AiConfig,
 
     /// IP address and port to listen on
     #[arg(long, env, default_value = "127.0.0.1:8080")]

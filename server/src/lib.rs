@@ -8,6 +8,7 @@ pub mod cli;
 pub mod config;
 pub mod content;
 pub mod crypto;
+pub mod cv;
 pub mod database;
 pub mod directory;
 pub mod error;

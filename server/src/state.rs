@@ -5,7 +5,12 @@ use axum_client_ip::ClientIpSource;
 use sqlx::PgPool;
 
 use crate::{
-    config::ServerConfig, crypto::Cipher, live::LiveHub, mail::Mailer, purchases::PurchaseVerifier,
+    config::ServerConfig,
+    crypto::Cipher,
+    cv::{extraction::TextExtractor, provider::AiProvider},
+    live::LiveHub,
+    mail::Mailer,
+    purchases::PurchaseVerifier,
     storage::Storage,
 };
 
@@ -22,6 +27,8 @@ pub struct AppState {
     pub master_cipher: Arc<Cipher>,
     pub storage: Storage,
     pub client_ip_source: ClientIpSource,
+    pub text_extractor: TextExtractor,
+    pub ai_provider: Option<AiProvider>,
     pub mailer: Arc<dyn Mailer>,
     pub purchase_verifier: Option<Arc<dyn PurchaseVerifier>>,
 }
@@ -36,6 +43,8 @@ impl AppState {
             master_cipher: Arc::new(master_cipher),
             storage: Storage::open(&config.storage)?,
             client_ip_source: config.client_ip_source.clone(),
+            text_extractor: TextExtractor::from_current_executable()?,
+            ai_provider: AiProvider::from_config(&config.ai)?,
             mailer: adapters.mailer,
             purchase_verifier: adapters.purchase_verifier,
         })

@@ -14,6 +14,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::auth::build_router())
         .merge(crate::content::build_router())
         .merge(crate::directory::build_router())
+        .merge(crate::cv::build_router())
         .merge(crate::health::build_router())
         .merge(crate::live::build_router())
         .merge(crate::purchases::build_router())

@@ -95,6 +95,7 @@ declare_record_types! {
     visa::Visa => "visas",
     saved_item::SavedItem => "saved_items",
     job_application::JobApplication => "job_applications",
+    cv_doc::CvDoc => "cv_docs",
     dependant::Dependant => "dependants",
     absence::Absence => "absences",
     reminder_settings::ReminderSettings => "reminder_settings",

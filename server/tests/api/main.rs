@@ -7,6 +7,7 @@ mod attachment_quota;
 mod attachments;
 mod cli;
 mod content;
+mod cv;
 mod dependants;
 mod live;
 mod purchases;

@@ -4,6 +4,7 @@ pub mod absence;
 pub mod application;
 pub mod attachment;
 pub mod badge;
+pub mod cv_doc;
 pub mod dependant;
 pub mod job_application;
 pub mod reminder;

@@ -49,6 +49,7 @@ impl TestApp {
             purchase_verifier: Some(Arc::new(FakeVerifier)),
         };
         let mut state = AppState::new(&config, pool, adapters).unwrap();
+        state.text_extractor.executable = env!("CARGO_BIN_EXE_stayward-server").into();
         configure(&mut state);
 
         let service =

@@ -1,0 +1,115 @@
+//! Finds an advert's own key phrases: runs of content words in a clause that asks for an ability or names a duty.
+
+use std::{collections::HashSet, sync::LazyLock};
+
+use super::tokens::{Token, normalize_word, split_tokens};
+
+const MAX_PHRASE_WORD_COUNT: usize = 5;
+const REQUEST_WORDS: &[&str] = &[
+    "candidate",
+    "looking",
+    "need",
+    "require",
+    "seek",
+    "seeking",
+    "someone",
+];
+
+type WordSet = LazyLock<HashSet<String>>;
+
+static STOP_WORDS: WordSet = LazyLock::new(|| parse_words(include_str!("words/stop_words.txt")));
+static CUE_WORDS: WordSet = LazyLock::new(|| parse_words(include_str!("words/cue_words.txt")));
+static OCCUPATIONS: WordSet = LazyLock::new(|| parse_words(include_str!("words/occupations.txt")));
+static DUTY_VERBS: WordSet = LazyLock::new(|| parse_words(include_str!("words/duty_verbs.txt")));
+static DUTY_STEMS: WordSet = LazyLock::new(|| {
+    DUTY_VERBS
+        .iter()
+        .flat_map(|verb| split_tokens(verb))
+        .map(|token| token.to_stem())
+        .collect()
+});
+
+fn parse_words(text: &str) -> HashSet<String> {
+    text.split_whitespace().map(normalize_word).collect()
+}
+
+fn is_cue(token: &Token) -> bool {
+    CUE_WORDS.contains(&token.key)
+}
+
+fn is_content_word(token: &Token) -> bool {
+    token.text.len() > 1
+        && token.text.starts_with(char::is_alphabetic)
+        && !STOP_WORDS.contains(&token.key)
+        && !is_cue(token)
+}
+
+/// Accepts "manage" and "managing" where a verb can stand, which excludes "a leading firm".
+fn is_duty_verb(token: &Token, previous: Option<&Token>) -> bool {
+    let is_verb_form = DUTY_VERBS.contains(&token.key)
+        || (token.key.ends_with("ing") && DUTY_STEMS.contains(&token.to_stem()));
+    is_verb_form && !previous.is_some_and(|previous| previous.is_any_of(&["a", "an", "the", "our"]))
+}
+
+pub fn find_key_phrases<'a>(sentence: &'a [Token<'a>]) -> Vec<&'a [Token<'a>]> {
+    if describes_employer(sentence) {
+        return Vec::new();
+    }
+    let mut phrases = Vec::new();
+    let mut follows_cue = false;
+    let mut follows_duty_verb = false;
+    let mut start = 0;
+    for run in sentence.chunk_by(|left, right| is_content_word(left) && is_content_word(right)) {
+        let (preceding, next) = (&sentence[..start], sentence.get(start + run.len()));
+        let starts_with_verb = is_duty_verb(&run[0], preceding.last());
+        follows_cue |= is_cue(&run[0]);
+        follows_duty_verb |= starts_with_verb;
+        let is_requested = match run {
+            // One word is too vague, unless it is a name or the very subject of the cue.
+            [word] => {
+                (follows_cue && !starts_with_verb && (is_name(word) || ends_with_cue(preceding)))
+                    || next.is_some_and(|next| next.key == "skill")
+            }
+            _ => follows_cue || follows_duty_verb || next.is_some_and(is_cue),
+        };
+        if is_requested && is_skill_like(run) {
+            phrases.push(if starts_with_verb && run.len() > 2 {
+                &run[1..]
+            } else {
+                run
+            });
+        }
+        start += run.len();
+    }
+    phrases
+}
+
+/// Detects "We are passionate about data" and "Acme is a leading firm".
+fn describes_employer(sentence: &[Token]) -> bool {
+    let has_employer_subject = sentence
+        .first()
+        .is_some_and(|word| ["we", "we're", "our"].contains(&word.key.as_str()))
+        || sentence
+            .windows(3)
+            .take_while(|words| is_name(&words[0]) && !is_cue(&words[0]))
+            .any(|words| words[1].text == "is" && words[2].is_any_of(&["a", "an", "the", "one"]));
+    has_employer_subject
+        && !sentence
+            .iter()
+            .any(|word| word.key.starts_with("you") || word.is_any_of(REQUEST_WORDS))
+}
+
+fn is_name(token: &Token) -> bool {
+    token.text.starts_with(char::is_uppercase)
+}
+
+fn ends_with_cue(tokens: &[Token]) -> bool {
+    matches!(tokens, [.., cue, preposition] if is_cue(cue) && preposition.is_any_of(&["of", "in", "with"]))
+}
+
+fn is_skill_like(run: &[Token]) -> bool {
+    let last_word = &run[run.len() - 1];
+    is_content_word(last_word)
+        && run.len() <= MAX_PHRASE_WORD_COUNT
+        && !OCCUPATIONS.contains(&last_word.key)
+}

@@ -1,0 +1,16 @@
+//! CV Studio: text extraction, matching against an advert, tailored drafts and their fact check.
+
+pub mod analysis;
+mod draft;
+pub mod extraction;
+mod facts;
+mod lines;
+pub mod matcher;
+pub mod provider;
+mod routes;
+mod tailor;
+
+pub use routes::build_router;
+
+/// Applies to a CV, an advert and a draft.
+const MAX_TEXT_CHARACTERS: usize = 50_000;

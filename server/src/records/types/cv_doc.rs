@@ -1,0 +1,98 @@
+use std::collections::BTreeMap;
+
+use serde::{Deserialize, Serialize};
+use sqlx::types::Json;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::{
+    cv::analysis::{CvMethod, GapDetail},
+    error::ApiResult,
+    records::{AccountScope, StoredRecord},
+};
+
+/// A CV's analysis and tailored draft for one job.
+#[derive(Deserialize, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct CvDoc {
+    pub id: Uuid,
+    pub source_text: String,
+    /// Null for pasted text.
+    pub file_name: Option<String>,
+    pub page_count: Option<i32>,
+    /// Id of a job on the board, or of a tracked job from elsewhere. Null for a pasted advert.
+    pub job_id: Option<String>,
+    #[serde(default)]
+    pub job_title: String,
+    #[serde(default)]
+    pub employer: String,
+    #[serde(default)]
+    pub advert_text: String,
+    pub analysis_method: Option<CvMethod>,
+    pub match_score: i32,
+    #[serde(default)]
+    pub matched_skills: Vec<String>,
+    pub gaps: Vec<String>,
+    /// Keyed by the items of `gaps`.
+    #[serde(default)]
+    #[schema(value_type = BTreeMap<String, GapDetail>)]
+    pub gap_details: Json<BTreeMap<String, GapDetail>>,
+    pub generation_method: Option<CvMethod>,
+    /// Empty until a draft is generated.
+    pub generated_text: String,
+}
+
+impl StoredRecord for CvDoc {
+    const REQUIRES_PREMIUM: bool = true;
+
+    async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
+        sqlx::query!(
+            "INSERT INTO cv_docs (
+                 account_id, id, source_text, file_name, page_count, job_id, job_title, employer,
+                 advert_text, analysis_method, match_score, matched_skills, gaps, gap_details,
+                 generation_method, generated_text
+             )
+             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)
+             ON CONFLICT (account_id, id) DO UPDATE SET
+                 source_text = $3, file_name = $4, page_count = $5, job_id = $6, job_title = $7,
+                 employer = $8, advert_text = $9, analysis_method = $10, match_score = $11,
+                 matched_skills = $12, gaps = $13, gap_details = $14, generation_method = $15,
+                 generated_text = $16",
+            scope.account_id,
+            self.id,
+            self.source_text,
+            self.file_name,
+            self.page_count,
+            self.job_id,
+            self.job_title,
+            self.employer,
+            self.advert_text,
+            self.analysis_method as _,
+            self.match_score,
+            &self.matched_skills,
+            &self.gaps,
+            &self.gap_details as _,
+            self.generation_method as _,
+            self.generated_text,
+        )
+        .execute(&mut *scope.transaction)
+        .await?;
+        Ok(())
+    }
+
+    async fn fetch_rows(scope: &mut AccountScope, ids: &[Uuid]) -> ApiResult<Vec<Self>> {
+        let rows = sqlx::query_as!(
+            Self,
+            r#"SELECT id, source_text, file_name, page_count, job_id, job_title, employer, advert_text,
+                   analysis_method AS "analysis_method: _", match_score, matched_skills, gaps,
+                   gap_details AS "gap_details: _", generation_method AS "generation_method: _",
+                   generated_text
+               FROM cv_docs WHERE account_id = $1 AND id = ANY($2)"#,
+            scope.account_id,
+            ids,
+        )
+        .fetch_all(&mut *scope.transaction)
+        .await?;
+        Ok(rows)
+    }
+}

@@ -1,0 +1,96 @@
+use serde_json::{Value, json};
+use sqlx::PgPool;
+use uuid::Uuid;
+
+use super::{NURSE_CV, NURSING_ADVERT, facts::list_unsupported_facts, post_cv};
+use crate::support::TestApp;
+
+async fn generate_nurse_draft(app: &TestApp) -> String {
+    let response = post_cv(
+        &app.create_premium_user().await,
+        "/ai/generate",
+        NURSE_CV,
+        NURSING_ADVERT,
+    )
+    .await;
+    response.json::<Value>()["generatedText"]
+        .as_str()
+        .unwrap()
+        .to_owned()
+}
+
+fn get_next_line<'a>(text: &'a str, prefix: &str) -> &'a str {
+    text.lines()
+        .skip_while(|line| !line.starts_with(prefix))
+        .nth(1)
+        .unwrap()
+}
+
+#[sqlx::test]
+async fn draft_has_standard_headings(pool: PgPool) {
+    let draft = generate_nurse_draft(&TestApp::new(pool)).await;
+
+    let first_lines: Vec<_> = draft
+        .split("\n\n")
+        .filter_map(|block| block.lines().next())
+        .collect();
+    assert_eq!(
+        first_lines,
+        [
+            "Amara Okafor",
+            "PROFILE",
+            "KEY SKILLS",
+            "WORK EXPERIENCE",
+            "EDUCATION"
+        ]
+    );
+}
+
+#[sqlx::test]
+async fn most_relevant_bullet_leads_under_its_own_employer(pool: PgPool) {
+    let draft = generate_nurse_draft(&TestApp::new(pool)).await;
+
+    assert!(get_next_line(&draft, "Staff Nurse").starts_with("• Administered medication"));
+    assert!(get_next_line(&draft, "Nurse, Lagos").starts_with("• Provided wound care"));
+}
+
+#[sqlx::test]
+async fn draft_keeps_every_bullet(pool: PgPool) {
+    let draft = generate_nurse_draft(&TestApp::new(pool)).await;
+
+    for bullet in NURSE_CV.lines().filter_map(|line| line.strip_prefix("- ")) {
+        assert!(draft.contains(bullet), "{bullet}");
+    }
+}
+
+#[sqlx::test]
+async fn draft_adds_no_fact(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let draft = generate_nurse_draft(&app).await;
+
+    assert!(
+        list_unsupported_facts(&app, NURSE_CV, &draft)
+            .await
+            .is_empty()
+    );
+}
+
+#[sqlx::test]
+async fn cv_doc_syncs_with_its_analysis(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_premium_user().await;
+    let mut cv_doc: Value = post_cv(&user, "/ai/analyse", NURSE_CV, NURSING_ADVERT)
+        .await
+        .json();
+    cv_doc["type"] = json!("cv_doc");
+    cv_doc["id"] = json!(Uuid::new_v4());
+    cv_doc["updatedAt"] = json!("2025-01-01T00:00:00Z");
+    cv_doc["sourceText"] = json!(NURSE_CV);
+    cv_doc["generatedText"] = json!("Draft");
+
+    user.put_record(&cv_doc).await.assert_status_ok();
+
+    user.get("/sync")
+        .await
+        .assert_json_contains(&json!({ "records": [cv_doc] }));
+}

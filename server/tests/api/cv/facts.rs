@@ -1,0 +1,85 @@
+use serde_json::{Value, json};
+use sqlx::PgPool;
+
+use super::NURSE_CV;
+use crate::support::TestApp;
+
+async fn check_facts(app: &TestApp, source_text: &str, draft_text: &str) -> Vec<Value> {
+    let body = json!({ "sourceText": source_text, "generatedText": draft_text });
+    app.create_user()
+        .await
+        .post("/cv/check")
+        .json(&body)
+        .await
+        .json()
+}
+
+pub async fn list_unsupported_facts(
+    app: &TestApp,
+    source_text: &str,
+    draft_text: &str,
+) -> Vec<Value> {
+    let facts = check_facts(app, source_text, draft_text).await;
+    facts
+        .into_iter()
+        .map(|mut fact| fact["text"].take())
+        .collect()
+}
+
+#[sqlx::test]
+async fn lists_each_invented_fact_with_its_line(pool: PgPool) {
+    let facts = check_facts(
+        &TestApp::new(pool),
+        NURSE_CV,
+        "MSc Nursing, 2019\n\nCut infections by 50%",
+    )
+    .await;
+
+    assert_eq!(
+        facts,
+        [
+            json!({ "kind": "skill", "text": "MSc", "lineIndex": 0 }),
+            json!({ "kind": "date", "text": "2019", "lineIndex": 0 }),
+            json!({ "kind": "number", "text": "50%", "lineIndex": 2 }),
+        ]
+    );
+}
+
+#[sqlx::test]
+async fn known_number_with_another_unit_is_unsupported(pool: PgPool) {
+    let facts =
+        list_unsupported_facts(&TestApp::new(pool), NURSE_CV, "In five years I saved 28%").await;
+
+    assert_eq!(facts, ["five years", "28%"]);
+}
+
+#[sqlx::test]
+async fn known_year_with_another_month_is_unsupported(pool: PgPool) {
+    let facts = list_unsupported_facts(&TestApp::new(pool), NURSE_CV, "Since January 2021").await;
+
+    assert_eq!(facts, ["January 2021"]);
+}
+
+#[sqlx::test]
+async fn other_spelling_of_a_fact_is_supported(pool: PgPool) {
+    let source_text = "Six years, from March 2021. Saved £1,200 and 15 per cent with k8s.";
+    let draft_text = "6 years, 03/2021, Mar 2021, 2021. £1200, 15%, Kubernetes";
+
+    assert!(
+        list_unsupported_facts(&TestApp::new(pool), source_text, draft_text)
+            .await
+            .is_empty()
+    );
+}
+
+#[sqlx::test]
+async fn planned_qualification_does_not_support_holding_it(pool: PgPool) {
+    let facts = list_unsupported_facts(
+        &TestApp::new(pool),
+        "Working towards NMC registration",
+        "NMC registered",
+    )
+    .await;
+
+    assert_eq!(facts, ["NMC registered"]);
+}

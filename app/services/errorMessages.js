@@ -1,12 +1,29 @@
 /** The user's words for each error `code`, whether the server or an adapter raised it. */
 const MESSAGES = {
   absence_overlap: 'Overlaps an existing trip',
+  advert_without_skills:
+    'We found no skills in this advert. Paste the whole advert, with what the employer asks for.',
+  ai_busy: 'The AI service is busy. Try again in a minute.',
+  ai_limit_reached: 'You have reached the daily limit of CV Studio. Try again tomorrow.',
+  ai_malformed: 'The AI service gave an answer that we could not use. Please try again.',
+  ai_refused: 'The AI service would not work on this CV or advert. Check the text and try again.',
+  ai_timeout: 'The AI service took too long. Please try again.',
+  ai_truncated: 'The answer was cut short. Try again, or shorten your CV or the advert.',
+  ai_unavailable: 'The AI service is not available right now. Try again in a few minutes.',
   batch_limit_exceeded: 'That is too much to save at once. The limit is 5,000 items.',
   billing_refused: 'The store did not accept the payment. You have not been charged.',
   billing_timeout: 'The store took too long to answer. If you were charged, tap Restore purchase.',
   cache_read_failed:
     'We could not open your data on this phone. If it keeps happening, sign out and in again to download it.',
   camera_denied: 'Stayward is not allowed to use the camera. You can choose a file instead.',
+  cv_corrupt: 'This file is damaged, so we cannot read it.',
+  cv_encrypted: 'This file has a password, so we cannot read it.',
+  cv_file_too_long: 'This file holds too much text. The limit is 50,000 characters.',
+  cv_no_text: 'This file is a scan or a picture, with no text that we can read.',
+  cv_text_too_long:
+    'The text is too long. The limit for a CV, an advert or a draft is 50,000 characters.',
+  cv_too_complex: 'This file is too complex for us to read.',
+  cv_unsupported_type: 'We can read only PDF and DOCX files.',
   database_unavailable: 'Stayward is not available right now. Try again in a few minutes.',
   invalid_code: 'Code invalid or expired',
   invalid_receipt: 'The store could not confirm this purchase.',

@@ -3,9 +3,9 @@ import { styled, XStack, YStack } from 'tamagui';
 import { Text } from '../Text';
 
 /** Puts a label above a control, and its error or hint below. */
-export function Field({ label, hint, error, children }) {
+export function Field({ label, hint, error, children, ...props }) {
   return (
-    <YStack gap={6}>
+    <YStack gap={6} {...props}>
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       {error ? (

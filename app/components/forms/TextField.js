@@ -15,28 +15,37 @@ const INPUT_STYLE = {
   outlineWidth: 0,
 };
 const MULTILINE_STYLE = { minHeight: 120, textAlignVertical: 'top' };
+const FILLING_STYLE = { minHeight: 0, alignSelf: 'stretch' };
 
+/** With fillsParent, a multiline field takes its parent's height and scrolls its own text. */
 export function TextField({
   label,
   hint,
   error,
   leading,
   trailing,
+  fillsParent = false,
   value,
   onChange,
   ...inputProps
 }) {
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const flex = fillsParent ? 1 : undefined;
   return (
-    <Field label={label} hint={hint} error={error}>
-      <FieldBox isFocused={isFocused} isInvalid={Boolean(error)}>
+    <Field label={label} hint={hint} error={error} flex={flex}>
+      <FieldBox isFocused={isFocused} isInvalid={Boolean(error)} flex={flex}>
         {leading}
         <TextInput
           aria-label={label}
           value={value ?? ''}
           placeholderTextColor={theme.muted.val}
-          style={[INPUT_STYLE, inputProps.multiline && MULTILINE_STYLE, { color: theme.text.val }]}
+          style={[
+            INPUT_STYLE,
+            inputProps.multiline && MULTILINE_STYLE,
+            fillsParent && FILLING_STYLE,
+            { color: theme.text.val },
+          ]}
           // Pasted text can hold NUL, which is invisible and which the server refuses.
           onChangeText={(text) => onChange(text.replaceAll('\0', ''))}
           onFocus={() => setIsFocused(true)}

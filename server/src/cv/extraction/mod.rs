@@ -52,7 +52,7 @@ impl From<ExtractionError> for ApiError {
             ExtractionError::Encrypted => "cv_encrypted",
             ExtractionError::Corrupt => "cv_corrupt",
             ExtractionError::ResourceLimit => "cv_too_complex",
-            ExtractionError::TextTooLong => "cv_text_too_long",
+            ExtractionError::TextTooLong => "cv_file_too_long",
         };
         Self::Unprocessable {
             code,

@@ -152,7 +152,7 @@ async fn refuses_a_part_over_the_decompression_limit(pool: PgPool) {
 async fn refuses_text_over_the_character_limit(pool: PgPool) {
     let file = build_zip(&[("word/document.xml", &build_paragraph(&"a".repeat(50_001)))]);
 
-    assert_refusal(pool, file, "cv_text_too_long").await;
+    assert_refusal(pool, file, "cv_file_too_long").await;
 }
 
 #[sqlx::test]

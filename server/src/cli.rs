@@ -64,6 +64,7 @@ impl Command {
                 database,
             } => {
                 let pool = database::connect_pool(&database).await?;
+                database::disable_statement_logging(&pool);
                 database::run_migrations(&pool).await?;
                 println!("{}", import_file(&pool, kind, &file, options).await?);
             }

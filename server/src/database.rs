@@ -2,7 +2,7 @@ use std::time::Duration;
 
 use anyhow::{Context, anyhow};
 use sqlx::{
-    Connection, PgConnection, PgPool, PgTransaction,
+    ConnectOptions, Connection, PgConnection, PgPool, PgTransaction,
     postgres::{PgConnectOptions, PgPoolOptions},
 };
 use tokio::time::timeout;
@@ -30,6 +30,12 @@ pub async fn connect_pool(config: &DatabaseConfig) -> anyhow::Result<PgPool> {
         .max_connections(MAX_CONNECTIONS)
         .acquire_timeout(CONNECT_TIMEOUT)
         .connect_lazy_with(options))
+}
+
+/// For bulk work, whose statements would each be logged as slow.
+pub fn disable_statement_logging(pool: &PgPool) {
+    let options = PgConnectOptions::clone(&pool.connect_options());
+    pool.set_connect_options(options.disable_statement_logging());
 }
 
 pub async fn run_migrations(pool: &PgPool) -> anyhow::Result<()> {

@@ -11,7 +11,7 @@ use super::{
     report::{ImportReport, Refusal},
     row::Row,
     table::{Column, Table},
-    values::collapse_whitespace,
+    values::normalize_line,
 };
 
 const ROWS_PER_STATEMENT: usize = 5_000;
@@ -66,7 +66,7 @@ pub fn build_key(row: &Row, columns: &[Column]) -> String {
                 .trim_matches([',', '.', ' '])
         })
         .collect();
-    collapse_whitespace(&cells.join("|")).to_lowercase()
+    normalize_line(&cells.join("|")).to_lowercase()
 }
 
 struct ParsedFile<T> {

@@ -10,7 +10,7 @@ use super::{
     salary::{SalaryRange, parse_salary_text},
     table::Column,
     values::{
-        collapse_whitespace, limit_length, parse_annual_pounds, parse_city, parse_name,
+        limit_length, normalize_line, parse_annual_pounds, parse_city, parse_name,
         parse_occupation_code,
     },
 };
@@ -57,9 +57,7 @@ impl ImportedRow for JobRow {
 
     fn parse_row(row: &Row) -> anyhow::Result<Option<Self>> {
         let salary_text = row
-            .parse_optional(SALARY, |cell| {
-                limit_length(&collapse_whitespace(cell), 1000)
-            })?
+            .parse_optional(SALARY, |cell| limit_length(&normalize_line(cell), 1000))?
             .unwrap_or_default();
         let salary = read_salary_range(row, &salary_text)?;
         Ok(Some(Self {

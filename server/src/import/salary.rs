@@ -10,8 +10,9 @@ const NUMBER_PATTERN: &str = r"[0-9](?:[,.]?[0-9]|,?\s[0-9]{3}\b)*k?";
 
 /// A figure or a range. Without a pound sign, a figure counts only at the start of the text.
 static AMOUNT: LazyLock<Regex> = LazyLock::new(|| {
-    let pattern =
-        format!(r"(?:£\s*|^)({NUMBER_PATTERN})(?:\s*(?:-|–|—|to|and)\s*£?\s*({NUMBER_PATTERN}))?");
+    let pattern = format!(
+        r"(?:£\s*|^)({NUMBER_PATTERN})(?:\s*(?:[-–—]|and|(?:up |with progression )?to)\s*£?\s*({NUMBER_PATTERN}))?"
+    );
     Regex::new(&pattern).unwrap()
 });
 static SUPPLEMENT_PREFIX: LazyLock<Regex> =

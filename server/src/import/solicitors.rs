@@ -6,7 +6,7 @@ use super::{
     dataset::{ImportedRow, RowBatch, build_key},
     row::Row,
     table::Column,
-    values::{collapse_whitespace, limit_length, parse_boolean, parse_city, parse_name},
+    values::{limit_length, normalize_line, parse_boolean, parse_city, parse_name},
 };
 
 const FIRM_NAME: Column = &["firm_name", "provider_name", "firm"];
@@ -106,13 +106,13 @@ fn parse_specialties(cell: &str) -> anyhow::Result<Vec<String>> {
     let names = limit_length(cell, 1000)?;
     Ok(names
         .split([',', ';', '|'])
-        .map(collapse_whitespace)
+        .map(normalize_line)
         .filter(|name| !name.is_empty())
         .collect())
 }
 
 fn parse_postcode(cell: &str) -> anyhow::Result<String> {
-    limit_length(&collapse_whitespace(cell).to_uppercase(), 20)
+    limit_length(&normalize_line(cell).to_uppercase(), 20)
 }
 
 /// The directory writes `0` for no number. A spreadsheet drops the leading zero of a number without spaces.
@@ -120,7 +120,7 @@ fn parse_phone(cell: &str) -> anyhow::Result<Option<String>> {
     if cell == "0" {
         return Ok(None);
     }
-    let phone = limit_length(&collapse_whitespace(&cell.replace("(0)", "")), 29)?;
+    let phone = limit_length(&normalize_line(&cell.replace("(0)", "")), 29)?;
     let digits = phone
         .strip_prefix('+')
         .unwrap_or(&phone)

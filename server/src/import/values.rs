@@ -4,11 +4,20 @@ use std::sync::LazyLock;
 
 use anyhow::{Context, bail, ensure};
 use regex::Regex;
+use unicode_normalization::UnicodeNormalization;
 
+const ZERO_WIDTH_CHARACTERS: [char; 3] = ['\u{ad}', '\u{200b}', '\u{feff}'];
 const MAX_NAME_LENGTH: usize = 200;
 
-pub fn collapse_whitespace(text: &str) -> String {
-    text.split_whitespace().collect::<Vec<_>>().join(" ")
+/// Makes texts that look the same equal: one space between words, composed accents, no invisible characters.
+pub fn normalize_line(text: &str) -> String {
+    let line = text.split_whitespace().collect::<Vec<_>>().join(" ");
+    if line.is_ascii() {
+        return line;
+    }
+    line.nfc()
+        .filter(|character| !ZERO_WIDTH_CHARACTERS.contains(character))
+        .collect()
 }
 
 pub fn limit_length(text: &str, max_length: usize) -> anyhow::Result<String> {
@@ -21,7 +30,7 @@ pub fn limit_length(text: &str, max_length: usize) -> anyhow::Result<String> {
 }
 
 pub fn parse_name(cell: &str) -> anyhow::Result<String> {
-    limit_length(&collapse_whitespace(cell), MAX_NAME_LENGTH)
+    limit_length(&normalize_line(cell), MAX_NAME_LENGTH)
 }
 
 /// Makes `LONDON,` and `london` both `London`.

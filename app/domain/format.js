@@ -40,6 +40,14 @@ export function formatPence(amountPence) {
   return `£${(amountPence / 100).toLocaleString('en-GB', { minimumFractionDigits })}`;
 }
 
+export function getInitials(name) {
+  const words = name.split(/[\s&(]+/).filter(Boolean);
+  return words
+    .slice(0, 2)
+    .map(([firstLetter]) => firstLetter.toUpperCase())
+    .join('');
+}
+
 function preventWrapping(text) {
   return text.replaceAll(' ', NO_BREAK_SPACE);
 }

@@ -1,7 +1,7 @@
-import { useOpenUrl } from './useOpenUrl';
+import { useNavigation } from '@react-navigation/native';
 
 /** Returns the handler of every "Find a solicitor" link. */
 export function useFindSolicitor() {
-  const openUrl = useOpenUrl();
-  return () => openUrl('https://www.gov.uk/find-an-immigration-adviser');
+  const navigation = useNavigation();
+  return () => navigation.navigate('Resources', { tab: 'solicitors' });
 }

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BriefcaseBusiness } from '@tamagui/lucide-icons/icons/BriefcaseBusiness';
 import { House } from '@tamagui/lucide-icons/icons/House';
 import { LayoutGrid } from '@tamagui/lucide-icons/icons/LayoutGrid';
 import { Route } from '@tamagui/lucide-icons/icons/Route';
@@ -6,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'tamagui';
 
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { JobsScreen } from '../screens/jobs/JobsScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { RoadmapScreen } from '../screens/roadmap/RoadmapScreen';
 
@@ -15,6 +17,7 @@ const TAB_BAR_HEIGHT = 58;
 const TABS = [
   { name: 'Home', icon: House, component: DashboardScreen },
   { name: 'Roadmap', icon: Route, component: RoadmapScreen },
+  { name: 'Jobs', icon: BriefcaseBusiness, component: JobsScreen },
   { name: 'More', icon: LayoutGrid, component: MoreScreen },
 ];
 

@@ -3,9 +3,11 @@ import { CHECKLIST_SCREENS } from '../screens/checklist';
 import { COSTS_SCREENS } from '../screens/costs';
 import { ELIGIBILITY_SCREENS } from '../screens/eligibility';
 import { FAMILY_SCREENS } from '../screens/family';
+import { JOB_SCREENS } from '../screens/jobs';
 import { MORE_SCREENS } from '../screens/more';
 import { ONBOARDING_SCREENS } from '../screens/onboarding';
 import { PAYWALL_SCREENS } from '../screens/paywall';
+import { RESOURCE_SCREENS } from '../screens/resources';
 import { VISA_SCREENS } from '../screens/visas';
 
 /** The screens that open over the tabs. Each area lists its own in its index.js. */
@@ -15,8 +17,10 @@ export const STACK_SCREENS = [
   ...COSTS_SCREENS,
   ...ELIGIBILITY_SCREENS,
   ...FAMILY_SCREENS,
+  ...JOB_SCREENS,
   ...MORE_SCREENS,
   ...ONBOARDING_SCREENS,
   ...PAYWALL_SCREENS,
+  ...RESOURCE_SCREENS,
   ...VISA_SCREENS,
 ];

@@ -1,5 +1,6 @@
 import { CalendarCheck } from '@tamagui/lucide-icons/icons/CalendarCheck';
 import { Crown } from '@tamagui/lucide-icons/icons/Crown';
+import { LifeBuoy } from '@tamagui/lucide-icons/icons/LifeBuoy';
 import { Route } from '@tamagui/lucide-icons/icons/Route';
 import { useSelector } from 'react-redux';
 
@@ -47,6 +48,15 @@ export function MoreScreen({ navigation }) {
           title="Eligibility"
           subtitle="Your dates, step by step"
           onPress={() => navigation.navigate('Eligibility')}
+        />
+      </ListCard>
+      <ListCard>
+        <ListRow
+          icon={LifeBuoy}
+          tone="info"
+          title="Resources"
+          subtitle="Official links, guides, solicitors"
+          onPress={() => navigation.navigate('Resources')}
         />
       </ListCard>
       <SignOutButton />

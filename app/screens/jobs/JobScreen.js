@@ -1,0 +1,46 @@
+import { CalendarX } from '@tamagui/lucide-icons/icons/CalendarX';
+import { useSelector } from 'react-redux';
+
+import { JobCopy } from './JobCopy';
+import { JobDetails } from './JobDetails';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/states/EmptyState';
+import { ErrorState } from '../../components/states/ErrorState';
+import { Skeleton } from '../../components/states/Skeleton';
+import { useOnlineQuery } from '../../hooks/useOnlineQuery';
+import { useGetJobQuery } from '../../store/directory/queries';
+import { selectJobCopy } from '../../store/directory/selectors';
+
+/** Shows the board's job jobId, or the user's copy of it if the advert cannot be loaded. */
+export function JobScreen({ navigation, route }) {
+  const { jobId } = route.params;
+  const { currentData: job, error, refetch } = useOnlineQuery(useGetJobQuery, jobId);
+  const copy = useSelector((state) => selectJobCopy(state, jobId));
+
+  if (!error)
+    return job ? (
+      <JobDetails job={job} />
+    ) : (
+      <Screen>
+        <Skeleton />
+      </Screen>
+    );
+  if (copy) return <JobCopy item={copy} error={error} onRetry={refetch} />;
+  return (
+    <Screen>
+      {error.code === 'not_found' ? (
+        <EmptyState
+          icon={CalendarX}
+          tone="info"
+          title="This job has closed"
+          text="The advert is no longer on the board."
+        >
+          <Button label="Back to jobs" onPress={() => navigation.goBack()} />
+        </EmptyState>
+      ) : (
+        <ErrorState error={error} onRetry={refetch} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { BriefcaseBusiness } from '@tamagui/lucide-icons/icons/BriefcaseBusiness';
+import { Crown } from '@tamagui/lucide-icons/icons/Crown';
+import { ExternalLink } from '@tamagui/lucide-icons/icons/ExternalLink';
+import { useForm } from 'react-hook-form';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { AdvertFields, fromAdvertValues, toAdvertValues } from './AdvertFields';
+import { EmployerLicence } from './EmployerLicence';
+import { SalaryCheck } from './SalaryCheck';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { DeleteButton } from '../../components/DeleteButton';
+import { FormExitGuard } from '../../components/forms/FormExitGuard';
+import { FormField } from '../../components/forms/FormField';
+import { limitLength } from '../../components/forms/rules';
+import { SelectField } from '../../components/forms/SelectField';
+import { TextField } from '../../components/forms/TextField';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { describeEmployer, JOB_STATE_LABELS } from '../../domain/directory/jobs';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { deleteRecord, saveRecord } from '../../store/records/thunks';
+import { selectIsPremium } from '../../store/session/slice';
+
+const NOTES_RULES = limitLength(5000);
+
+export function TrackedJobForm({ application }) {
+  const { id, jobId, state, notes } = application;
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const isPremium = useSelector(selectIsPremium);
+  const { control, handleSubmit } = useForm({
+    defaultValues: { state, notes, ...toAdvertValues(application) },
+  });
+
+  const submitForm = handleSubmit((values) => {
+    const advert = jobId ? {} : fromAdvertValues(values);
+    dispatch(
+      saveRecord({ ...application, ...advert, state: values.state, notes: values.notes.trim() }),
+    );
+  });
+
+  const footer = isPremium ? (
+    <Button label="Save" onPress={submitForm} />
+  ) : (
+    <Button
+      icon={Crown}
+      label="Get Premium to edit"
+      onPress={() => navigation.navigate('Paywall')}
+    />
+  );
+  return (
+    <Screen footer={footer}>
+      <AdvertLink application={application} />
+      <FormField
+        component={SelectField}
+        control={control}
+        name="state"
+        label="Stage"
+        optionLabels={JOB_STATE_LABELS}
+      />
+      {!jobId && <AdvertFields control={control} />}
+      <FormField
+        component={TextField}
+        control={control}
+        name="notes"
+        rules={NOTES_RULES}
+        label="Notes"
+        placeholder="Contacts, interview dates, what they said about sponsorship"
+        multiline
+      />
+      {id && !jobId && (
+        <>
+          <SalaryCheck job={application} />
+          <EmployerLicence employer={application.employer} />
+        </>
+      )}
+      {id && (
+        <DeleteButton
+          label="Stop tracking"
+          consequence="Its stage and your notes are deleted. You cannot undo this."
+          onDelete={() => dispatch(deleteRecord(application))}
+        />
+      )}
+      <FormExitGuard control={control} />
+    </Screen>
+  );
+}
+
+function AdvertLink({ application }) {
+  const { jobId, applyUrl, title } = application;
+  const navigation = useNavigation();
+  const openUrl = useOpenUrl();
+  if (!jobId && !applyUrl) return null;
+
+  const targetProps = jobId
+    ? { icon: BriefcaseBusiness, onPress: () => navigation.navigate('Job', { jobId }) }
+    : { icon: ExternalLink, role: 'link', onPress: () => openUrl(applyUrl) };
+  return (
+    <ListCard>
+      <ListRow title={title} subtitle={describeEmployer(application)} {...targetProps} />
+    </ListCard>
+  );
+}

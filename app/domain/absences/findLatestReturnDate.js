@@ -17,17 +17,23 @@ export function findLatestReturnDate({ exitDate, ...input }) {
 
   if (!isWithinLimits(exitDay)) return null;
 
-  const laterExitDates = input.absences
-    .filter((absence) => absence.exitDate >= exitDate && absence.returnDate !== exitDate)
-    .map((absence) => absence.exitDate);
-
   // A longer trip never lowers a total, so the boundary can be found by bisection.
   let lowDay = exitDay;
-  let highDay = toDay(getEarliestDate(input.periodEndDate, ...laterExitDates));
+  let highDay = toDay(
+    getEarliestDate(input.periodEndDate, findNextExitDate(input.absences, exitDate)),
+  );
   while (lowDay < highDay) {
     const middleDay = Math.ceil((lowDay + highDay) / 2);
     if (isWithinLimits(middleDay)) lowDay = middleDay;
     else highDay = middleDay - 1;
   }
   return toDate(lowDay);
+}
+
+/** Returns the exit date of the first trip that follows a departure on exitDate, or null. */
+export function findNextExitDate(absences, exitDate) {
+  const laterTrips = absences.filter(
+    (absence) => absence.exitDate >= exitDate && absence.returnDate !== exitDate,
+  );
+  return getEarliestDate(...laterTrips.map((absence) => absence.exitDate));
 }

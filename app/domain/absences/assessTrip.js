@@ -1,0 +1,102 @@
+import { addMonths, compareDates, getEarliestDate, getLatestDate } from '../dates';
+import { calculateLongestAbsence, getContinuousReturnDate } from './continuousAbsence';
+import { evaluateAbsences, getAbsenceStatus } from './evaluateAbsences';
+import { findLatestReturnDate, findNextExitDate } from './findLatestReturnDate';
+import { replaceAbsences } from './replaceAbsences';
+import { evaluateRules, getStatusPeriod, summarizeEvaluations } from '../route/absenceStatus';
+
+const OPEN_PERIOD_MONTHS = 24;
+
+/**
+ * @typedef {object} LatestReturn
+ * @property {string} date
+ * @property {'limit' | 'next_trip' | 'period_end'} cause
+ *
+ * @typedef {object} TripCheck An Evaluation that includes the trip, and:
+ * @property {boolean} isAlreadyOver The limit is exceeded without the trip.
+ * @property {LatestReturn | null} latestReturn
+ */
+
+/**
+ * Calculates what a new or edited trip does to a person's limits and dates.
+ *
+ * @param {object} plan Its absence with trip.id, if any, is replaced.
+ * @param {{ id?: string, exitDate: string, returnDate: string | null }} trip
+ * @returns bindingCheck is the TripCheck with the earliest latestReturn, or null.
+ */
+export function assessTrip(plan, trip) {
+  const otherAbsences = plan.absences.filter(({ id }) => !trip.id || id !== trip.id);
+  const planWithoutTrip = replaceAbsences(plan, otherAbsences);
+  const checks = evaluateRules(planWithoutTrip)
+    .filter(({ totals }) => totals.length > 0)
+    .map((evaluation) => checkTrip(evaluation, planWithoutTrip, trip))
+    .filter(Boolean);
+  const [bindingCheck = null] = checks
+    .filter((check) => check.latestReturn)
+    .sort((left, right) => compareDates(left.latestReturn.date, right.latestReturn.date));
+
+  return {
+    trip,
+    checks,
+    bindingCheck,
+    status: summarizeEvaluations(checks).status,
+    planWithoutTrip,
+    planWithTrip: replaceAbsences(plan, [...otherAbsences, trip]),
+  };
+}
+
+/** @returns {TripCheck | null} Null if the trip is outside the rule's period. */
+function checkTrip(evaluation, plan, trip) {
+  if (evaluation.purpose === 'ilr') return checkContinuousAbsence(evaluation, plan, trip);
+
+  const { absences, today } = plan;
+  const period = getPlannerPeriod(evaluation, plan, trip);
+  const isOutsidePeriod =
+    trip.exitDate >= period.periodEndDate || (trip.returnDate ?? today) < period.periodStartDate;
+  if (isOutsidePeriod) return null;
+
+  const input = { ...period, rule: evaluation.rule, absences, today };
+  const date = findLatestReturnDate({ ...input, exitDate: trip.exitDate });
+  const cause = date === period.periodEndDate ? 'period_end' : getReturnCause(date, plan, trip);
+  return {
+    ...evaluation,
+    ...evaluateAbsences({ ...input, absences: [...absences, trip] }),
+    isAlreadyOver: date === null,
+    latestReturn: date && { date, cause },
+  };
+}
+
+function getPlannerPeriod({ purpose, outcome }, plan, { exitDate, returnDate }) {
+  const statusPeriod = getStatusPeriod(outcome, plan);
+  if (purpose === 'citizenship') return statusPeriod;
+
+  const { restartDate, period } = outcome;
+  return {
+    periodStartDate: restartDate && restartDate <= exitDate ? restartDate : period.startDate,
+    periodEndDate: getLatestDate(
+      statusPeriod.periodEndDate,
+      addMonths(exitDate, OPEN_PERIOD_MONTHS),
+      returnDate,
+    ),
+  };
+}
+
+function checkContinuousAbsence(evaluation, plan, trip) {
+  const { rule } = evaluation;
+  const totals = [calculateLongestAbsence([trip], rule, plan.today)];
+  const date = getEarliestDate(
+    getContinuousReturnDate(trip.exitDate, rule),
+    findNextExitDate(plan.absences, trip.exitDate),
+  );
+  return {
+    ...evaluation,
+    totals,
+    status: getAbsenceStatus(totals, rule),
+    isAlreadyOver: false,
+    latestReturn: { date, cause: getReturnCause(date, plan, trip) },
+  };
+}
+
+function getReturnCause(date, { absences }, { exitDate }) {
+  return date === findNextExitDate(absences, exitDate) ? 'next_trip' : 'limit';
+}

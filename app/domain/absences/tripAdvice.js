@@ -1,0 +1,146 @@
+/** The result of assessTrip, in the user's words. */
+
+import { describeCondition } from '../explanation/summaries';
+import { formatDate, formatDateRange } from '../format';
+import { getRuleTitle } from './ruleSummaries';
+import { findPendingSubmission } from '../route/submission';
+
+const WITHDRAWN_APPLICATION_NAMES = {
+  extension: 'application to extend',
+  switch: 'application to switch visa',
+  settlement: 'application to settle',
+};
+
+/** Returns the sentence that precedes the latest safe return date, and that date. */
+export function describeLatestReturn({ bindingCheck, checks, trip, planWithTrip }) {
+  if (!bindingCheck) return null;
+  const { date, cause } = bindingCheck.latestReturn;
+  const isTripFinished = trip.returnDate > trip.exitDate && trip.returnDate < planWithTrip.today;
+  if (isTripFinished && bindingCheck.status !== 'over') return null;
+
+  const isOnlyRule = checks.length === 1 && !bindingCheck.isConditional;
+  const limit = isOnlyRule ? 'the limit' : `the limit for ${describeRule(bindingCheck)}`;
+  const texts = {
+    limit:
+      date < planWithTrip.today
+        ? `The last return date within ${limit} was`
+        : `To stay within ${limit}, be back in the UK by`,
+    next_trip: 'You stay within the limit until the next trip starts, on',
+    period_end: 'You stay within the limit until the citizenship period ends, on',
+  };
+  return { text: texts[cause], date };
+}
+
+function describeRule(evaluation) {
+  return getRuleTitle(evaluation).replace(/^\w/, (letter) => letter.toLowerCase());
+}
+
+/** Returns sentences on the limits that are passed, and on each eligibility date that moves. */
+export function listTripConsequences(assessment) {
+  const { checks, planWithTrip } = assessment;
+  const citizenshipText = describeLaterCitizenshipTrip(assessment);
+  return [
+    checks.length === 0 && !citizenshipText && describeUncountedTrip(planWithTrip),
+    ...checks.map(describeBreach),
+    ...listDateChanges(assessment, 'settlement'),
+    ...(citizenshipText ? [citizenshipText] : listDateChanges(assessment, 'citizenship')),
+  ].filter(Boolean);
+}
+
+function describeUncountedTrip({ nextStage, settlement }) {
+  if (!nextStage) return 'No day limit applies.';
+  if (settlement && !settlement.planned.rule.windowDays) {
+    return 'This route has no day limit, but a long absence needs explaining.';
+  }
+  return `Days away count only from ${formatDate(nextStage.planned.period.startDate)}.`;
+}
+
+function describeBreach(check) {
+  if (check.isAlreadyOver) {
+    return `The limit for ${describeRule(check)} is passed even without this trip.`;
+  }
+  return check.purpose === 'ilr' && check.status === 'over' && 'A stay abroad this long ends ILR.';
+}
+
+function listDateChanges({ planWithoutTrip, planWithTrip }, stageName) {
+  const outcomes = planWithTrip[stageName]?.outcomes ?? [];
+  return outcomes.map((outcome) => {
+    const { outcomes: previousOutcomes, planned } = planWithoutTrip[stageName];
+    const condition = describeCondition(outcome);
+    const previous =
+      previousOutcomes.find((other) => describeCondition(other) === condition) ?? planned;
+    if (previous.eligibilityDate === outcome.eligibilityDate) return null;
+    const subject = outcomes.length > 1 ? `${condition}, this trip` : 'This trip';
+    return `${subject} moves ${stageName} from ${formatDate(previous.eligibilityDate)} to ${formatDate(outcome.eligibilityDate)}.`;
+  });
+}
+
+/** A trip after the citizenship period is in no total, but can rule out a later application. */
+function describeLaterCitizenshipTrip({ checks, trip, planWithTrip, planWithoutTrip }) {
+  const outcome = planWithTrip.citizenship?.planned;
+  const isCounted = checks.some(({ purpose }) => purpose === 'citizenship');
+  if (!outcome || isCounted || trip.exitDate < outcome.baseDate) return null;
+  if (findPendingSubmission(planWithTrip.application)?.kind === 'citizenship') return null;
+
+  const listRanges = ({ citizenship }) =>
+    citizenship.planned.ineligibleRanges.map(({ startDate, endDate }) =>
+      formatDateRange(startDate, endDate),
+    );
+  const previousRanges = listRanges(planWithoutTrip);
+  const newRanges = listRanges(planWithTrip).filter((range) => !previousRanges.includes(range));
+  const exception = newRanges.length > 0 ? `, but not ${newRanges.join(' or ')}` : '';
+  return `With this trip, you can apply for citizenship from ${formatDate(outcome.eligibilityDate)}${exception}.`;
+}
+
+/**
+ * Warns if the return, or the latest return that the planner offers, is not before the visa's
+ * expiry or the last day to apply.
+ *
+ * @returns {import('../explanation/notices').RouteNotice[]}
+ */
+export function listReturnNotices({ trip, bindingCheck, planWithoutTrip: plan }) {
+  const returnDate = trip.returnDate ?? plan.today;
+  if (returnDate < plan.today) return [];
+
+  return listCutoffs(plan)
+    .filter(({ date }) => returnDate >= date || bindingCheck?.latestReturn.date >= date)
+    .map(({ date, ...notice }) => ({ ...notice, tone: returnDate >= date ? 'danger' : 'warning' }));
+}
+
+function listCutoffs({ currentVisa: { expiryDate }, settlement, application, today }) {
+  const isSubmitted = findPendingSubmission(application)?.kind === 'settlement';
+  const outcomes = isSubmitted ? [] : [settlement?.closing, settlement?.planned];
+  const deadlineDates = new Set(outcomes.map((outcome) => outcome?.deadlineDate));
+  const cutoffs = [...deadlineDates]
+    .filter((date) => date >= today && date !== expiryDate)
+    .map((date) => ({
+      date,
+      title: `The last day to apply for settlement is ${formatDate(date)}.`,
+      text: 'Be back before then, because you must apply from inside the UK.',
+    }));
+  if (!expiryDate) return cutoffs;
+  return [
+    ...cutoffs,
+    {
+      date: expiryDate,
+      title: `The visa ${expiryDate < today ? 'ended' : 'ends'} on ${formatDate(expiryDate)}.`,
+      text: 'On or after that day, you may not be able to come back without a new visa.',
+    },
+  ];
+}
+
+/**
+ * @param {string | null} exitDate Null while it has not been chosen.
+ * @returns {import('../explanation/notices').RouteNotice | null}
+ */
+export function findWithdrawalNotice({ application }, exitDate) {
+  const submission = findPendingSubmission(application);
+  const applicationName = WITHDRAWN_APPLICATION_NAMES[submission?.kind];
+  if (!applicationName || (exitDate && exitDate < submission.date)) return null;
+  return {
+    tone: 'danger',
+    title: `Leaving withdraws your ${applicationName}.`,
+    text: 'Until it is decided, stay in the UK, Ireland, the Channel Islands or the Isle of Man. Even one night elsewhere withdraws it.',
+    needsAdvice: true,
+  };
+}

@@ -25,6 +25,13 @@ const MESSAGES = {
   cv_too_complex: 'This file is too complex for us to read.',
   cv_unsupported_type: 'We can read only PDF and DOCX files.',
   database_unavailable: 'Stayward is not available right now. Try again in a few minutes.',
+  import_empty: 'We found no rows. Each trip needs the day you left and the day you came back.',
+  import_too_large: 'That is too much to import at once. The limit is 2 MB.',
+  import_too_many_rows: 'That is too much to import at once. The limit is 5,000 rows.',
+  import_unreadable:
+    'This is not an Excel (.xlsx) or “CSV UTF-8” file, or it is damaged. Save it again as one of those, without a password, or paste the rows.',
+  import_workbook_too_large:
+    'This workbook holds more than 8 MB of cells. Copy your trips to a new file, or paste them.',
   invalid_code: 'Code invalid or expired',
   invalid_receipt: 'The store could not confirm this purchase.',
   invalid_text: 'The text holds a hidden character that cannot be saved. Type it again.',

@@ -1,0 +1,38 @@
+import { buildAbsence, TODAY } from '../../../../test/builders';
+import { parseTrips } from '../parseTrips';
+import { reviewImport } from '../reviewImport';
+
+/** Reviews lines against a log with one trip, from 1 to 10 March 2025. */
+function reviewLines(lines, excludedRowNumbers = []) {
+  const rows = parseTrips(lines.join('\n')).trips;
+  return reviewImport({
+    rows,
+    loggedTrips: [buildAbsence()],
+    excludedRowNumbers,
+    today: TODAY,
+  }).map(({ status, message }) => message ?? status);
+}
+
+test.each([
+  [['1 – 10 Mar 2025'], ['Already in your log']],
+  [['5 – 8 Mar 2025'], ['Overlaps an existing trip']],
+  [
+    ['10 – 12 Mar 2025', '10 – 10 Mar 2025', '12 – 20 Mar 2025'],
+    ['ready', 'ready', 'ready'],
+  ],
+  [
+    ['1 – 9 May 2025', '1 – 9 May 2025'],
+    ['ready', 'Same dates as row 1'],
+  ],
+  [
+    ['20 – 25 May 2025', '1 – 30 May 2025', '3 – 4 May 2025'],
+    ['Overlaps row 2', 'ready', 'Overlaps row 2'],
+  ],
+  [['1 May 2027, still abroad'], ['A planned trip needs a return date']],
+])('reviews %j as %j', (lines, expected) => {
+  expect(reviewLines(lines)).toEqual(expected);
+});
+
+test('accepts a row once the row that it overlaps is excluded', () => {
+  expect(reviewLines(['1 – 30 May 2025', '3 – 4 May 2025'], [1])).toEqual(['excluded', 'ready']);
+});

@@ -35,7 +35,7 @@ module.exports = {
       roots: ROOTS,
       displayName: 'logic',
       testMatch: ['<rootDir>/app/(domain|services|store)/**/*.test.js'],
-      transformIgnorePatterns: ['/node_modules/(?!uuid)'],
+      transformIgnorePatterns: ['/node_modules/(?!fast-check|pure-rand|uuid)'],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),

@@ -2,10 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { BriefcaseBusiness } from '@tamagui/lucide-icons/icons/BriefcaseBusiness';
 import { House } from '@tamagui/lucide-icons/icons/House';
 import { LayoutGrid } from '@tamagui/lucide-icons/icons/LayoutGrid';
+import { Plane } from '@tamagui/lucide-icons/icons/Plane';
 import { Route } from '@tamagui/lucide-icons/icons/Route';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'tamagui';
 
+import { AbsencesScreen } from '../screens/absences/AbsencesScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
@@ -17,6 +19,7 @@ const TAB_BAR_HEIGHT = 58;
 const TABS = [
   { name: 'Home', icon: House, component: DashboardScreen },
   { name: 'Roadmap', icon: Route, component: RoadmapScreen },
+  { name: 'Absences', icon: Plane, component: AbsencesScreen },
   { name: 'Jobs', icon: BriefcaseBusiness, component: JobsScreen },
   { name: 'More', icon: LayoutGrid, component: MoreScreen },
 ];

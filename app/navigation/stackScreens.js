@@ -1,3 +1,4 @@
+import { ABSENCE_SCREENS } from '../screens/absences';
 import { APPLICATION_SCREENS } from '../screens/application';
 import { CHECKLIST_SCREENS } from '../screens/checklist';
 import { COSTS_SCREENS } from '../screens/costs';
@@ -12,6 +13,7 @@ import { VISA_SCREENS } from '../screens/visas';
 
 /** The screens that open over the tabs. Each area lists its own in its index.js. */
 export const STACK_SCREENS = [
+  ...ABSENCE_SCREENS,
   ...APPLICATION_SCREENS,
   ...CHECKLIST_SCREENS,
   ...COSTS_SCREENS,

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { StatTile } from './StatTile';
 import { AbsenceStatusChip } from '../../components/AbsenceStatusChip';
+import { SELF_ID } from '../../domain/ids';
 import { selectAbsenceSummary, selectAreAbsencesChecked } from '../../store/route/selectors';
 
 export function AbsenceTile() {
@@ -17,7 +18,7 @@ export function AbsenceTile() {
       label="Days away"
       value={isKnown && total ? total.dayCount : '–'}
       unit={total ? `of ${total.maxDays}` : 'no day limit'}
-      onPress={() => navigation.navigate(areAbsencesChecked ? 'Eligibility' : 'Paywall')}
+      onPress={() => navigation.navigate('Absences', { personId: SELF_ID })}
     >
       <AbsenceStatusChip
         status={isKnown ? status : 'unchecked'}

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { CalendarSearch } from '@tamagui/lucide-icons/icons/CalendarSearch';
+import { FileUp } from '@tamagui/lucide-icons/icons/FileUp';
+import { PlaneTakeoff } from '@tamagui/lucide-icons/icons/PlaneTakeoff';
+import { Plus } from '@tamagui/lucide-icons/icons/Plus';
+import { useSelector } from 'react-redux';
+
+import { ExportTripsButton } from './ExportTripsButton';
+import { RuleCards } from './RuleCards';
+import { TravellerTabs } from './TravellerTabs';
+import { TripRow } from './TripRow';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { Disclaimer } from '../../components/Disclaimer';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { ListScreen } from '../../components/ListScreen';
+import { Screen } from '../../components/Screen';
+import { ScreenTitle } from '../../components/ScreenTitle';
+import { EmptyState } from '../../components/states/EmptyState';
+import { SyncBanner } from '../../components/sync/SyncBanner';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
+import { selectIsPremium } from '../../store/session/slice';
+
+export function TripLog({ traveller, onSelectPerson }) {
+  const { id: personId, plan, trips } = traveller;
+  const navigation = useNavigation();
+  const refresh = useSyncRefresh();
+  const isPremium = useSelector(selectIsPremium);
+
+  function openPremiumScreen(name, params) {
+    if (isPremium) navigation.navigate(name, { personId, ...params });
+    else navigation.navigate('Paywall');
+  }
+  const addTrip = () => openPremiumScreen('Trip');
+  const importTrips = () => openPremiumScreen('ImportTrips');
+
+  const header = (
+    <>
+      <ScreenTitle title="Absences">
+        <IconButton isFilled icon={FileUp} label="Import trips" onPress={importTrips} />
+        <IconButton isFilled icon={Plus} label="New trip" onPress={addTrip} />
+      </ScreenTitle>
+      <SyncBanner />
+      <TravellerTabs value={personId} onChange={onSelectPerson} />
+      {plan.absences.length > 0 && <RuleCards plan={plan} />}
+      {trips.length > 0 && (
+        <ListCard>
+          <ListRow
+            icon={CalendarSearch}
+            title="Plan a trip"
+            subtitle="See how long you can be away"
+            onPress={() => openPremiumScreen('Trip', { isPlanning: true })}
+          />
+        </ListCard>
+      )}
+    </>
+  );
+
+  if (trips.length === 0) {
+    return (
+      <Screen refresh={refresh}>
+        {header}
+        <EmptyState
+          icon={PlaneTakeoff}
+          title="No trips logged"
+          text="Add each trip outside the UK and we will count it against your limit."
+        >
+          <Button label="Add a trip" onPress={addTrip} />
+          <Button variant="text" label="Import from a spreadsheet" onPress={importTrips} />
+        </EmptyState>
+        <Disclaimer />
+      </Screen>
+    );
+  }
+  return (
+    <ListScreen
+      variant="rows"
+      items={trips}
+      renderItem={(trip) => <TripRow trip={trip} today={plan.today} />}
+      header={header}
+      listFooter={
+        <>
+          <ExportTripsButton traveller={traveller} />
+          <Disclaimer />
+        </>
+      }
+      refresh={refresh}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
+import { useSelector } from 'react-redux';
+import { XStack, YStack } from 'tamagui';
+
+import { DateField } from '../../../components/forms/DateField';
+import { FormField } from '../../../components/forms/FormField';
+import { SwitchField } from '../../../components/forms/SwitchField';
+import { selectToday } from '../../../store/device/slice';
+
+const MIN_FIELD_WIDTH = 158;
+const EXIT_RULES = { required: 'Choose the day you leave.' };
+const RETURN_RULES = {
+  validate: (date, { isStillAbroad }) =>
+    isStillAbroad || Boolean(date) || 'Choose the day you return.',
+};
+
+/** Binds the fields exitDate, returnDate and isStillAbroad. The dates share a row where they fit. */
+export function TripDateFields({ control }) {
+  const today = useSelector(selectToday);
+  const { fontScale } = useWindowDimensions();
+  const [exitDate, isStillAbroad] = useWatch({ control, name: ['exitDate', 'isStillAbroad'] });
+  const column = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
+  const isPlanned = exitDate > today;
+
+  return (
+    <YStack>
+      <XStack flexWrap="wrap" gap="$md">
+        <YStack {...column}>
+          <FormField
+            component={DateField}
+            control={control}
+            name="exitDate"
+            rules={EXIT_RULES}
+            label="Leave the UK"
+          />
+        </YStack>
+        {!isStillAbroad && (
+          <YStack {...column}>
+            <FormField
+              component={DateField}
+              control={control}
+              name="returnDate"
+              rules={RETURN_RULES}
+              label="Return"
+              initialDate={exitDate}
+            />
+          </YStack>
+        )}
+      </XStack>
+      {(!isPlanned || isStillAbroad) && (
+        <FormField
+          component={SwitchField}
+          control={control}
+          name="isStillAbroad"
+          label="Still abroad"
+          hint={isStillAbroad ? 'We count each day until you add your return.' : undefined}
+        />
+      )}
+    </YStack>
+  );
+}

@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useDispatch, useSelector } from 'react-redux';
+
+import {
+  findOpenTripError,
+  findTripError,
+  isTripOverlapping,
+  OVERLAP_MESSAGE,
+} from '../../../domain/absences/trips';
+import { selectTravellers } from '../../../store/absences/selectors';
+import { selectToday } from '../../../store/device/slice';
+import { saveRecords } from '../../../store/records/thunks';
+
+/**
+ * @returns draft is the trip as far as it is entered, or null without an exit date. Until
+ *   hasReturn, it returns on its exit date. dateError says why it cannot be saved.
+ */
+export function useTripForm(trip) {
+  const dispatch = useDispatch();
+  const today = useSelector(selectToday);
+  const { control, formState, handleSubmit, setError } = useForm({
+    defaultValues: {
+      ...trip,
+      personIds: [trip.personId],
+      isStillAbroad: Boolean(trip.id) && !trip.returnDate,
+    },
+  });
+  const [exitDate, returnDate, isStillAbroad, personIds] = useWatch({
+    control,
+    name: ['exitDate', 'returnDate', 'isStillAbroad', 'personIds'],
+  });
+  const travellers = useSelector(selectTravellers).filter(({ id }) => personIds.includes(id));
+  // Once saved, a new trip would overlap its own record while the screen closes.
+  const { isSubmitSuccessful } = formState;
+  const draft = useMemo(() => {
+    if (!exitDate || isSubmitSuccessful) return null;
+    return { id: trip.id, exitDate, returnDate: isStillAbroad ? null : (returnDate ?? exitDate) };
+  }, [trip.id, exitDate, returnDate, isStillAbroad, isSubmitSuccessful]);
+  const dateError =
+    draft &&
+    (findTripError(draft) ??
+      findOpenTripError(draft, today) ??
+      findOverlapError(draft, travellers));
+
+  const submitForm = handleSubmit(({ country, reason, permittedReason }) => {
+    if (dateError) return setError('root', { message: dateError });
+    const fields = { ...trip, ...draft, country, reason: reason.trim(), permittedReason };
+    dispatch(saveRecords(travellers.map(({ id }) => ({ ...fields, personId: id }))));
+  });
+
+  const hasReturn = isStillAbroad || Boolean(returnDate);
+  return { control, travellers, draft, hasReturn, dateError, submitForm };
+}
+
+function findOverlapError(draft, travellers) {
+  const names = travellers
+    .filter(({ trips }) =>
+      trips.some((other) => other.id !== draft.id && isTripOverlapping(draft, other)),
+    )
+    .map(({ name }) => name);
+  if (names.length === 0) return null;
+  return travellers.length > 1 ? `${OVERLAP_MESSAGE} (${names.join(', ')})` : OVERLAP_MESSAGE;
+}

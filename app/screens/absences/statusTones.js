@@ -1,0 +1,1 @@
+export const STATUS_TONES = { ok: 'primary', warning: 'warning', over: 'danger' };

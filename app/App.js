@@ -9,6 +9,7 @@ import { TamaguiProvider } from 'tamagui';
 import { ToastHost } from './components/Toasts';
 import { AdaptersContext } from './hooks/useAdapters';
 import { RootNavigator } from './navigation/RootNavigator';
+import { AppLock } from './screens/lock/AppLock';
 import { createStore } from './store/createStore';
 import { NAVIGATION_THEMES } from './theme/navigationTheme';
 import { tamaguiConfig } from './theme/tamaguiConfig';
@@ -27,8 +28,10 @@ export function App({ adapters }) {
         <SafeAreaProvider>
           <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
             <StatusBar style="auto" />
-            <RootNavigator theme={NAVIGATION_THEMES[themeName]} />
-            <ToastHost />
+            <AppLock>
+              <RootNavigator theme={NAVIGATION_THEMES[themeName]} />
+              <ToastHost />
+            </AppLock>
           </TamaguiProvider>
         </SafeAreaProvider>
       </StoreProvider>

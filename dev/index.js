@@ -1,12 +1,17 @@
 import { registerRootComponent } from 'expo';
 
 import { platformAdapters } from './platformAdapters';
+import { createPushFake } from './push-fake';
 import { App } from '../app/App';
 import { createBillingFake } from '../test/billing-fake';
 
 const adapters = {
   ...platformAdapters,
   billing: createBillingFake(),
+  push: createPushFake(),
 };
+
+// Call pushFake.fireMessage() in the debugger's console to deliver a test message.
+globalThis.pushFake = adapters.push;
 
 registerRootComponent(() => <App adapters={adapters} />);

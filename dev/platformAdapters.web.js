@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { DatePicker } from './browser/DatePicker';
+import { deviceLock } from './browser/deviceLock';
 import { files } from './browser/files';
 import { links } from './browser/links';
 import { network } from './browser/network';
-import { print } from './browser/print';
+import { notifications } from './browser/notifications';
 import { pickers } from './browser/pickers';
+import { print } from './browser/print';
 import { secureStore } from './browser/secureStore';
 import { share } from './browser/share';
 
@@ -20,10 +22,12 @@ export const platformAdapters = {
   clock: { getNow: () => Date.now() },
   crypto: window.crypto,
   DatePicker,
+  deviceLock,
   files,
   haptics: { playSelection() {}, playSuccess() {} },
   links,
   network,
+  notifications,
   print,
   pickers,
   secureStore,

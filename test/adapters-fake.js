@@ -2,6 +2,7 @@ import { createBillingFake } from './billing-fake';
 import { TODAY } from './builders';
 import { cryptoFake } from './crypto-fake';
 import { createFileAdaptersFake } from './files-fake';
+import { createNotificationsFake } from './notifications-fake';
 
 /** Starts at noon on TODAY in the local time zone, and advances with Date.now. */
 export function createClockFake(offsetMs = 0) {
@@ -15,9 +16,15 @@ export function createAdaptersFake(overrides) {
     billing: createBillingFake(),
     clock: createClockFake(),
     crypto: cryptoFake,
+    deviceLock: {
+      isEnrolled: jest.fn(async () => true),
+      authenticateUser: jest.fn(async () => true),
+      setPreviewHidden: jest.fn(async () => {}),
+    },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
     network: createNetworkFake(),
+    notifications: createNotificationsFake(),
     print: { renderPdf: jest.fn(async (html) => new TextEncoder().encode(`%PDF-${html}`)) },
     secureStore: createSecureStoreFake(),
     storage: createStorageFake(),

@@ -2,12 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { crypto } from './crypto';
 import { DatePicker } from './DatePicker';
+import { deviceLock } from './deviceLock';
 import { files } from './files';
 import { haptics } from './haptics';
 import { links } from './links';
 import { network } from './network';
-import { print } from './print';
+import { notifications } from './notifications';
 import { pickers } from './pickers';
+import { print } from './print';
 import { secureStore } from './secureStore';
 import { share } from './share';
 
@@ -25,17 +27,23 @@ import { share } from './share';
  * @property {number} price
  * @property {string} formattedPrice In the currency of the user's store.
  *
- * @typedef {typeof deviceAdapters & { apiUrl: string, billing?: Billing }} Adapters
+ * @typedef {object} PushGateway Remote push. Reminders are scheduled on the phone without one.
+ * @property {() => Promise<void>} register Called once signed in with notification permission.
+ * @property {(listener: (message: object) => void) => () => void} onMessage Returns unsubscribe.
+ *
+ * @typedef {typeof deviceAdapters & { apiUrl: string, billing?: Billing, push?: PushGateway }} Adapters
  */
 
 export const deviceAdapters = {
   clock: { getNow: () => Date.now() },
   crypto,
   DatePicker,
+  deviceLock,
   files,
   haptics,
   links,
   network,
+  notifications,
   print,
   pickers,
   secureStore,

@@ -12,10 +12,6 @@ export function SignOutButton() {
   const dispatch = useDispatch();
   const unsentCount = useSelector(selectUnsentCount);
   const [isConfirming, setIsConfirming] = useState(false);
-  const consequence =
-    unsentCount > 0
-      ? `You will lose ${formatCount(unsentCount, 'change')} that we could not sync yet.`
-      : 'Everything that has synced stays safe in your account.';
 
   return (
     <>
@@ -28,7 +24,7 @@ export function SignOutButton() {
       {isConfirming && (
         <ConfirmSheet
           title="Sign out?"
-          text={`This removes your data from this phone. ${consequence}`}
+          text={describeSignOut(unsentCount)}
           confirmLabel="Sign out of this phone"
           onConfirm={() => dispatch(signOut())}
           onCancel={() => setIsConfirming(false)}
@@ -36,4 +32,12 @@ export function SignOutButton() {
       )}
     </>
   );
+}
+
+export function describeSignOut(unsentCount) {
+  const consequence =
+    unsentCount > 0
+      ? `You will lose ${formatCount(unsentCount, 'change')} that we could not sync yet.`
+      : 'Everything that has synced stays safe in your account.';
+  return `This removes your data from this phone. ${consequence}`;
 }

@@ -9,6 +9,8 @@ import { useDeviceEvents } from '../hooks/useDeviceEvents';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { StartupScreen } from '../screens/auth/StartupScreen';
+import { useNotificationTaps } from '../screens/reminders/useNotificationTaps';
+import { selectIsLockedAtStartup } from '../store/appLock/slice';
 import { selectApplication, selectIsAccountLoaded } from '../store/route/selectors';
 import { selectSessionStatus } from '../store/session/slice';
 import { restoreSession } from '../store/session/thunks';
@@ -25,12 +27,15 @@ export function RootNavigator({ theme }) {
   const dispatch = useDispatch();
   const isSignedOut = useSelector((state) => selectSessionStatus(state) === 'signed_out');
   const isAccountLoaded = useSelector(selectIsAccountLoaded);
+  const isLockedAtStartup = useSelector(selectIsLockedAtStartup);
 
   useDeviceEvents();
   useEffect(() => {
     dispatch(restoreSession());
   }, [dispatch]);
 
+  // On Android, a sheet that a screen opens on mounting would appear above the lock.
+  if (isLockedAtStartup) return null;
   if (!isSignedOut && !isAccountLoaded) return <StartupScreen />;
   // The key discards the navigation state when a session starts or ends.
   return (
@@ -53,6 +58,11 @@ function SignedOutStack() {
   );
 }
 
+function TabsScreen() {
+  useNotificationTaps();
+  return <TabNavigator />;
+}
+
 function SignedInStack() {
   const hasRoute = useSelector((state) => selectApplication(state) !== null);
   return (
@@ -62,7 +72,7 @@ function SignedInStack() {
     >
       <Stack.Screen
         name="Tabs"
-        component={TabNavigator}
+        component={TabsScreen}
         options={{ title: 'Stayward', headerShown: false }}
       />
       {STACK_SCREENS.map((screen) => (

@@ -8,7 +8,9 @@ import { JOB_SCREENS } from '../screens/jobs';
 import { MORE_SCREENS } from '../screens/more';
 import { ONBOARDING_SCREENS } from '../screens/onboarding';
 import { PAYWALL_SCREENS } from '../screens/paywall';
+import { REMINDER_SCREENS } from '../screens/reminders';
 import { RESOURCE_SCREENS } from '../screens/resources';
+import { SETTINGS_SCREENS } from '../screens/settings';
 import { VISA_SCREENS } from '../screens/visas';
 
 /** The screens that open over the tabs. Each area lists its own in its index.js. */
@@ -23,6 +25,8 @@ export const STACK_SCREENS = [
   ...MORE_SCREENS,
   ...ONBOARDING_SCREENS,
   ...PAYWALL_SCREENS,
+  ...REMINDER_SCREENS,
   ...RESOURCE_SCREENS,
+  ...SETTINGS_SCREENS,
   ...VISA_SCREENS,
 ];

@@ -39,6 +39,7 @@ const MESSAGES = {
   network_error: 'Needs connection. Check your internet and try again.',
   no_purchase: 'We found no active purchase for your store account.',
   picker_failed: 'We could not get that file. If it is in cloud storage, download it first.',
+  passcode_not_set: 'Set a passcode in your phone’s settings first.',
   premium_required: 'This needs Premium.',
   print_failed: 'We could not make the PDF. Check that your phone has free space and try again.',
   purchase_in_use: 'This purchase belongs to another Stayward account. Sign in to that account.',
@@ -50,6 +51,7 @@ const MESSAGES = {
   timeout: 'This is taking too long. Check your internet and try again.',
   too_many_attempts: 'Too many wrong codes. For your safety, try again in 24 hours.',
   too_many_codes: 'You have asked for many codes. Try again in an hour.',
+  unlock_failed: 'Your phone could not confirm that it is you. Try again.',
   validation_failed: 'Some details were not accepted, or belong to something that was deleted.',
 };
 

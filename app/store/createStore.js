@@ -1,5 +1,6 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
+import { appLockSlice } from './appLock/slice';
 import { contentSlice } from './content/slice';
 import { deviceSlice, todayChanged } from './device/slice';
 import { createPersistor } from './persistence/createPersistor';
@@ -7,6 +8,8 @@ import { queryApi } from './queryApi';
 import { startGeneratingRecords } from './records/generatedRecords';
 import { queueSlice } from './records/queueSlice';
 import { recordsSlice } from './records/recordsSlice';
+import { startReminding } from './reminders/listeners';
+import { remindersSlice } from './reminders/slice';
 import { sessionSlice } from './session/slice';
 import { handleUnauthorized } from './session/thunks';
 import { startSyncing } from './sync/listeners';
@@ -14,11 +17,13 @@ import { syncSlice } from './sync/slice';
 import { createApiClient } from '../services/api/client';
 
 const reducer = combineSlices(
+  appLockSlice,
   contentSlice,
   deviceSlice,
   queryApi,
   queueSlice,
   recordsSlice,
+  remindersSlice,
   sessionSlice,
   syncSlice,
 );
@@ -48,6 +53,7 @@ export function createStore(adapters) {
   services.persistor = createPersistor(store);
 
   startGeneratingRecords(startListening);
+  startReminding(startListening);
   startSyncing(startListening);
   store.dispatch(todayChanged(adapters.clock.getNow()));
   return store;

@@ -11,8 +11,8 @@ export const test = baseTest.extend({
   openDevice: async ({ browser }, provideFixture) => {
     const contexts = [];
     const pageErrors = [];
-    await provideFixture(async () => {
-      const context = await browser.newContext();
+    await provideFixture(async (contextOptions) => {
+      const context = await browser.newContext(contextOptions);
       contexts.push(context);
       await context.clock.install({ time: START_TIME });
       const page = await context.newPage();

@@ -19,15 +19,22 @@ import { findPendingSubmission } from '../../domain/route/submission';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectPlan } from '../../store/route/selectors';
 import { FamilyExpiryNotices } from '../family/FamilyExpiryNotices';
+import { NotificationsBanner } from '../reminders/NotificationsBanner';
+import { PermissionRationaleSheet } from '../reminders/PermissionRationaleSheet';
+import { ReminderBell } from '../reminders/ReminderBell';
 
 export function DashboardScreen() {
   const plan = useSelector(selectPlan);
   const refresh = useSyncRefresh();
   return (
     <Screen refresh={refresh}>
-      <ScreenTitle title="Home" />
+      <ScreenTitle title="Home">
+        <ReminderBell />
+      </ScreenTitle>
       <SyncBanner />
       {plan ? <RouteOverview plan={plan} /> : <NoRouteState />}
+      <NotificationsBanner />
+      <PermissionRationaleSheet />
     </Screen>
   );
 }

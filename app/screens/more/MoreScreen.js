@@ -2,6 +2,7 @@ import { CalendarCheck } from '@tamagui/lucide-icons/icons/CalendarCheck';
 import { Crown } from '@tamagui/lucide-icons/icons/Crown';
 import { LifeBuoy } from '@tamagui/lucide-icons/icons/LifeBuoy';
 import { Route } from '@tamagui/lucide-icons/icons/Route';
+import { Settings } from '@tamagui/lucide-icons/icons/Settings';
 import { useSelector } from 'react-redux';
 
 import { ListCard } from '../../components/Card';
@@ -9,7 +10,6 @@ import { Disclaimer } from '../../components/Disclaimer';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
-import { SignOutButton } from '../../components/SignOutButton';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { describePlan } from '../../domain/premium';
 import { selectToday } from '../../store/device/slice';
@@ -58,8 +58,14 @@ export function MoreScreen({ navigation }) {
           subtitle="Official links, guides, solicitors"
           onPress={() => navigation.navigate('Resources')}
         />
+        <ListRow
+          icon={Settings}
+          tone="neutral"
+          title="Settings"
+          subtitle="Reminders, app lock and signing out"
+          onPress={() => navigation.navigate('Settings')}
+        />
       </ListCard>
-      <SignOutButton />
       <Disclaimer />
     </Screen>
   );

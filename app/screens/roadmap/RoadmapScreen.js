@@ -20,13 +20,16 @@ import { useOpenStep } from '../../hooks/useOpenStep';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectPlan, selectRoadmap } from '../../store/route/selectors';
 import { CostsCard } from '../costs/CostsCard';
+import { CalendarButton } from '../reminders/CalendarButton';
 
 export function RoadmapScreen() {
   const plan = useSelector(selectPlan);
   const refresh = useSyncRefresh();
   return (
     <Screen refresh={refresh}>
-      <ScreenTitle title="Roadmap" subtitle={plan?.nextStage && describeRoute(plan)} />
+      <ScreenTitle title="Roadmap" subtitle={plan?.nextStage && describeRoute(plan)}>
+        <CalendarButton />
+      </ScreenTitle>
       <SyncBanner />
       {plan ? <Timeline plan={plan} /> : <NoRouteState />}
       <RetiredSteps />

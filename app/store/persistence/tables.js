@@ -4,12 +4,13 @@
  */
 
 /** Rows are written in this order: the cursor is never stored before the records that it covers. */
-export function selectPersistedTables({ records, queue, session, content }) {
+export function selectPersistedTables({ records, queue, session, content, appLock, reminders }) {
   return {
     ...Object.fromEntries(
       Object.entries(records.confirmed).map(([type, rows]) => [`record.${type}`, rows]),
     ),
     mutation: Object.fromEntries(queue.map((mutation) => [mutation.id, mutation])),
+    phone: { isAppLockEnabled: appLock.isEnabled, rationaleStatus: reminders.rationaleStatus },
     account: {
       profile: session.profile,
       clockOffsetMs: session.clockOffsetMs,

@@ -1,0 +1,57 @@
+import { Server } from '@tamagui/lucide-icons/icons/Server';
+import { Share2 } from '@tamagui/lucide-icons/icons/Share2';
+import { Smartphone } from '@tamagui/lucide-icons/icons/Smartphone';
+import { Sparkles } from '@tamagui/lucide-icons/icons/Sparkles';
+import { Trash2 } from '@tamagui/lucide-icons/icons/Trash2';
+import { XStack } from 'tamagui';
+
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { Screen } from '../../components/Screen';
+import { Heading, Text } from '../../components/Text';
+
+const SECTIONS = [
+  {
+    icon: Smartphone,
+    title: 'On this phone',
+    text: 'An encrypted copy of your route, checklists, trips and family details, so that Stayward works offline. Documents that you add or open are kept where only Stayward can read them. Signing out removes all of this, and your notifications.',
+  },
+  {
+    icon: Server,
+    title: 'On Stayward’s server',
+    text: 'Your e-mail address, your plan, and everything that you enter or attach, so that it reaches your other phones. Documents and passport numbers are encrypted there with a key for your account. We send nothing to the Home Office.',
+  },
+  {
+    icon: Sparkles,
+    title: 'With other services',
+    text: 'Your CV and the job’s text go to an AI service only when you ask for an analysis or a tailored CV. Sign-in codes and e-mail reminders pass through a mail service. Your app store takes payments, so we never see your card.',
+  },
+  {
+    icon: Share2,
+    title: 'Files that you share',
+    text: 'Backups are encrypted with your password, which we do not have. PDFs and calendar files are not encrypted, so take care where you send them.',
+  },
+  {
+    icon: Trash2,
+    title: 'If you delete your account',
+    text: 'Your records are removed at once, and your documents within 30 days. Each of your phones erases its copy when it next connects.',
+  },
+];
+
+export function StoredDataScreen() {
+  return (
+    <Screen>
+      {SECTIONS.map(({ icon, title, text }) => (
+        <Card key={title}>
+          <XStack gap="$md" alignItems="center">
+            <IconTile icon={icon} tone="info" />
+            <Heading variant="strong" flex={1}>
+              {title}
+            </Heading>
+          </XStack>
+          <Text color="$muted">{text}</Text>
+        </Card>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectLocalTime } from './slice';
+import { addDays, compareDates } from '../../domain/dates';
+import { listKeyDates } from '../../domain/reminders/keyDates';
+import { DEFAULT_REMINDER_SETTINGS } from '../../domain/reminders/settings';
+import { selectRecord, selectRecords } from '../records/selectors';
+import { selectDependantPlans, selectPlan, selectRoadmap } from '../route/selectors';
+
+const RECENT_DAY_COUNT = 90;
+
+export function selectReminders(state) {
+  return selectRecords(state, 'reminder');
+}
+
+export function selectReminderSettings(state) {
+  const { type, id } = DEFAULT_REMINDER_SETTINGS;
+  return selectRecord(state, type, id) ?? DEFAULT_REMINDER_SETTINGS;
+}
+
+const selectFamilyRoute = createSelector(
+  [selectPlan, selectDependantPlans, selectRoadmap],
+  (plan, dependantPlans, { steps }) => (plan ? { plans: [plan, ...dependantPlans], steps } : null),
+);
+
+export const selectKeyDates = createSelector([selectFamilyRoute], (route) =>
+  route ? listKeyDates(route) : [],
+);
+
+/** Returns the input of planReminders without storedReminders, or null while there is no route. */
+export const selectPlannerInput = createSelector(
+  [selectFamilyRoute, selectReminderSettings, selectLocalTime],
+  (route, settings, { nextFireDate }) => (route ? { ...route, settings, nextFireDate } : null),
+);
+
+/** Returns the due reminders that are recent or unread, latest first, then the upcoming ones. */
+export const selectReminderFeed = createSelector(
+  [selectReminders, selectLocalTime],
+  (reminders, { nextFireDate }) => {
+    const recentDate = addDays(nextFireDate, -RECENT_DAY_COUNT);
+    const items = reminders
+      .filter(({ read, fireDate }) => !read || fireDate >= recentDate)
+      .map((reminder) => ({
+        ...reminder,
+        isDue: reminder.sent || reminder.fireDate < nextFireDate,
+      }))
+      .sort(
+        (left, right) =>
+          compareDates(left.fireDate, right.fireDate) || left.title.localeCompare(right.title),
+      );
+    return [
+      ...items.filter(({ isDue }) => isDue).reverse(),
+      ...items.filter(({ isDue }) => !isDue),
+    ];
+  },
+);
+
+export const selectUnreadReminderIds = createSelector([selectReminderFeed], (items) =>
+  items.filter(({ isDue, read }) => isDue && !read).map(({ id }) => id),
+);

@@ -9,6 +9,7 @@ import { TamaguiProvider } from 'tamagui';
 import { ToastHost } from './components/Toasts';
 import { AdaptersContext } from './hooks/useAdapters';
 import { RootNavigator } from './navigation/RootNavigator';
+import { BadgeCelebration } from './screens/badges/BadgeCelebration';
 import { AppLock } from './screens/lock/AppLock';
 import { createStore } from './store/createStore';
 import { NAVIGATION_THEMES } from './theme/navigationTheme';
@@ -30,6 +31,7 @@ export function App({ adapters }) {
             <StatusBar style="auto" />
             <AppLock>
               <RootNavigator theme={NAVIGATION_THEMES[themeName]} />
+              <BadgeCelebration />
               <ToastHost />
             </AppLock>
           </TamaguiProvider>

@@ -2,6 +2,7 @@ import { ABSENCE_SCREENS } from '../screens/absences';
 import { APPLICATION_SCREENS } from '../screens/application';
 import { CHECKLIST_SCREENS } from '../screens/checklist';
 import { COSTS_SCREENS } from '../screens/costs';
+import { DOCUMENT_SCREENS } from '../screens/documents';
 import { ELIGIBILITY_SCREENS } from '../screens/eligibility';
 import { FAMILY_SCREENS } from '../screens/family';
 import { JOB_SCREENS } from '../screens/jobs';
@@ -19,6 +20,7 @@ export const STACK_SCREENS = [
   ...APPLICATION_SCREENS,
   ...CHECKLIST_SCREENS,
   ...COSTS_SCREENS,
+  ...DOCUMENT_SCREENS,
   ...ELIGIBILITY_SCREENS,
   ...FAMILY_SCREENS,
   ...JOB_SCREENS,

@@ -1,6 +1,11 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
 import { appLockSlice } from './appLock/slice';
+import { startTrackingLocalFiles } from './attachments/localFiles';
+import { attachmentsSlice } from './attachments/slice';
+import { startUploading } from './attachments/uploads';
+import { startAwardingBadges } from './badges/listeners';
+import { badgesSlice } from './badges/slice';
 import { contentSlice } from './content/slice';
 import { deviceSlice, todayChanged } from './device/slice';
 import { createPersistor } from './persistence/createPersistor';
@@ -18,6 +23,8 @@ import { createApiClient } from '../services/api/client';
 
 const reducer = combineSlices(
   appLockSlice,
+  attachmentsSlice,
+  badgesSlice,
   contentSlice,
   deviceSlice,
   queryApi,
@@ -52,9 +59,12 @@ export function createStore(adapters) {
   });
   services.persistor = createPersistor(store);
 
+  startAwardingBadges(startListening);
   startGeneratingRecords(startListening);
   startReminding(startListening);
   startSyncing(startListening);
+  startTrackingLocalFiles(startListening);
+  startUploading(startListening);
   store.dispatch(todayChanged(adapters.clock.getNow()));
   return store;
 }

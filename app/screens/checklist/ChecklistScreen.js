@@ -1,15 +1,12 @@
 import { ListChecks } from '@tamagui/lucide-icons/icons/ListChecks';
-import { Plus } from '@tamagui/lucide-icons/icons/Plus';
 import { useSelector } from 'react-redux';
 
-import { RequirementGroups } from './RequirementGroups';
+import { ChecklistTabs } from './ChecklistTabs';
 import { StepSummaryCard } from './StepSummaryCard';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
-import { SourceLink } from '../../components/SourceLink';
 import { EmptyState } from '../../components/states/EmptyState';
 import { SyncBanner } from '../../components/sync/SyncBanner';
-import { Text } from '../../components/Text';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectStep } from '../../store/route/selectors';
 
@@ -35,17 +32,7 @@ export function ChecklistScreen({ navigation, route }) {
     <Screen refresh={refresh}>
       <SyncBanner />
       <StepSummaryCard step={step} />
-      <RequirementGroups requirements={step.requirements} />
-      <Button
-        variant="soft"
-        icon={Plus}
-        label="Add your own item"
-        onPress={() => navigation.navigate('Requirement', { stepId })}
-      />
-      <Text variant="caption" textAlign="center">
-        This is a starting list. The online form gives you your own.
-      </Text>
-      {step.sourceUrl && <SourceLink source={step} />}
+      <ChecklistTabs step={step} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { RequirementFiles } from './RequirementFiles';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DeleteButton } from '../../components/DeleteButton';
@@ -12,8 +13,10 @@ import { TextField } from '../../components/forms/TextField';
 import { Screen } from '../../components/Screen';
 import { SourceLink } from '../../components/SourceLink';
 import { Heading, Text } from '../../components/Text';
+import { formatRequirementLabel } from '../../domain/evidence/documents';
 import { describeRequirement } from '../../domain/explanation/requirements';
 import { CATEGORY_LABELS } from '../../domain/labels';
+import { selectPersonName } from '../../store/attachments/documentSelectors';
 import { selectContent } from '../../store/content/slice';
 import { deleteRecord, saveRecord } from '../../store/records/thunks';
 
@@ -24,6 +27,7 @@ export function RequirementForm({ requirement }) {
   const { id, key, title, category, notes } = requirement;
   const dispatch = useDispatch();
   const { help, fee } = describeRequirement(requirement, useSelector(selectContent));
+  const personName = useSelector((state) => selectPersonName(state, requirement));
   const { control, handleSubmit } = useForm({ defaultValues: { title, category, notes } });
 
   const submitForm = handleSubmit((values) => {
@@ -41,7 +45,7 @@ export function RequirementForm({ requirement }) {
     <Screen footer={<Button label="Save" onPress={submitForm} />}>
       {key ? (
         <Card>
-          <Heading>{title}</Heading>
+          <Heading>{formatRequirementLabel(requirement, personName)}</Heading>
           <Text color="$muted">{help}</Text>
           {fee && <SourceLink source={fee} />}
         </Card>
@@ -64,6 +68,7 @@ export function RequirementForm({ requirement }) {
           />
         </>
       )}
+      {id && <RequirementFiles requirement={requirement} />}
       <FormField
         component={TextField}
         control={control}
@@ -76,7 +81,7 @@ export function RequirementForm({ requirement }) {
       {id && !key && (
         <DeleteButton
           label="Delete item"
-          consequence="Its notes and files are deleted too. You cannot undo this."
+          consequence="Its notes are deleted too, and you cannot undo this. Any files stay in Documents."
           onDelete={() => dispatch(deleteRecord(requirement))}
         />
       )}

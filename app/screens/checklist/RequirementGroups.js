@@ -4,7 +4,7 @@ import { Section } from '../../components/Section';
 import { groupBy } from '../../domain/collections';
 import { CATEGORY_LABELS } from '../../domain/labels';
 
-export function RequirementGroups({ requirements }) {
+export function RequirementGroups({ requirements, onAttach }) {
   const requirementsByCategory = groupBy(requirements, (requirement) => requirement.category);
   return Object.entries(CATEGORY_LABELS)
     .filter(([category]) => requirementsByCategory.has(category))
@@ -12,7 +12,7 @@ export function RequirementGroups({ requirements }) {
       <Section key={category} title={title}>
         <ListCard>
           {requirementsByCategory.get(category).map((requirement) => (
-            <RequirementRow key={requirement.id} requirement={requirement} />
+            <RequirementRow key={requirement.id} requirement={requirement} onAttach={onAttach} />
           ))}
         </ListCard>
       </Section>

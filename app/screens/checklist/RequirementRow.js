@@ -1,19 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { StickyNote } from '@tamagui/lucide-icons/icons/StickyNote';
+import { UserRound } from '@tamagui/lucide-icons/icons/UserRound';
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { XStack, YStack } from 'tamagui';
 
+import { EvidenceButton } from './EvidenceButton';
 import { CheckMark } from '../../components/CheckMark';
 import { ListRow } from '../../components/ListRow';
 import { RecordSyncStatus } from '../../components/sync/RecordSyncStatus';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { formatRequirementLabel } from '../../domain/evidence/documents';
 import { describeRequirement } from '../../domain/explanation/requirements';
 import { useAdapters } from '../../hooks/useAdapters';
+import { selectPersonName } from '../../store/attachments/documentSelectors';
 import { selectContent } from '../../store/content/slice';
 import { saveRecord } from '../../store/records/thunks';
 import { SIZE, SPACE } from '../../theme/metrics';
+
+// Below this width, as at large text sizes, the evidence button moves to its own line.
+const MIN_TEXT_WIDTH = 104;
 
 const CHECKBOX_STYLE = {
   width: SIZE.touch + SPACE.xs,
@@ -22,12 +30,15 @@ const CHECKBOX_STYLE = {
   justifyContent: 'center',
 };
 
-export const RequirementRow = memo(function RequirementRow({ requirement }) {
+export const RequirementRow = memo(function RequirementRow({ requirement, onAttach }) {
   const { id, stepId, title, done, notes } = requirement;
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { haptics } = useAdapters();
   const { help } = describeRequirement(requirement, useSelector(selectContent));
+  const personName = useSelector((state) => selectPersonName(state, requirement));
+  const label = formatRequirementLabel(requirement, personName);
+  const { fontScale } = useWindowDimensions();
 
   function toggleDone() {
     haptics.playSelection();
@@ -38,28 +49,44 @@ export const RequirementRow = memo(function RequirementRow({ requirement }) {
 
   return (
     <YStack>
-      <XStack>
+      <XStack flexWrap="wrap" justifyContent="flex-end">
         <Touchable
           role="checkbox"
-          aria-label={title}
+          aria-label={label}
           aria-checked={done}
           style={CHECKBOX_STYLE}
           onPress={toggleDone}
         >
           <CheckMark isChecked={done} />
         </Touchable>
-        <ListRow title={title} subtitle={help} style={{ flex: 1 }} onPress={openDetails}>
-          {notes !== '' && (
-            <XStack gap="$xs" alignItems="center">
-              <StickyNote size={14} color="$info" />
-              <Text variant="caption" color="$info" flex={1} numberOfLines={1}>
-                {notes}
-              </Text>
-            </XStack>
-          )}
+        <ListRow
+          title={title}
+          subtitle={help}
+          style={{ flexGrow: 1, flexBasis: MIN_TEXT_WIDTH * Math.min(fontScale, 2) }}
+          onPress={openDetails}
+        >
+          {personName && <DetailLine icon={UserRound} text={`For ${personName}`} />}
+          {notes !== '' && <DetailLine icon={StickyNote} text={notes} numberOfLines={1} />}
         </ListRow>
+        <EvidenceButton
+          requirementId={id}
+          requirementLabel={label}
+          onAttach={() => onAttach(requirement)}
+          onOpenFiles={openDetails}
+        />
       </XStack>
       <RecordSyncStatus recordId={id} onEdit={openDetails} />
     </YStack>
   );
 });
+
+function DetailLine({ icon: Icon, text, numberOfLines }) {
+  return (
+    <XStack gap="$xs" alignItems="center">
+      <Icon size={14} color="$info" />
+      <Text variant="caption" color="$info" flex={1} numberOfLines={numberOfLines}>
+        {text}
+      </Text>
+    </XStack>
+  );
+}

@@ -1,9 +1,6 @@
-import { useEffect } from 'react';
-import { useSelector } from 'react-redux';
-
 import { RequirementForm } from './RequirementForm';
 import { SELF_ID } from '../../domain/ids';
-import { selectRecord } from '../../store/records/selectors';
+import { useEditedRecord } from '../../hooks/useEditedRecord';
 
 const NEW_REQUIREMENT = {
   type: 'requirement',
@@ -16,14 +13,9 @@ const NEW_REQUIREMENT = {
 };
 
 /** Edits the requirement requirementId, or adds one of the user's own to stepId. */
-export function RequirementScreen({ navigation, route }) {
+export function RequirementScreen({ route }) {
   const { stepId, requirementId } = route.params;
-  const requirement = useSelector((state) => selectRecord(state, 'requirement', requirementId));
-  const isDeleted = Boolean(requirementId) && !requirement;
-
-  useEffect(() => {
-    if (isDeleted) navigation.goBack();
-  }, [isDeleted, navigation]);
+  const { record: requirement, isDeleted } = useEditedRecord('requirement', requirementId);
 
   return isDeleted ? null : (
     <RequirementForm requirement={requirement ?? { ...NEW_REQUIREMENT, stepId }} />

@@ -18,6 +18,7 @@ import { listDeadlineNotices } from '../../domain/explanation/notices';
 import { findPendingSubmission } from '../../domain/route/submission';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectPlan } from '../../store/route/selectors';
+import { BadgesCard } from '../badges/BadgesCard';
 import { FamilyExpiryNotices } from '../family/FamilyExpiryNotices';
 import { NotificationsBanner } from '../reminders/NotificationsBanner';
 import { PermissionRationaleSheet } from '../reminders/PermissionRationaleSheet';
@@ -62,6 +63,7 @@ function RouteOverview({ plan }) {
         <ReadinessTile />
         <AbsenceTile />
       </XStack>
+      <BadgesCard />
     </>
   );
 }

@@ -14,6 +14,7 @@ import { SyncBanner } from '../../components/sync/SyncBanner';
 import { describePlan } from '../../domain/premium';
 import { selectToday } from '../../store/device/slice';
 import { selectProfile } from '../../store/session/slice';
+import { DocumentsRow } from '../documents/DocumentsRow';
 import { FamilyRow } from '../family/FamilyRow';
 import { VisaHistoryRow } from '../visas/VisaHistoryRow';
 
@@ -34,6 +35,7 @@ export function MoreScreen({ navigation }) {
       </ListCard>
       <ListCard>
         <FamilyRow />
+        <DocumentsRow />
         <VisaHistoryRow />
       </ListCard>
       <ListCard>

@@ -31,11 +31,15 @@ export function uploadFile({ api, adapters }, { fileUri, onProgress, ...config }
 }
 
 /**
- * Saves the response body at fileUri, which never holds a partial file. Rejects with an ApiError.
+ * Saves the response body at fileUri only if it has sizeBytes, which a partial body or a captive
+ * portal's page does not. Rejects with an ApiError.
  *
- * @param {TransferRequest} request
+ * @param {TransferRequest & { sizeBytes: number }} request
  */
-export async function downloadFile({ api, adapters }, { fileUri, onProgress, ...config }) {
+export async function downloadFile(
+  { api, adapters },
+  { fileUri, sizeBytes, onProgress, ...config },
+) {
   const { files } = adapters;
   const partialUri = files.createTemporaryUri('download');
   const startTransfer = (transfer) => files.downloadFile(partialUri, transfer);
@@ -45,17 +49,18 @@ export async function downloadFile({ api, adapters }, { fileUri, onProgress, ...
       adapter: createTransport(startTransfer, onProgress),
       validateStatus: () => true,
     });
-    if (status !== 200) await throwDownloadError(api, config, status);
+    // The native module discards an error's body, so an ordinary request reads its `code`.
+    if (status !== 200) await api.sendRequest(config);
+
+    const receivedBytes = await files.getSizeBytes(partialUri);
+    if (receivedBytes !== sizeBytes) {
+      const message = `receivedBytes ${receivedBytes} differs from sizeBytes ${sizeBytes}`;
+      throw new ApiError({ code: 'unexpected_response', message });
+    }
     await files.moveFile(partialUri, fileUri);
   } finally {
     await files.deleteFile(partialUri);
   }
-}
-
-/** The native module discards an error's body, so an ordinary request reads its `code`. */
-async function throwDownloadError(api, config, status) {
-  await api.sendRequest(config);
-  throw new ApiError({ code: 'unexpected_response', message: `status is ${status}`, status });
 }
 
 /** Creates an axios adapter that times out on stalled progress, not on the total time. */

@@ -4,13 +4,22 @@
  */
 
 /** Rows are written in this order: the cursor is never stored before the records that it covers. */
-export function selectPersistedTables({ records, queue, session, content, appLock, reminders }) {
+export function selectPersistedTables({
+  records,
+  queue,
+  attachments,
+  session,
+  content,
+  appLock,
+  reminders,
+}) {
   return {
     ...Object.fromEntries(
       Object.entries(records.confirmed).map(([type, rows]) => [`record.${type}`, rows]),
     ),
     mutation: Object.fromEntries(queue.map((mutation) => [mutation.id, mutation])),
     phone: { isAppLockEnabled: appLock.isEnabled, rationaleStatus: reminders.rationaleStatus },
+    upload: attachments.uploads,
     account: {
       profile: session.profile,
       clockOffsetMs: session.clockOffsetMs,

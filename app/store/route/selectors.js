@@ -6,6 +6,7 @@ import { buildRoadmap } from '../../domain/roadmap/buildRoadmap';
 import { listRoadmapRecords, trackProgress } from '../../domain/roadmap/progress';
 import { summarizeAbsences } from '../../domain/route/absenceStatus';
 import { planRoute } from '../../domain/route/planRoute';
+import { selectEvidencedIds } from '../attachments/selectors';
 import { selectContent } from '../content/slice';
 import { selectToday } from '../device/slice';
 import { selectHasSynced } from '../records/recordsSlice';
@@ -71,10 +72,11 @@ export const selectRoadmap = createSelector(
     selectPlannedSteps,
     (state) => selectRecords(state, 'route_step'),
     (state) => selectRecords(state, 'requirement'),
+    selectEvidencedIds,
     selectIsPremium,
   ],
-  (plannedSteps, storedSteps, storedRequirements, isPremium) =>
-    trackProgress({ plannedSteps, storedSteps, storedRequirements, isPremium }),
+  (plannedSteps, storedSteps, storedRequirements, evidencedIds, isPremium) =>
+    trackProgress({ plannedSteps, storedSteps, storedRequirements, evidencedIds, isPremium }),
 );
 
 export function selectStep(state, stepId) {

@@ -4,13 +4,12 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { Button } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
-import { formatCount } from '../domain/format';
-import { selectUnsentCount } from '../store/records/queueSlice';
+import { selectUnsentDescription } from '../store/attachments/selectors';
 import { signOut } from '../store/session/thunks';
 
 export function SignOutButton() {
   const dispatch = useDispatch();
-  const unsentCount = useSelector(selectUnsentCount);
+  const unsentDescription = useSelector(selectUnsentDescription);
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -24,7 +23,7 @@ export function SignOutButton() {
       {isConfirming && (
         <ConfirmSheet
           title="Sign out?"
-          text={describeSignOut(unsentCount)}
+          text={describeSignOut(unsentDescription)}
           confirmLabel="Sign out of this phone"
           onConfirm={() => dispatch(signOut())}
           onCancel={() => setIsConfirming(false)}
@@ -34,10 +33,9 @@ export function SignOutButton() {
   );
 }
 
-export function describeSignOut(unsentCount) {
-  const consequence =
-    unsentCount > 0
-      ? `You will lose ${formatCount(unsentCount, 'change')} that we could not sync yet.`
-      : 'Everything that has synced stays safe in your account.';
+export function describeSignOut(unsentDescription) {
+  const consequence = unsentDescription
+    ? `You will lose ${unsentDescription} that we could not sync yet.`
+    : 'Everything that has synced stays safe in your account.';
   return `This removes your data from this phone. ${consequence}`;
 }

@@ -3,8 +3,9 @@ import { CloudOff } from '@tamagui/lucide-icons/icons/CloudOff';
 import { useSelector } from 'react-redux';
 
 import { formatCount } from '../../domain/format';
+import { selectRefusedUpload, selectUnsentDescription } from '../../store/attachments/selectors';
 import { selectIsCacheWritable, selectIsOnline } from '../../store/device/slice';
-import { selectHeldMutations, selectUnsentCount } from '../../store/records/queueSlice';
+import { selectHeldMutations } from '../../store/records/queueSlice';
 import { selectSyncError } from '../../store/sync/slice';
 import { Notice } from '../Notice';
 
@@ -14,7 +15,8 @@ export function SyncBanner() {
   const isCacheWritable = useSelector(selectIsCacheWritable);
   const isOnline = useSelector(selectIsOnline);
   const syncError = useSelector(selectSyncError);
-  const unsentCount = useSelector(selectUnsentCount);
+  const unsentDescription = useSelector(selectUnsentDescription);
+  const refusedUpload = useSelector(selectRefusedUpload);
   const heldCount = useSelector((state) => selectHeldMutations(state).length);
 
   if (!isCacheWritable) {
@@ -37,12 +39,22 @@ export function SyncBanner() {
       />
     );
   }
+  if (refusedUpload) {
+    const { id, fileName } = refusedUpload.attachment;
+    return (
+      <Notice
+        tone="warning"
+        text={`${fileName} could not be uploaded.`}
+        actionLabel="Review"
+        onPress={() => navigation.navigate('Document', { attachmentId: id })}
+      />
+    );
+  }
   if (isOnline && !syncError) return null;
 
   const cause = isOnline ? 'We cannot reach Stayward.' : 'You are offline.';
-  const effect =
-    unsentCount > 0
-      ? `${formatCount(unsentCount, 'change')} will sync later.`
-      : 'You can keep working.';
+  const effect = unsentDescription
+    ? `${unsentDescription} will sync later.`
+    : 'You can keep working.';
   return <Notice role="status" icon={CloudOff} text={`${cause} ${effect}`} />;
 }

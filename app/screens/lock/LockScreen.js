@@ -10,7 +10,7 @@ import { describeSignOut } from '../../components/SignOutButton';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { unlockApp } from '../../store/appLock/thunks';
-import { selectUnsentCount } from '../../store/records/queueSlice';
+import { selectUnsentDescription } from '../../store/attachments/selectors';
 import { signOut } from '../../store/session/thunks';
 
 export function LockCover({ footer }) {
@@ -56,7 +56,7 @@ export function LockScreen() {
 /** A page, because on iOS a ConfirmSheet would open beneath the lock. */
 function SignOutConfirmation({ onCancel }) {
   const dispatch = useDispatch();
-  const unsentCount = useSelector(selectUnsentCount);
+  const unsentDescription = useSelector(selectUnsentDescription);
   const footer = (
     <>
       <Button variant="danger" label="Sign out of this phone" onPress={() => dispatch(signOut())} />
@@ -69,7 +69,7 @@ function SignOutConfirmation({ onCancel }) {
         icon={LogOut}
         tone="danger"
         title="Sign out?"
-        text={describeSignOut(unsentCount)}
+        text={describeSignOut(unsentDescription)}
       />
     </Screen>
   );

@@ -49,5 +49,5 @@ function getRecordName(change) {
   if (change.deleted) return 'Something you deleted';
   if (change.type === 'absence') return `Trip from ${formatDate(change.exitDate)}`;
   if (change.type === 'application' || change.type === 'visa') return 'Your route';
-  return change.title ?? change.name ?? 'Something you saved';
+  return change.title ?? change.name ?? change.fileName ?? 'Something you saved';
 }

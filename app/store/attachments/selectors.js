@@ -40,8 +40,8 @@ export const selectEvidencedIds = createSelector(
   (attachmentsByRequirementId) => new Set(attachmentsByRequirementId.keys()),
 );
 
-export function selectRefusedUploadCount(state) {
-  return selectUploads(state).filter(({ errorCode }) => errorCode).length;
+export function selectRefusedUpload(state) {
+  return selectUploads(state).find(({ errorCode }) => errorCode);
 }
 
 /** Names what only this phone has, as in "2 changes and 1 file". Empty if the server has all. */

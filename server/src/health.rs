@@ -1,6 +1,7 @@
 use axum::extract::State;
 use serde::Serialize;
 use sqlx::Connection;
+use time::OffsetDateTime;
 use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
@@ -11,8 +12,12 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 }
 
 #[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 struct Health {
     version: &'static str,
+    /// Lets the client correct its clock.
+    #[serde(with = "time::serde::rfc3339")]
+    server_time: OffsetDateTime,
 }
 
 /// Check that the server can reach its database
@@ -21,5 +26,6 @@ async fn get_health(State(state): State<AppState>) -> ApiResult<Json<Health>> {
     state.pool.acquire().await?.ping().await?;
     Ok(Json(Health {
         version: env!("CARGO_PKG_VERSION"),
+        server_time: OffsetDateTime::now_utc(),
     }))
 }

@@ -11,6 +11,7 @@ pub mod crypto;
 pub mod cv;
 pub mod database;
 pub mod directory;
+pub mod erasure;
 pub mod error;
 pub mod health;
 pub mod http;

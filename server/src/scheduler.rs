@@ -42,6 +42,7 @@ impl Scheduler {
         self.add_poller(Duration::from_secs(5), crate::reminders::deliver_due_reminders).await?;
         self.add_poller(Duration::from_secs(5), crate::reminders::send_reminder_mails).await?;
         self.add_poller(Duration::from_mins(10), crate::attachments::collect_unreferenced_uploads).await?;
+        self.add_poller(Duration::from_secs(5), crate::erasure::run_erasure_tasks).await?;
         self.add_poller(Duration::from_mins(10), crate::cleanup::delete_expired_rows).await?;
         Ok(())
     }

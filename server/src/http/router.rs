@@ -15,6 +15,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::content::build_router())
         .merge(crate::directory::build_router())
         .merge(crate::cv::build_router())
+        .merge(crate::erasure::build_router())
         .merge(crate::health::build_router())
         .merge(crate::live::build_router())
         .merge(crate::purchases::build_router())

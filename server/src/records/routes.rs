@@ -104,7 +104,7 @@ struct BatchRequest {
     #[serde(default)]
     #[schema(value_type = Vec<VersionedRecord>)]
     records: Vec<Value>,
-    /// Applied before `records`. A tombstone for an unknown record changes nothing.
+    /// Applied before `records`. A tombstone for an unknown record is stored too.
     #[serde(default)]
     tombstones: Vec<RecordVersion>,
 }

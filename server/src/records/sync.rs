@@ -2,6 +2,7 @@ use std::collections::{BTreeMap, HashMap};
 
 use axum::extract::State;
 use serde::{Deserialize, Serialize};
+use sqlx::PgPool;
 use time::OffsetDateTime;
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
@@ -25,10 +26,13 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 }
 
 #[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
 struct SyncQuery {
     /// The previous page's `cursor`, or 0 for everything.
     #[serde(default)]
     since: i64,
+    /// The previous page's `revisionId`.
+    revision_id: Option<Uuid>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -37,6 +41,8 @@ struct SyncPage {
     records: Vec<VersionedRecord>,
     tombstones: Vec<RecordVersion>,
     cursor: i64,
+    /// Identifies the account's latest revision. Null before its first write.
+    revision_id: Option<Uuid>,
     has_more: bool,
     profile: Profile,
     /// Lets the client correct its clock.
@@ -59,13 +65,13 @@ async fn get_changes(
     session: Session,
     Query(query): Query<SyncQuery>,
 ) -> ApiResult<Json<SyncPage>> {
-    validate_cursor(query.since, session.revision)?;
     let changes = if query.since == session.revision {
         Changes::default()
     } else {
         let scope = AccountScope::new(begin_snapshot(&state.pool).await?, &state, &session)?;
         read_changes(scope, query.since).await?
     };
+    let revision_id = fetch_latest_revision_id(&state.pool, &session, &query).await?;
     // A write that lost to a later edit advances the account's revision without stamping a row.
     let cursor = if changes.is_full_page {
         changes.last_revision
@@ -76,21 +82,43 @@ async fn get_changes(
         records: changes.records,
         tombstones: changes.tombstones,
         cursor,
-        has_more: cursor < session.revision,
+        revision_id,
+        has_more: changes.is_full_page,
         profile: session.profile,
         server_time: OffsetDateTime::now_utc(),
     }))
 }
 
-/// A cursor is ahead after the database was restored from a backup. The client then sends its records again.
-fn validate_cursor(since: i64, revision: i64) -> ApiResult<()> {
-    if since > revision {
+/// Fails if the client has seen a revision that this database lacks, as after a restore from a backup.
+/// The number alone cannot show that, because later writes reuse it.
+async fn fetch_latest_revision_id(
+    pool: &PgPool,
+    session: &Session,
+    query: &SyncQuery,
+) -> ApiResult<Option<Uuid>> {
+    let history = sqlx::query!(
+        r#"SELECT
+               (SELECT id FROM account_revisions WHERE account_id = $1 ORDER BY revision DESC LIMIT 1) AS latest_id,
+               $3::uuid IS NULL OR EXISTS (
+                   SELECT FROM account_revisions WHERE account_id = $1 AND revision >= $2 AND id = $3
+               ) AS "is_known!""#,
+        session.profile.id,
+        query.since,
+        query.revision_id,
+    )
+    .fetch_one(pool)
+    .await?;
+
+    if !history.is_known || query.since > session.revision {
         return Err(ApiError::Conflict {
             code: "cursor_ahead",
-            message: format!("since {since} is ahead of the account's revision {revision}"),
+            message: format!(
+                "since {} or its revisionId is not in the account's history",
+                query.since
+            ),
         });
     }
-    Ok(())
+    Ok(history.latest_id)
 }
 
 async fn read_changes(mut scope: AccountScope, since: i64) -> ApiResult<Changes> {

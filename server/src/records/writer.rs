@@ -68,8 +68,10 @@ impl RecordWriter {
     pub async fn delete_record(&mut self, tombstone: &RecordVersion) -> ApiResult<()> {
         validate_updated_at(tombstone.updated_at)?;
         let result = sqlx::query!(
-            "UPDATE record_versions SET revision = $4, updated_at = $5
-             WHERE account_id = $1 AND record_type = $2 AND id = $3 AND updated_at < $5",
+            "INSERT INTO record_versions AS versions (account_id, record_type, id, revision, updated_at, deleted)
+             VALUES ($1, $2, $3, $4, $5, true)
+             ON CONFLICT (account_id, record_type, id) DO UPDATE
+             SET revision = $4, updated_at = $5, deleted = true WHERE versions.updated_at < $5",
             self.scope.account_id,
             tombstone.record_type as _,
             tombstone.id,
@@ -80,7 +82,7 @@ impl RecordWriter {
         .await?;
 
         if result.rows_affected() > 0 {
-            // The table's `tombstone` trigger marks the versions as deleted.
+            // The `tombstone` triggers mark the children's versions as deleted.
             tombstone
                 .record_type
                 .delete_row(&mut self.scope, tombstone.id)

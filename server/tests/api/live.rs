@@ -3,26 +3,18 @@ use serde_json::json;
 use sqlx::PgPool;
 use stayward_server::{
     accounts::PremiumTier,
-    auth::{Session, create_session},
+    auth::create_session,
     live::{LiveEvent, publish_event, start_relay},
     purchases::grant_premium,
 };
 use uuid::Uuid;
 
-use crate::support::{LiveSocket, TestApp, TestUser, assert_error, fixtures::build_visa};
+use crate::support::{LiveSocket, TestApp, assert_error, fixtures::build_visa};
 
 async fn start_app(pool: &PgPool) -> TestApp {
     let app = TestApp::new(pool.clone());
     start_relay(&app.state).await.unwrap();
     app
-}
-
-async fn fetch_account_id(pool: &PgPool, user: &TestUser<'_>) -> Uuid {
-    Session::from_token(pool, &user.token)
-        .await
-        .unwrap()
-        .profile
-        .id
 }
 
 #[sqlx::test]
@@ -64,7 +56,7 @@ async fn socket_receives_only_the_events_of_its_account(pool: PgPool) {
     app.create_user().await.put_record(&build_visa()).await;
     publish_event(
         &pool,
-        fetch_account_id(&pool, &user).await,
+        user.fetch_account_id().await,
         LiveEvent::ReminderDue { id },
     )
     .await
@@ -107,7 +99,7 @@ async fn token_in_the_url_is_not_accepted(pool: PgPool) {
 async fn sign_out_closes_only_the_socket_of_its_session(pool: PgPool) {
     let app = start_app(&pool).await;
     let user = app.create_user().await;
-    let other_token = create_session(&pool, fetch_account_id(&pool, &user).await)
+    let other_token = create_session(&pool, user.fetch_account_id().await)
         .await
         .unwrap();
     let mut socket = LiveSocket::connect(&app, &user.token).await;

@@ -3,12 +3,15 @@
 mod support;
 
 mod absences;
+mod access;
 mod attachment_quota;
 mod attachments;
+mod cleanup;
 mod cli;
 mod content;
 mod cv;
 mod dependants;
+mod erasure;
 mod live;
 mod purchases;
 mod record_validation;

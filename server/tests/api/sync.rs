@@ -1,6 +1,7 @@
 use std::collections::HashSet;
 
 use axum::http::StatusCode;
+use axum_test::TestResponse;
 use futures_util::future::join_all;
 use serde_json::{Value, json};
 use sqlx::PgPool;
@@ -12,6 +13,12 @@ async fn put_visas(user: &TestUser<'_>, visa_count: usize) {
     user.put_batch(&Vec::from_iter(&visas))
         .await
         .assert_status_ok();
+}
+
+async fn fetch_next_page(user: &TestUser<'_>, page: &Value) -> TestResponse {
+    user.get("/sync")
+        .add_query_params(json!({ "since": page["cursor"], "revisionId": page["revisionId"] }))
+        .await
 }
 
 fn summarize_page(page: &Value) -> (usize, Option<bool>) {
@@ -100,4 +107,51 @@ async fn cursor_ahead_of_the_account_returns_409(pool: PgPool) {
         StatusCode::CONFLICT,
         "cursor_ahead",
     );
+}
+
+#[sqlx::test]
+async fn revision_id_of_the_previous_page_is_accepted(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+    put_visas(&user, 1).await;
+    let page = user.fetch_changes(0).await;
+    put_visas(&user, 2).await;
+
+    let next_page = fetch_next_page(&user, &page).await.json();
+
+    assert_eq!(summarize_page(&next_page), (2, Some(false)));
+}
+
+#[sqlx::test]
+async fn revision_that_a_restored_database_has_reused_returns_409(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+    put_visas(&user, 1).await;
+    let page = user.fetch_changes(0).await;
+    app.execute_sql(
+        "TRUNCATE visas, record_versions, account_revisions; UPDATE accounts SET revision = 0",
+    )
+    .await;
+    put_visas(&user, 1).await;
+
+    assert_error(
+        &fetch_next_page(&user, &page).await,
+        StatusCode::CONFLICT,
+        "cursor_ahead",
+    );
+}
+
+#[sqlx::test]
+async fn tombstone_of_an_unknown_record_stops_an_earlier_edit(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+    let visa = build_visa();
+    let tombstone = json!({ "type": "visa", "id": visa["id"], "updatedAt": LATER_TIME });
+    user.post("/records/batch")
+        .json(&json!({ "tombstones": [tombstone] }))
+        .await;
+
+    user.put_record(&visa).await.assert_status_ok();
+
+    assert!(user.fetch_records().await.is_empty());
 }

@@ -1,6 +1,7 @@
 mod app;
 pub mod attachments;
 pub mod fixtures;
+mod full_account;
 mod live;
 #[path = "../../../dev/mailer_fake.rs"]
 mod mailer_fake;

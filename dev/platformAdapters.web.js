@@ -28,6 +28,7 @@ export const platformAdapters = {
   links,
   network,
   notifications,
+  openSocket: (url, protocols) => new WebSocket(url, protocols),
   print,
   pickers,
   secureStore,

@@ -35,3 +35,17 @@ test('a tick made without the server survives a restart and then syncs', async (
 
   await expect.poll(() => countServerTicks(device)).toBe(1);
 });
+
+test('a tick appears on a second device that is already open', async ({ device, openDevice }) => {
+  const email = await device.signIn();
+  await device.completeOnboarding();
+  const checkbox = await openFirstStep(device);
+  const secondDevice = await openDevice();
+  await secondDevice.signIn(email);
+  const secondCheckbox = await openFirstStep(secondDevice);
+  await expect(secondCheckbox).not.toBeChecked();
+
+  await checkbox.click();
+
+  await expect(secondCheckbox).toBeChecked();
+});

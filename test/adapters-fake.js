@@ -3,6 +3,7 @@ import { TODAY } from './builders';
 import { cryptoFake } from './crypto-fake';
 import { createFileAdaptersFake } from './files-fake';
 import { createNotificationsFake } from './notifications-fake';
+import { createOpenSocketFake } from './socket-fake';
 
 /** Starts at noon on TODAY in the local time zone, and advances with Date.now. */
 export function createClockFake(offsetMs = 0) {
@@ -25,6 +26,7 @@ export function createAdaptersFake(overrides) {
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
     network: createNetworkFake(),
     notifications: createNotificationsFake(),
+    openSocket: createOpenSocketFake(),
     print: { renderPdf: jest.fn(async (html) => new TextEncoder().encode(`%PDF-${html}`)) },
     secureStore: createSecureStoreFake(),
     storage: createStorageFake(),

@@ -7,7 +7,7 @@ import defaultContent from './fixtures/content.json';
 
 /**
  * An in-memory API behind axios's transport interface. A handler takes { body, params, pathParams }
- * and returns the response body, or throws the result of createHttpError.
+ * and returns the response body (null for 204), or throws the result of createHttpError.
  */
 export function createServerFake({
   clock,
@@ -56,7 +56,9 @@ export function createServerFake({
       const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
       const request = { line, body, params: config.params };
       server.requests.push(request);
-      return { status: 200, headers: {}, data: JSON.stringify(await handleRequest(request)) };
+      const responseBody = await handleRequest(request);
+      const status = responseBody === null ? 204 : 200;
+      return { status, headers: {}, data: JSON.stringify(responseBody) };
     },
   };
 
@@ -78,6 +80,8 @@ export function createServerFake({
     .set('POST /auth/code', () => null)
     .set('POST /auth/verify', () => ({ token: randomUUID(), profile: server.profile }))
     .set('DELETE /auth/session', () => null)
+    .set('DELETE /account', () => null)
+    .set('GET /health', () => ({ serverTime: new Date(clock.getNow()).toISOString() }))
     .set('GET /content', () => server.content)
     .set('GET /sync', ({ params }) => ({
       records: listChanges(params.since).filter((change) => !change.deleted),

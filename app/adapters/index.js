@@ -44,6 +44,7 @@ export const deviceAdapters = {
   links,
   network,
   notifications,
+  openSocket: (url, protocols) => new WebSocket(url, protocols),
   print,
   pickers,
   secureStore,

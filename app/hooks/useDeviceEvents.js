@@ -3,15 +3,18 @@ import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useAdapters } from './useAdapters';
+import { useLiveUpdates } from './useLiveUpdates';
 import { connectivityChanged, todayChanged } from '../store/device/slice';
 import { refreshRequested } from '../store/sync/slice';
 
 const DATE_CHECK_INTERVAL_MS = 60_000;
 
-/** Tells the store about connectivity, a return to the foreground, and midnight. */
+/** Tells the store about connectivity, a return to the foreground, midnight and live updates. */
 export function useDeviceEvents() {
   const dispatch = useDispatch();
   const { clock, network } = useAdapters();
+
+  useLiveUpdates();
 
   useEffect(
     () => network.subscribe((isOnline) => dispatch(connectivityChanged(isOnline))),

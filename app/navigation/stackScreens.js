@@ -1,4 +1,5 @@
 import { ABSENCE_SCREENS } from '../screens/absences';
+import { ACCOUNT_SCREENS } from '../screens/account';
 import { APPLICATION_SCREENS } from '../screens/application';
 import { CHECKLIST_SCREENS } from '../screens/checklist';
 import { COSTS_SCREENS } from '../screens/costs';
@@ -17,6 +18,7 @@ import { VISA_SCREENS } from '../screens/visas';
 /** The screens that open over the tabs. Each area lists its own in its index.js. */
 export const STACK_SCREENS = [
   ...ABSENCE_SCREENS,
+  ...ACCOUNT_SCREENS,
   ...APPLICATION_SCREENS,
   ...CHECKLIST_SCREENS,
   ...COSTS_SCREENS,

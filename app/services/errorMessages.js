@@ -44,6 +44,7 @@ const MESSAGES = {
   no_purchase: 'We found no active purchase for your store account.',
   passcode_not_set: 'Set a passcode in your phone’s settings first.',
   picker_failed: 'We could not get that file. If it is in cloud storage, download it first.',
+  payload_too_large: 'That is too much to send at once. Try it in smaller parts.',
   premium_required: 'This needs Premium.',
   print_failed: 'We could not make the PDF. Check that your phone has free space and try again.',
   purchase_in_use: 'This purchase belongs to another Stayward account. Sign in to that account.',
@@ -57,6 +58,8 @@ const MESSAGES = {
   timeout: 'This is taking too long. Check your internet and try again.',
   too_many_attempts: 'Too many wrong codes. For your safety, try again in 24 hours.',
   too_many_codes: 'You have asked for many codes. Try again in an hour.',
+  unexpected_response:
+    'We could not reach Stayward. If you are on public Wi-Fi, sign in to it and try again.',
   unlock_failed: 'Your phone could not confirm that it is you. Try again.',
   unsupported_media_type: 'We cannot use this type of file.',
   upload_not_found: 'This file did not reach your account. It needs to be uploaded again.',

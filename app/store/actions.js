@@ -8,5 +8,8 @@ export const accountOpened = createAction('account/opened');
 /** Resets every slice that holds the account's data. The payload is an error code, if any. */
 export const accountClosed = createAction('account/closed');
 
-/** A page of GET /sync arrived: { changes, cursor, hasMore, profile, clockOffsetMs }. */
+/**
+ * A page of GET /sync arrived: { changes, cursor, revisionId, hasMore, profile, clockOffsetMs }.
+ * With isSnapshot, changes replaces all confirmed records.
+ */
 export const pageReceived = createAction('sync/pageReceived');

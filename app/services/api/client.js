@@ -18,12 +18,15 @@ export function createApiClient({ apiUrl, httpAdapter, onUnauthorized }) {
     adapter: httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
     responseType: 'json',
-    transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
+    transitional: { clarifyTimeoutError: true },
   });
   let currentToken = null;
 
-  /** Resolves to the axios response, or rejects with an ApiError. */
-  async function sendRequest(config) {
+  /**
+   * Resolves to the axios response, or rejects with an ApiError. Besides axios's config, it takes
+   * isExpectedResponse, which tells the API's success from that of a captive portal.
+   */
+  async function sendRequest({ isExpectedResponse = hasParsedBody, ...config }) {
     const token = currentToken;
     const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
     const [result] = await Promise.allSettled([http.request({ ...config, headers })]);
@@ -32,7 +35,10 @@ export function createApiClient({ apiUrl, httpAdapter, onUnauthorized }) {
     if (token !== currentToken) {
       throw new ApiError({ code: 'cancelled', message: 'token changed during the request' });
     }
-    if (result.status === 'fulfilled') return result.value;
+    if (result.status === 'fulfilled') {
+      if (isExpectedResponse(result.value)) return result.value;
+      throw ApiError.fromUnexpectedResponse(result.value);
+    }
 
     const error = ApiError.fromAxiosError(result.reason);
     if (token && error.status === 401) onUnauthorized(error);
@@ -42,8 +48,14 @@ export function createApiClient({ apiUrl, httpAdapter, onUnauthorized }) {
   return {
     sendRequest,
     fetchJson: async (config) => (await sendRequest(config)).data,
+    getToken: () => currentToken,
     setToken(token) {
       currentToken = token;
     },
   };
+}
+
+/** axios leaves a body that is not JSON, or is empty, as a string. */
+function hasParsedBody({ status, data }) {
+  return status !== 200 || typeof data !== 'string';
 }

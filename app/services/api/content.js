@@ -9,6 +9,8 @@ export async function fetchContent(api, cachedEtag) {
     url: '/content',
     headers: { 'If-None-Match': cachedEtag },
     validateStatus: (status) => status === 200 || status === NOT_MODIFIED,
+    isExpectedResponse: ({ status, data }) =>
+      status === NOT_MODIFIED || Array.isArray(data?.templates),
   });
   return response.status === NOT_MODIFIED
     ? null

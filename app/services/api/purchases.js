@@ -1,4 +1,9 @@
 /** @returns {Promise<import('./schema').SchemaProfile>} */
 export function postReceipt(api, receipt) {
-  return api.fetchJson({ method: 'POST', url: '/purchases', data: { receipt } });
+  return api.fetchJson({
+    method: 'POST',
+    url: '/purchases',
+    data: { receipt },
+    isExpectedResponse: ({ data }) => typeof data?.premiumTier === 'string',
+  });
 }

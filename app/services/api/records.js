@@ -8,8 +8,17 @@
 export const MAX_BATCH_RECORDS = 5000;
 
 /** @returns {Promise<import('./schema').SchemaSyncPage>} */
-export function fetchSyncPage(api, cursor) {
-  return api.fetchJson({ url: '/sync', params: { since: cursor } });
+export function fetchSyncPage(api, cursor, revisionId) {
+  return api.fetchJson({
+    url: '/sync',
+    params: { since: cursor, revisionId },
+    isExpectedResponse: hasServerTime,
+  });
+}
+
+export async function fetchServerTime(api) {
+  const health = await api.fetchJson({ url: '/health', isExpectedResponse: hasServerTime });
+  return health.serverTime;
 }
 
 /**
@@ -24,23 +33,25 @@ export async function sendChanges(api, changes) {
 }
 
 function putRecord(api, record) {
-  return api.sendRequest({
+  return sendWrite(api, {
     method: 'PUT',
     url: `/records/${record.type}/${record.id}`,
     data: record,
   });
 }
 
-async function deleteRecord(api, { type, id, updatedAt }) {
+async function deleteRecord(api, tombstone) {
+  const { type, id, updatedAt } = tombstone;
   try {
-    await api.sendRequest({
+    await sendWrite(api, {
       method: 'DELETE',
       url: `/records/${type}/${id}`,
       params: { updatedAt },
     });
   } catch (error) {
-    // The server never stored the record, which is the requested outcome.
     if (error.code !== 'not_found') throw error;
+    // A batch stores the tombstone of an unknown record, which stops a copy that arrives later.
+    await postBatch(api, [tombstone]);
   }
 }
 
@@ -49,5 +60,16 @@ function postBatch(api, changes) {
   const tombstones = changes
     .filter((change) => change.deleted)
     .map(({ type, id, updatedAt }) => ({ type, id, updatedAt }));
-  return api.sendRequest({ method: 'POST', url: '/records/batch', data: { records, tombstones } });
+  return sendWrite(api, { method: 'POST', url: '/records/batch', data: { records, tombstones } });
+}
+
+function sendWrite(api, config) {
+  return api.sendRequest({
+    ...config,
+    isExpectedResponse: ({ data }) => Number.isInteger(data?.revision),
+  });
+}
+
+function hasServerTime({ data }) {
+  return typeof data?.serverTime === 'string';
 }

@@ -1,11 +1,13 @@
 import { buildAbsence, buildApplication } from '../../../test/builders';
 import { createEnvironment, createSignedInStore, waitUntilIdle } from '../../../test/environment';
 import { createStore } from '../createStore';
+import { queueReplaced } from '../records/queueSlice';
 import { selectRecords } from '../records/selectors';
 import { saveRecord } from '../records/thunks';
 import { selectPlan } from '../route/selectors';
 import { selectSessionStatus } from '../session/slice';
-import { restoreSession, signOut } from '../session/thunks';
+import { handleUnauthorized, restoreSession, signOut } from '../session/thunks';
+import { syncRequested } from '../sync/slice';
 
 let server, adapters, store;
 
@@ -60,4 +62,68 @@ test('ignores a token that survived a reinstall', async () => {
   adapters.storage.items.clear();
 
   expect(selectSessionStatus(await restartStore())).toBe('signed_out');
+});
+
+describe('a write that fails partway', () => {
+  /** As on iOS, the other entries of the same call are still stored. */
+  function failWritesOf(tableName) {
+    const { multiSet } = adapters.storage;
+    return jest.spyOn(adapters.storage, 'multiSet').mockImplementation(async (entries) => {
+      const otherEntries = entries.filter(([key]) => !key.includes(`/${tableName}/`));
+      await multiSet(otherEntries);
+      if (otherEntries.length < entries.length) throw new Error('disk is full');
+    });
+  }
+
+  test('does not move the cursor past a record that was not stored', async () => {
+    const absence = buildAbsence();
+    failWritesOf('record.absence');
+    server.writeChanges([absence]);
+    store.dispatch(syncRequested());
+    await waitUntilIdle(store);
+
+    const restartedStore = await createSignedInStore(adapters);
+
+    expect(selectRecords(restartedStore.getState(), 'absence')).toEqual([absence]);
+  });
+
+  test('leaves no row of a mutation that has since left the queue', async () => {
+    server.isReachable = false;
+    const { multiSet } = adapters.storage;
+    const failingWrite = jest
+      .spyOn(adapters.storage, 'multiSet')
+      .mockImplementation(async (entries) => {
+        await multiSet(entries);
+        throw new Error('disk is full');
+      });
+    store.dispatch(saveRecord(buildAbsence()));
+    await waitUntilIdle(store);
+    failingWrite.mockRestore();
+
+    store.dispatch(queueReplaced([]));
+    await waitUntilIdle(store);
+
+    expect(selectRecords(await restartStore(), 'absence')).toEqual([]);
+  });
+
+  test('keeps an expired session open while a change is only in memory', async () => {
+    failWritesOf('mutation');
+    const absence = store.dispatch(saveRecord(buildAbsence()));
+    await waitUntilIdle(store);
+
+    await store.dispatch(handleUnauthorized({ code: 'unauthorized' }));
+
+    expect(selectRecords(store.getState(), 'absence')).toEqual([absence]);
+  });
+});
+
+test('finishes an interrupted erasure at the next start', async () => {
+  const { files } = adapters;
+  await files.writeFile(files.getAccountFileUri(server.profile.id, 'passport.pdf'), 'scan');
+  jest.spyOn(files, 'eraseAccountFiles').mockRejectedValueOnce(new Error('app was killed'));
+  await expect(store.dispatch(signOut())).rejects.toThrow('app was killed');
+
+  await restartStore();
+
+  expect([...files.contents, ...adapters.secureStore.items]).toEqual([]);
 });

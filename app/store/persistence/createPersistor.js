@@ -1,27 +1,27 @@
-import { diffTables, selectPersistedTables } from './tables';
+import { diffTables, invalidateRows, selectPersistedTables } from './tables';
 import { cacheWriteFinished } from '../device/slice';
 
 /** Mirrors the store to the attached account cache, one write at a time. */
 export function createPersistor(store) {
-  let cache = null;
-  let storedTables = {};
+  /** @type {{ cache: object, storedTables: object } | null} */
+  let target = null;
   let activeFlush = null;
 
   async function writeUntilCurrent() {
-    while (cache) {
+    while (target) {
+      const currentTarget = target;
       const tables = selectPersistedTables(store.getState());
-      const { changedEntries, removedKeys } = diffTables(storedTables, tables);
-      if (changedEntries.length === 0 && removedKeys.length === 0) break;
-      try {
-        // A sent mutation is removed only after the records that confirm it are stored.
-        await cache.writeEntries(changedEntries);
-        await cache.removeEntries(removedKeys);
-        storedTables = tables;
-        store.dispatch(cacheWriteFinished({ isSuccess: true }));
-      } catch {
-        store.dispatch(cacheWriteFinished({ isSuccess: false }));
-        break;
-      }
+      const diffs = diffTables(currentTarget.storedTables, tables);
+      if (diffs.length === 0) break;
+
+      const isSuccess = await writeDiffs(currentTarget.cache, diffs).then(
+        () => true,
+        () => false,
+      );
+      // A failed write may have stored any part of its rows.
+      currentTarget.storedTables = isSuccess ? tables : invalidateRows(tables, diffs);
+      store.dispatch(cacheWriteFinished({ isSuccess }));
+      if (!isSuccess) break;
     }
     activeFlush = null;
   }
@@ -36,13 +36,25 @@ export function createPersistor(store) {
 
   return {
     flushWrites,
-    attachCache(accountCache, tables) {
-      cache = accountCache;
-      storedTables = tables;
+    attachCache(cache, storedTables) {
+      target = { cache, storedTables };
     },
     async detachCache() {
       await flushWrites();
-      cache = null;
+      target = null;
     },
   };
+}
+
+/**
+ * A write of several rows is not atomic on iOS, so each step waits for those that it relies on. A
+ * row is removed after its replacement is stored, and the account table, with the cursor, is last.
+ */
+async function writeDiffs(cache, diffs) {
+  const accountDiff = diffs.find(({ tableName }) => tableName === 'account');
+  for (const diff of diffs) {
+    if (diff !== accountDiff) await cache.writeEntries(diff.changedEntries);
+  }
+  await cache.removeEntries(diffs.flatMap(({ removedKeys }) => removedKeys));
+  if (accountDiff) await cache.writeEntries(accountDiff.changedEntries);
 }

@@ -3,7 +3,10 @@
  * cache entry with the key `tableName/rowId`, so that an edit rewrites only its own row.
  */
 
-/** Rows are written in this order: the cursor is never stored before the records that it covers. */
+/**
+ * Tables are written in this order. After a crash, revisionId is then never older than a stored
+ * record, the cursor is never newer, and a record that moves to the queue is in at least one table.
+ */
 export function selectPersistedTables({
   records,
   queue,
@@ -14,10 +17,11 @@ export function selectPersistedTables({
   reminders,
 }) {
   return {
+    history: { revisionId: records.revisionId },
+    mutation: Object.fromEntries(queue.map((mutation) => [mutation.id, mutation])),
     ...Object.fromEntries(
       Object.entries(records.confirmed).map(([type, rows]) => [`record.${type}`, rows]),
     ),
-    mutation: Object.fromEntries(queue.map((mutation) => [mutation.id, mutation])),
     phone: { isAppLockEnabled: appLock.isEnabled, rationaleStatus: reminders.rationaleStatus },
     upload: attachments.uploads,
     account: {
@@ -45,21 +49,33 @@ export function toTables(entries) {
   return tables;
 }
 
-/** Compares rows by identity, which immutable state makes exact. */
+/** Returns a diff for each table that changed. Immutable state lets rows be compared by identity. */
 export function diffTables(previousTables, nextTables) {
-  const changedEntries = [];
-  const removedKeys = [];
-  for (const tableName of Object.keys({ ...nextTables, ...previousTables })) {
-    const previousRows = previousTables[tableName] ?? {};
-    const nextRows = nextTables[tableName] ?? {};
-    if (previousRows === nextRows) continue;
+  return Object.keys({ ...nextTables, ...previousTables })
+    .filter((tableName) => previousTables[tableName] !== nextTables[tableName])
+    .map((tableName) => diffRows(tableName, previousTables[tableName], nextTables[tableName]))
+    .filter(({ changedEntries, removedKeys }) => changedEntries.length + removedKeys.length > 0);
+}
 
-    for (const [rowId, value] of Object.entries(nextRows)) {
-      if (value !== previousRows[rowId]) changedEntries.push([`${tableName}/${rowId}`, value]);
-    }
-    for (const rowId of Object.keys(previousRows)) {
-      if (!(rowId in nextRows)) removedKeys.push(`${tableName}/${rowId}`);
-    }
+/** Gives each row in diffs a value that equals no other, so the next diff writes or removes it. */
+export function invalidateRows(tables, diffs) {
+  const invalidatedTables = { ...tables };
+  for (const { tableName, changedEntries, removedKeys } of diffs) {
+    const keys = [...changedEntries.map(([key]) => key), ...removedKeys];
+    const unknownRows = toTables(keys.map((key) => [key, Symbol('unknown')]))[tableName];
+    invalidatedTables[tableName] = { ...tables[tableName], ...unknownRows };
   }
-  return { changedEntries, removedKeys };
+  return invalidatedTables;
+}
+
+function diffRows(tableName, previousRows = {}, nextRows = {}) {
+  return {
+    tableName,
+    changedEntries: Object.keys(nextRows)
+      .filter((rowId) => nextRows[rowId] !== previousRows[rowId])
+      .map((rowId) => [`${tableName}/${rowId}`, nextRows[rowId]]),
+    removedKeys: Object.keys(previousRows)
+      .filter((rowId) => !(rowId in nextRows))
+      .map((rowId) => `${tableName}/${rowId}`),
+  };
 }

@@ -1,6 +1,7 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original } from '@reduxjs/toolkit';
 
 import { accountClosed, accountOpened, pageReceived } from '../actions';
+import { createMutations, isHeld, prependLostChanges, supersedeHeldChanges } from './requeue';
 
 /**
  * One action's changes, sent in one transaction.
@@ -19,25 +20,27 @@ export const queueSlice = createSlice({
   /** @type {Mutation[]} */
   initialState: [],
   reducers: {
-    mutationQueued(queue, { payload: { changes, editedAtMs } }) {
-      const id = (queue.at(-1)?.id ?? 0) + 1;
-      queue.push({ id, changes, editedAtMs, status: 'pending', errorCode: null });
-      supersedeHeldChanges(queue);
-    },
-    mutationSent(queue, { payload: id }) {
-      setStatus(findMutation(queue, id), 'sent');
-    },
-    mutationRefused(queue, { payload: { id, errorCode } }) {
-      setStatus(
-        findMutation(queue, id),
-        errorCode === 'premium_required' ? 'blocked' : 'refused',
-        errorCode,
+    mutationQueued(draftQueue, { payload }) {
+      const queue = original(draftQueue);
+      return supersedeHeldChanges(
+        [...queue, ...createMutations(queue, [payload])],
+        payload.changes,
       );
-      supersedeHeldChanges(queue);
     },
-    mutationRetried(queue, { payload: id }) {
-      setStatus(findMutation(queue, id), 'pending');
+    mutationSent: (queue, { payload: id }) => setStatus(original(queue), [id], 'sent'),
+    mutationRefused(draftQueue, { payload: { id, errorCode } }) {
+      const status = errorCode === 'premium_required' ? 'blocked' : 'refused';
+      const queue = setStatus(original(draftQueue), [id], status, errorCode);
+      return supersedeHeldChanges(
+        queue,
+        queue.flatMap(({ changes }) => changes),
+      );
     },
+    mutationRetried: (queue, { payload: id }) => setStatus(original(queue), [id], 'pending'),
+    /** Removes the sent mutations, apart from lostIds, which are sent again. */
+    mutationsConfirmed: (queue, { payload: { lostIds } }) =>
+      setStatus(original(queue), lostIds, 'pending').filter(isUnsent),
+    lostChangesFound: (queue, { payload }) => prependLostChanges(original(queue), payload),
     mutationDiscarded: (queue, { payload: id }) =>
       queue.filter((mutation) => mutation.id !== id || !isHeld(mutation)),
     queueReplaced: (queue, { payload }) => payload,
@@ -48,9 +51,9 @@ export const queueSlice = createSlice({
         Object.values(payload.mutation ?? {}).sort((left, right) => left.id - right.id),
       )
       .addCase(accountClosed, () => [])
-      .addCase(pageReceived, (queue, { payload }) => {
-        if (!payload.hasMore && !queue.every(isUnsent)) return queue.filter(isUnsent);
-      });
+      .addCase(pageReceived, (queue, { payload }) =>
+        supersedeHeldChanges(original(queue), payload.changes),
+      );
   },
 });
 
@@ -59,11 +62,17 @@ export const {
   mutationSent,
   mutationRefused,
   mutationRetried,
+  mutationsConfirmed,
+  lostChangesFound,
   mutationDiscarded,
   queueReplaced,
 } = queueSlice.actions;
 
 export const selectQueue = (state) => state.queue;
+
+export function selectNextMutation(state) {
+  return selectQueue(state).find(({ status }) => status === 'pending');
+}
 
 export const selectHeldMutations = createSelector([selectQueue], (queue) => queue.filter(isHeld));
 
@@ -90,29 +99,8 @@ function isUnsentEdit(mutation) {
   return isUnsent(mutation) && mutation.editedAtMs !== null;
 }
 
-function isHeld(mutation) {
-  return mutation.status === 'blocked' || mutation.status === 'refused';
-}
-
-function findMutation(queue, id) {
-  return queue.find((mutation) => mutation.id === id);
-}
-
-function setStatus(mutation, status, errorCode = null) {
-  Object.assign(mutation, { status, errorCode });
-}
-
-/** Gives each held mutation the later edits of its records, and then sends it again. */
-function supersedeHeldChanges(queue) {
-  const heldMutations = queue.filter(isHeld);
-  if (heldMutations.length === 0) return;
-
-  const latestChanges = new Map(
-    queue.flatMap(({ changes }) => changes.map((change) => [change.id, change])),
+function setStatus(queue, ids, status, errorCode = null) {
+  return queue.map((mutation) =>
+    ids.includes(mutation.id) ? { ...mutation, status, errorCode } : mutation,
   );
-  const isSuperseded = ({ id, updatedAt }) => latestChanges.get(id).updatedAt !== updatedAt;
-  for (const mutation of heldMutations.filter(({ changes }) => changes.some(isSuperseded))) {
-    mutation.changes = mutation.changes.map(({ id }) => latestChanges.get(id));
-    setStatus(mutation, 'pending');
-  }
 }

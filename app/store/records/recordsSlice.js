@@ -8,6 +8,8 @@ const initialState = {
   confirmed: {},
   /** isComplete is false until the first sync has reached its last page. */
   position: { cursor: 0, isComplete: false },
+  /** The latest server revision that confirmed can reflect. A restored database refuses it. */
+  revisionId: null,
 };
 
 export const recordsSlice = createSlice({
@@ -19,22 +21,27 @@ export const recordsSlice = createSlice({
       .addCase(accountOpened, (state, { payload }) => ({
         confirmed: getRecordTables(payload),
         position: payload.account.position ?? initialState.position,
+        revisionId: payload.history?.revisionId ?? null,
       }))
       .addCase(accountClosed, () => initialState)
       .addCase(pageReceived, (state, { payload }) => {
+        if (payload.isSnapshot) state.confirmed = {};
         for (const change of payload.changes) {
           state.confirmed[change.type] ??= {};
           state.confirmed[change.type][change.id] = change;
         }
+        state.revisionId = payload.revisionId ?? null;
         state.position.cursor = payload.cursor;
         state.position.isComplete ||= !payload.hasMore;
       });
   },
   selectors: {
     selectCursor: (state) => state.position.cursor,
+    selectRevisionId: (state) => state.revisionId,
     selectHasSynced: (state) => state.position.isComplete,
     selectConfirmedTables: (state) => state.confirmed,
   },
 });
 
-export const { selectCursor, selectHasSynced, selectConfirmedTables } = recordsSlice.selectors;
+export const { selectCursor, selectRevisionId, selectHasSynced, selectConfirmedTables } =
+  recordsSlice.selectors;

@@ -3,6 +3,7 @@ import { shallowEqual } from 'react-redux';
 
 import { selectQueue } from './queueSlice';
 import { selectConfirmedTables } from './recordsSlice';
+import { isLaterVersion } from '../../services/sync/timestamps';
 
 /** Makes a selector return its previous array while the items are the same. */
 export const STABLE_ARRAY = {
@@ -54,10 +55,7 @@ function createTypeSelectors(type) {
 function overlayChanges(confirmed, changes) {
   const versions = { ...confirmed };
   for (const change of changes) {
-    const previous = versions[change.id];
-    if (!previous || Date.parse(change.updatedAt) > Date.parse(previous.updatedAt)) {
-      versions[change.id] = change;
-    }
+    if (isLaterVersion(change, versions[change.id])) versions[change.id] = change;
   }
   return versions;
 }

@@ -1,6 +1,6 @@
 import { mutationQueued } from './queueSlice';
 import { selectLatestVersion } from './selectors';
-import { GENERATED_TIME_MS, stampChange } from '../../services/sync/timestamps';
+import { GENERATED_TIME_MS, getRecordKey, stampChange } from '../../services/sync/timestamps';
 import { selectClockOffsetMs } from '../session/slice';
 
 /**
@@ -18,8 +18,11 @@ export function saveRecords(changes) {
     const stampedChanges = changes
       .map((change) => ({ ...change, id: change.id ?? adapters.crypto.randomUUID() }))
       .map((change) => stampChange(change, selectLatestVersion(state, change), editTimeMs));
-    if (stampedChanges.length > 0)
-      dispatch(mutationQueued({ changes: stampedChanges, editedAtMs }));
+    // Two changes of one record would have equal updatedAt, and the first would win.
+    const lastChanges = new Map(stampedChanges.map((change) => [getRecordKey(change), change]));
+    if (lastChanges.size > 0) {
+      dispatch(mutationQueued({ changes: [...lastChanges.values()], editedAtMs }));
+    }
     return stampedChanges;
   };
 }

@@ -22,6 +22,9 @@ export const sessionSlice = createSlice({
     sessionLoadFailed(state) {
       state.status = 'load_failed';
     },
+    clockOffsetMeasured(state, { payload }) {
+      state.clockOffsetMs = payload;
+    },
     profileReceived(state, { payload }) {
       state.profile = payload;
     },
@@ -52,7 +55,7 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionLoadFailed, profileReceived } = sessionSlice.actions;
+export const { sessionLoadFailed, clockOffsetMeasured, profileReceived } = sessionSlice.actions;
 export const {
   selectSessionStatus,
   selectIsSignedIn,

@@ -1,3 +1,4 @@
+import { requestAccountDeletion } from '../../services/api/account';
 import { deleteSession, requestCode, verifyCode } from '../../services/api/auth';
 import { eraseAccountCache, openAccountCache } from '../../services/storage/accountCache';
 import {
@@ -6,6 +7,7 @@ import {
   saveCredentials,
 } from '../../services/storage/credentials';
 import { accountClosed, accountOpened } from '../actions';
+import { selectIsCacheWritable } from '../device/slice';
 import { toTables } from '../persistence/tables';
 import { queryApi } from '../queryApi';
 import { selectProfile, sessionLoadFailed } from './slice';
@@ -42,13 +44,26 @@ export function signOut() {
   return async (dispatch, getState, { api }) => {
     // Signing out must work offline. A session that is not revoked expires when idle.
     deleteSession(api).catch(() => {});
-    await dispatch(closeAccount({ shouldErase: true }));
+    await dispatch(eraseAccount());
   };
 }
 
-/** An expired session keeps its cache and queue until the same account signs in again. */
+/** Deletes the account on the server, and then its data on the phone. */
+export function deleteAccount() {
+  return async (dispatch, getState, { api }) => {
+    try {
+      await requestAccountDeletion(api);
+    } catch (error) {
+      // Another request can learn of the deletion first, and close the account.
+      if (!api.getToken()) return;
+      throw error;
+    }
+    await dispatch(eraseAccount('account_deleted'));
+  };
+}
+
 export function handleUnauthorized({ code }) {
-  return closeAccount({ shouldErase: code === 'account_deleted', endCode: code });
+  return code === 'account_deleted' ? eraseAccount(code) : suspendAccount(code);
 }
 
 function openAccount({ token, accountId }, currentProfile) {
@@ -57,7 +72,7 @@ function openAccount({ token, accountId }, currentProfile) {
     const tables = toTables(await cache.readEntries());
     const profile = currentProfile ?? tables.account?.profile;
     // The iOS keychain survives a reinstall, which must not sign the user in.
-    if (!profile) return dispatch(closeAccount({ shouldErase: true }));
+    if (!profile) return dispatch(eraseAccount());
 
     api.setToken(token);
     persistor.attachCache(cache, tables);
@@ -65,18 +80,42 @@ function openAccount({ token, accountId }, currentProfile) {
   };
 }
 
-function closeAccount({ shouldErase, endCode }) {
+/** Keeps the cache and its queue until the same account signs in again. */
+function suspendAccount(endCode) {
+  return async (dispatch, getState, { adapters, api, persistor }) => {
+    // Closing would drop the changes that are only in memory. The next request is refused again.
+    if (!selectIsCacheWritable(getState())) return;
+    api.setToken(null);
+    try {
+      await deleteCredentials(adapters);
+    } finally {
+      await persistor.detachCache();
+      dispatch(closeAccount(endCode));
+    }
+  };
+}
+
+function eraseAccount(endCode) {
   return async (dispatch, getState, { adapters, api, persistor }) => {
     api.setToken(null);
     try {
       const accountId =
         selectProfile(getState())?.id ?? (await loadCredentials(adapters))?.accountId;
       await persistor.detachCache();
-      if (shouldErase) await eraseAccountCache(adapters, accountId);
+      await eraseAccountCache(adapters, accountId);
+      await adapters.files.eraseAccountFiles(accountId);
+      await adapters.files.eraseTemporaryFiles();
+      // Last, because credentials without a cache make the next start finish an interrupted erasure.
       await deleteCredentials(adapters);
     } finally {
-      dispatch(accountClosed(endCode));
-      dispatch(queryApi.util.resetApiState());
+      dispatch(closeAccount(endCode));
     }
+  };
+}
+
+function closeAccount(endCode) {
+  return (dispatch) => {
+    dispatch(accountClosed(endCode));
+    dispatch(queryApi.util.resetApiState());
   };
 }

@@ -12,23 +12,27 @@ import {
   syncStarted,
   syncSucceeded,
 } from './slice';
+import { selectNextMutation } from '../records/queueSlice';
 import { selectIsSignedIn } from '../session/slice';
 
 /** Runs one sync at a time whenever one is requested, and retries a failed one with backoff. */
 export function startSyncing(startListening) {
   startListening({
     predicate: (action, state) => selectIsSignedIn(state) && selectIsSyncDue(state),
-    async effect(action, { dispatch, getState }) {
+    async effect(action, { dispatch, getState, extra: { api } }) {
+      const token = api.getToken();
       // The predicate's state predates any action that an earlier listener has just dispatched.
-      if (!selectIsSyncDue(getState())) return;
+      if (!token || !selectIsSyncDue(getState())) return;
       dispatch(syncStarted());
       try {
         await dispatch(flushQueue());
         await dispatch(pullChanges());
         await dispatch(refreshContent());
+        // A pull can release held mutations.
+        if (selectNextMutation(getState())) dispatch(syncRequested());
         dispatch(syncSucceeded());
       } catch (error) {
-        const hasSessionEnded = error.code === 'cancelled' || error.status === 401;
+        const hasSessionEnded = token !== api.getToken();
         if (!hasSessionEnded) dispatch(syncFailed({ code: error.code, message: error.message }));
       }
     },

@@ -1,23 +1,34 @@
-import { pullChanges } from './pull';
-import { sendChanges } from '../../services/api/records';
-import { AppError } from '../../services/AppError';
+import { fetchServerTime, sendChanges } from '../../services/api/records';
 import { restampQueue } from '../../services/sync/timestamps';
-import { selectIsCacheWritable } from '../device/slice';
-import { mutationRefused, mutationSent, queueReplaced, selectQueue } from '../records/queueSlice';
+import { persistState } from '../persistence/thunks';
+import {
+  mutationRefused,
+  mutationSent,
+  queueReplaced,
+  selectNextMutation,
+  selectQueue,
+} from '../records/queueSlice';
 import { selectConfirmedTables } from '../records/recordsSlice';
-import { selectClockOffsetMs } from '../session/slice';
+import { clockOffsetMeasured } from '../session/slice';
 
 /** Sends the pending mutations in order. Rejects at the first failure that a retry could cure. */
 export function flushQueue() {
-  return async (dispatch, getState, { persistor }) => {
-    const findPendingMutation = () =>
-      selectQueue(getState()).find(({ status }) => status === 'pending');
+  return async (dispatch) => {
+    try {
+      await dispatch(sendPendingMutations());
+    } catch (error) {
+      if (error.code !== 'clock_skew') throw error;
+      await dispatch(correctTimestamps());
+      await dispatch(sendPendingMutations());
+    }
+  };
+}
 
-    for (let mutation = findPendingMutation(); mutation; mutation = findPendingMutation()) {
-      await persistor.flushWrites();
-      if (!selectIsCacheWritable(getState())) {
-        throw new AppError('cache_write_failed', `mutation ${mutation.id} could not be persisted`);
-      }
+function sendPendingMutations() {
+  return async (dispatch, getState) => {
+    let mutation;
+    while ((mutation = selectNextMutation(getState()))) {
+      await dispatch(persistState());
       await dispatch(sendMutation(mutation));
     }
   };
@@ -29,26 +40,22 @@ function sendMutation({ id, changes }) {
       await sendChanges(api, changes);
       dispatch(mutationSent(id));
     } catch (error) {
-      if (error.code === 'clock_skew') {
-        await dispatch(correctTimestamps());
-        throw error;
-      }
-      if (!error.isRefusal) throw error;
+      if (!error.isRefusal || error.code === 'clock_skew') throw error;
       dispatch(mutationRefused({ id, errorCode: error.code }));
     }
   };
 }
 
+/** Pulls nothing, because an old edit must not be stamped after versions that its author never saw. */
 function correctTimestamps() {
-  return async (dispatch, getState, { adapters }) => {
-    await dispatch(pullChanges());
-    const state = getState();
-    const queue = restampQueue({
-      queue: selectQueue(state),
-      confirmedTables: selectConfirmedTables(state),
-      nowMs: adapters.clock.getNow(),
-      clockOffsetMs: selectClockOffsetMs(state),
-    });
-    dispatch(queueReplaced(queue));
+  return async (dispatch, getState, { adapters, api }) => {
+    const serverTime = await fetchServerTime(api);
+    const nowMs = adapters.clock.getNow();
+    const clockOffsetMs = Date.parse(serverTime) - nowMs;
+    dispatch(clockOffsetMeasured(clockOffsetMs));
+
+    const queue = selectQueue(getState());
+    const confirmedTables = selectConfirmedTables(getState());
+    dispatch(queueReplaced(restampQueue({ queue, confirmedTables, nowMs, clockOffsetMs })));
   };
 }

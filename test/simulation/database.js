@@ -1,0 +1,39 @@
+import { execFileSync } from 'node:child_process';
+
+import { getDatabaseUrl } from '../../scripts/database-url';
+
+// The process id lets several ranges of seeds run at once.
+export const DATABASE_NAME = `stayward_simulation_${process.pid}`;
+const BACKUP_NAME = `${DATABASE_NAME}_backup`;
+
+export function executeSql(sql, databaseName = DATABASE_NAME) {
+  const options = ['--no-psqlrc', '--set=ON_ERROR_STOP=1', getDatabaseUrl(databaseName)];
+  execFileSync('psql', options, { input: sql, stdio: 'pipe' });
+}
+
+export function backUpDatabase() {
+  copyDatabase(DATABASE_NAME, BACKUP_NAME);
+}
+
+export function restoreDatabase() {
+  copyDatabase(BACKUP_NAME, DATABASE_NAME);
+}
+
+export function dropDatabases() {
+  for (const name of [DATABASE_NAME, BACKUP_NAME]) {
+    executeSql(`DROP DATABASE IF EXISTS ${name}`, 'postgres');
+  }
+}
+
+/** Closes the server's connections, as a database restart would. */
+function copyDatabase(sourceName, targetName) {
+  executeSql(
+    `ALTER DATABASE ${DATABASE_NAME} ALLOW_CONNECTIONS false;
+     SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = '${DATABASE_NAME}' AND usename = current_user;
+     DROP DATABASE IF EXISTS ${targetName};
+     CREATE DATABASE ${targetName} TEMPLATE ${sourceName};
+     ALTER DATABASE ${DATABASE_NAME} ALLOW_CONNECTIONS true;`,
+    'postgres',
+  );
+}

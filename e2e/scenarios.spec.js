@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { addEarlierVisa, addPartner, choosePathway } from './support/routeActions';
+import { addTrip } from './support/trips';
 
 const SKILLED_WORKER = { visa: 'Skilled Worker', goal: 'Settlement' };
 
@@ -92,4 +93,20 @@ test('a partner’s period starts with their own visa', async ({ device }) => {
   await addPartner(device, { startDate: '2024-05-01', expiryDate: '2028-02-01' });
 
   await expect(device.getText('Extend first, then apply 3 Apr 2029 – 29 May 2029')).toBeVisible();
+});
+
+test('citizenship waits until its period starts on a day in the UK', async ({ device }) => {
+  await device.completeOnboarding({
+    visa: 'Indefinite leave to remain',
+    startDate: '2026-03-10',
+    goal: 'Citizenship',
+    residenceStartDate: '2021-03-10',
+  });
+  await device.buyPremium();
+  await device.openTab('Absences');
+
+  await addTrip(device, '2022-03-01', '2022-03-25');
+
+  await device.openTab('Home');
+  await expect(device.getText('Apply from 24 Mar 2027')).toBeVisible();
 });

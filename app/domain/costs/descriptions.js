@@ -8,11 +8,14 @@ export function getPayerName(dependant) {
   return dependant ? getShortName(dependant) : 'You';
 }
 
-export function describeCostBasis({ application, settlement }) {
+export function describeCostBasis({ payments }, application) {
+  const undecidedStage = payments
+    .map(({ step }) => step.stage)
+    .find((stage) => stage?.outcomes.length > 1);
   return [
     'At today’s prices.',
-    settlement?.outcomes.length > 1 &&
-      `${describeCondition(settlement.planned)}. A longer path needs more visas.`,
+    undecidedStage &&
+      `${describeCondition(undecidedStage.planned)}. A longer path needs more visas.`,
     findPendingSubmission(application) && 'The application that you submitted is not counted.',
   ]
     .filter(Boolean)

@@ -35,11 +35,11 @@ export function listAssumptions(plan, { areAbsencesChecked }) {
   ].filter(Boolean);
 }
 
-/** Describes when a step is due, with a line for each dependant who applies on other dates. */
+/** Describes when a step is due, followed by the dates of each dependant whose own differ. */
 export function describeStepTiming(step, today) {
   const dependantLines = (step.dependantSteps ?? [])
     .filter((other) => other.kind !== 'preparation' && other.dueDate !== step.dueDate)
-    .map((other) => `${getShortName(other.dependant)}: ${describePersonTiming(other, today)}`);
+    .map((other) => `For ${getShortName(other.dependant)}:\n${describePersonTiming(other, today)}`);
   return [describePersonTiming(step, today), ...dependantLines].join('\n');
 }
 

@@ -15,8 +15,8 @@ export function buildRoadmap(plan, dependantPlans = []) {
     const requirements = group.flatMap((personStep) => personStep.requirements);
     const sharedStep = { ...step, requirements, dependantSteps };
     if (step.dependant) {
-      const owner = group.length > 1 ? 'Family' : getShortName(step.dependant);
-      insertByDueDate(steps, { ...sharedStep, title: `${owner}: ${step.title}` });
+      const owner = group.length > 1 ? 'family' : getShortName(step.dependant);
+      insertByDueDate(steps, { ...sharedStep, title: `${step.title} (${owner})` });
     } else {
       steps.push(sharedStep);
     }

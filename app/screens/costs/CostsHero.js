@@ -7,7 +7,7 @@ import { describeCostBasis, getPayerName } from '../../domain/costs/descriptions
 import { formatPence } from '../../domain/format';
 import { SELF_ID } from '../../domain/ids';
 
-export function CostsHero({ costs, plan }) {
+export function CostsHero({ costs, application }) {
   const hasDependants = costs.people.some(({ dependant }) => dependant);
   return (
     <HeroCard>
@@ -29,7 +29,7 @@ export function CostsHero({ costs, plan }) {
         </XStack>
       )}
       <Text variant="caption" color="$onHero">
-        {describeCostBasis(plan)}
+        {describeCostBasis(costs, application)}
       </Text>
     </HeroCard>
   );

@@ -28,7 +28,7 @@ export function CostsScreen({ plan }) {
   }
   return (
     <Screen>
-      <CostsHero costs={costs} plan={plan} />
+      <CostsHero costs={costs} application={plan.application} />
       {costs.adjustableStep && (
         <NextVisaCard
           visaMonths={costs.adjustableStep.visaMonths}

@@ -46,6 +46,7 @@ function RouteOverview({ plan }) {
       <>
         <StatusHero plan={plan} />
         <FamilyExpiryNotices />
+        <NextStepsCard plan={plan} />
         <GoalReachedState visaType={plan.currentVisa.visaType} />
       </>
     );

@@ -19,7 +19,10 @@ import { ApplicationStatusRow } from '../application/ApplicationStatusRow';
 export function NextStepsCard({ plan }) {
   const navigation = useNavigation();
   const { nextStage, settlement, citizenship, today } = plan;
-  const isDateKnown = nextStage.outcomes.length === 1;
+  const isDateKnown = nextStage?.outcomes.length === 1;
+  // Dependants can still have steps after the main applicant has reached their goal.
+  const { steps } = useSelector(selectRoadmap);
+  if (steps.length === 0) return null;
 
   return (
     <ListCard>
@@ -44,7 +47,7 @@ export function NextStepsCard({ plan }) {
           onPress={() => navigation.navigate('Eligibility', { stage: 'citizenship' })}
         />
       )}
-      <ApplicationStatusRow application={plan.application} />
+      {nextStage && <ApplicationStatusRow application={plan.application} />}
     </ListCard>
   );
 }

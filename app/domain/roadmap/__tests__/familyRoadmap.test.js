@@ -45,7 +45,7 @@ test.each([
 test('adds an extension that only the partner needs', () => {
   expect(
     buildFamilyRoadmap(buildDependant()).filter(({ kind }) => kind === 'extension'),
-  ).toMatchObject([{ title: 'Amara: Extend your visa', dueDate: '2029-01-10' }]);
+  ).toMatchObject([{ title: 'Extend your visa (Amara)', dueDate: '2029-01-10' }]);
 });
 
 test('keeps a partner’s requirement ids after the main applicant settles', () => {

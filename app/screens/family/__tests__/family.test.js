@@ -55,3 +55,13 @@ test('Home warns of a dependant’s visa that expires soon', async () => {
 
   expect(screen.getByText('Amara’s visa expires on 1 Mar 2027.')).toBeOnTheScreen();
 });
+
+test('Home keeps a partner’s next step after the main applicant settles', async () => {
+  const partner = buildDependant();
+
+  await renderApp({
+    records: [buildApplication({ visaType: 'ilr', dependantIds: [partner.id] }), partner],
+  });
+
+  expect(screen.getByText('Next: Save your visa records (Amara)')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 
 import { API_URL } from './support/addresses';
 import { attachFiles, buildPdfFile, MEBIBYTE } from './support/attachments';
@@ -30,10 +30,13 @@ test('acceptance 4: attaching a 1 MB PDF and ticking it gives 25% and a badge', 
   await expect(device.getControl('img', 'First document badge, earned')).toBeVisible();
 });
 
-test('acceptance 5: a 25 MB file is refused with its size', async ({ device }) => {
+test('acceptance 5: a 25 MB file is refused with its size', async ({ device }, testInfo) => {
+  // Playwright passes a path to the browser much faster than a buffer of this size.
+  const filePath = testInfo.outputPath('Scan.pdf');
+  await writeFile(filePath, buildPdfFile('Scan.pdf', 25 * MEBIBYTE).buffer);
   await openFirstChecklist(device);
 
-  await attachFiles(device, 'Current passport', buildPdfFile('Scan.pdf', 25 * MEBIBYTE));
+  await attachFiles(device, 'Current passport', filePath);
 
   await expect(device.getText('This file is 25 MB. The limit is 20 MB.')).toBeVisible();
   await device.tapButton('Close');

@@ -1,7 +1,7 @@
 import { FileImage } from '@tamagui/lucide-icons/icons/FileImage';
 import { FileText } from '@tamagui/lucide-icons/icons/FileText';
 import { useEffect, useState } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { Image } from 'react-native';
 import { useSelector } from 'react-redux';
 import { YStack } from 'tamagui';
 
@@ -9,6 +9,8 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { getAttachmentUri } from '../../services/attachmentFiles';
 import { selectHasLocalFile } from '../../store/attachments/slice';
 import { selectProfile } from '../../store/session/slice';
+
+const IMAGE_STYLE = { width: '100%', height: '100%' };
 
 const VARIANTS = {
   row: { box: { width: 48, height: 48 }, iconSize: 22, resizeMode: 'cover' },
@@ -37,7 +39,7 @@ export function AttachmentThumbnail({ attachment, variant = 'row' }) {
           source={source}
           resizeMode={resizeMode}
           resizeMethod="resize"
-          style={StyleSheet.absoluteFill}
+          style={IMAGE_STYLE}
           onError={discardSource}
         />
       ) : (

@@ -61,10 +61,15 @@ export const RequirementRow = memo(function RequirementRow({ requirement, onAtta
         </Touchable>
         <ListRow
           title={title}
-          subtitle={help}
+          trailing={false}
           style={{ flexGrow: 1, flexBasis: MIN_TEXT_WIDTH * Math.min(fontScale, 2) }}
           onPress={openDetails}
         >
+          {help ? (
+            <Text variant="caption" numberOfLines={2}>
+              {help}
+            </Text>
+          ) : null}
           {personName && <DetailLine icon={UserRound} text={`For ${personName}`} />}
           {notes !== '' && <DetailLine icon={StickyNote} text={notes} numberOfLines={1} />}
         </ListRow>

@@ -2,6 +2,7 @@ import { ListChecks } from '@tamagui/lucide-icons/icons/ListChecks';
 import { useSelector } from 'react-redux';
 
 import { ChecklistTabs } from './ChecklistTabs';
+import { ExportPdfButton } from './ExportPdfButton';
 import { StepSummaryCard } from './StepSummaryCard';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -29,7 +30,7 @@ export function ChecklistScreen({ navigation, route }) {
     );
   }
   return (
-    <Screen refresh={refresh}>
+    <Screen refresh={refresh} footer={<ExportPdfButton />}>
       <SyncBanner />
       <StepSummaryCard step={step} />
       <ChecklistTabs step={step} />

@@ -24,6 +24,7 @@ export const platformAdapters = {
   DatePicker,
   deviceLock,
   files,
+  fileSaver: { saveFile: (file) => share.shareFile(file).then(() => true) },
   haptics: { playSelection() {}, playSuccess() {} },
   links,
   network,
@@ -34,4 +35,5 @@ export const platformAdapters = {
   secureStore,
   share,
   storage: AsyncStorage,
+  wakeLock: { acquireLock() {}, releaseLock() {} },
 };

@@ -22,6 +22,7 @@ export function createAdaptersFake(overrides) {
       authenticateUser: jest.fn(async () => true),
       setPreviewHidden: jest.fn(async () => {}),
     },
+    fileSaver: { saveFile: jest.fn(async () => true) },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
     network: createNetworkFake(),
@@ -30,6 +31,7 @@ export function createAdaptersFake(overrides) {
     print: { renderPdf: jest.fn(async (html) => new TextEncoder().encode(`%PDF-${html}`)) },
     secureStore: createSecureStoreFake(),
     storage: createStorageFake(),
+    wakeLock: { acquireLock: jest.fn(), releaseLock: jest.fn() },
     ...createFileAdaptersFake(overrides?.httpAdapter),
     ...overrides,
   };

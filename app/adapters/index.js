@@ -4,6 +4,7 @@ import { crypto } from './crypto';
 import { DatePicker } from './DatePicker';
 import { deviceLock } from './deviceLock';
 import { files } from './files';
+import { fileSaver } from './fileSaver';
 import { haptics } from './haptics';
 import { links } from './links';
 import { network } from './network';
@@ -12,6 +13,7 @@ import { pickers } from './pickers';
 import { print } from './print';
 import { secureStore } from './secureStore';
 import { share } from './share';
+import { wakeLock } from './wakeLock';
 
 /**
  * The app stores' billing. A failure is an AppError with the code billing_refused or
@@ -40,6 +42,7 @@ export const deviceAdapters = {
   DatePicker,
   deviceLock,
   files,
+  fileSaver,
   haptics,
   links,
   network,
@@ -50,4 +53,5 @@ export const deviceAdapters = {
   secureStore,
   share,
   storage: AsyncStorage,
+  wakeLock,
 };

@@ -1,6 +1,7 @@
 import { ABSENCE_SCREENS } from '../screens/absences';
 import { ACCOUNT_SCREENS } from '../screens/account';
 import { APPLICATION_SCREENS } from '../screens/application';
+import { BACKUP_SCREENS } from '../screens/backup';
 import { CHECKLIST_SCREENS } from '../screens/checklist';
 import { COSTS_SCREENS } from '../screens/costs';
 import { DOCUMENT_SCREENS } from '../screens/documents';
@@ -20,6 +21,7 @@ export const STACK_SCREENS = [
   ...ABSENCE_SCREENS,
   ...ACCOUNT_SCREENS,
   ...APPLICATION_SCREENS,
+  ...BACKUP_SCREENS,
   ...CHECKLIST_SCREENS,
   ...COSTS_SCREENS,
   ...DOCUMENT_SCREENS,

@@ -4,6 +4,7 @@ import { appLockSlice } from './appLock/slice';
 import { startTrackingLocalFiles } from './attachments/localFiles';
 import { attachmentsSlice } from './attachments/slice';
 import { startUploading } from './attachments/uploads';
+import { backupSlice } from './backup/slice';
 import { startAwardingBadges } from './badges/listeners';
 import { badgesSlice } from './badges/slice';
 import { contentSlice } from './content/slice';
@@ -24,6 +25,7 @@ import { createApiClient } from '../services/api/client';
 const reducer = combineSlices(
   appLockSlice,
   attachmentsSlice,
+  backupSlice,
   badgesSlice,
   contentSlice,
   deviceSlice,

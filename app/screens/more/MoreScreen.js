@@ -15,6 +15,7 @@ import { describePlan } from '../../domain/premium';
 import { selectToday } from '../../store/device/slice';
 import { selectProfile } from '../../store/session/slice';
 import { DocumentsRow } from '../documents/DocumentsRow';
+import { BackupRow } from '../backup/BackupRow';
 import { FamilyRow } from '../family/FamilyRow';
 import { VisaHistoryRow } from '../visas/VisaHistoryRow';
 
@@ -60,6 +61,7 @@ export function MoreScreen({ navigation }) {
           subtitle="Official links, guides, solicitors"
           onPress={() => navigation.navigate('Resources')}
         />
+        <BackupRow />
         <ListRow
           icon={Settings}
           tone="neutral"

@@ -11,6 +11,7 @@ export function selectPersistedTables({
   records,
   queue,
   attachments,
+  backup,
   session,
   content,
   appLock,
@@ -27,6 +28,7 @@ export function selectPersistedTables({
     account: {
       profile: session.profile,
       clockOffsetMs: session.clockOffsetMs,
+      backup,
       content,
       position: records.position,
     },

@@ -1,0 +1,199 @@
+import { addAttachmentRoutes, PDF_FILE } from '../../../test/attachments';
+import { buildAbsence, buildRecord } from '../../../test/builders';
+import { decryptBackup } from '../../../test/decryptBackup';
+import { createEnvironment, createSignedInStore } from '../../../test/environment';
+import { attachFiles } from '../attachments/thunks';
+import { selectLastBackupDate } from '../backup/slice';
+import { createBackup, restoreBackup, saveBackup } from '../backup/thunks';
+import { selectRecords } from '../records/selectors';
+import { deleteRecord, saveRecord } from '../records/thunks';
+
+const PASSWORD = 'correcthorse1';
+let phone;
+
+async function createPhone() {
+  const { server, adapters } = createEnvironment({ isPremium: true });
+  addAttachmentRoutes(server);
+  server.setHandler('POST /restore', ({ body }) => server.writeChanges(body.records));
+  const { dispatch, getState } = await createSignedInStore(adapters);
+  return { server, adapters, dispatch, getState };
+}
+
+async function attachPdf({ adapters: { pickers }, dispatch }) {
+  pickers.selectFiles(PDF_FILE);
+  await dispatch(attachFiles(buildRecord('requirement'), await pickers.pickDocuments()));
+}
+
+async function createBackupBytes({ adapters, dispatch }) {
+  return adapters.files.contents.get((await dispatch(createBackup(PASSWORD))).uri);
+}
+
+async function restoreBytes({ adapters, dispatch }, bytes, task) {
+  await adapters.files.writeFile('picked', bytes);
+  return dispatch(restoreBackup({ uri: 'picked', password: PASSWORD }, task));
+}
+
+const createDecryptedBackup = async () => decryptBackup(await createBackupBytes(phone), PASSWORD);
+const listRequests = ({ server }, route) => server.requests.filter(({ line }) => line === route);
+
+beforeEach(async () => {
+  phone = await createPhone();
+});
+
+describe('createBackup', () => {
+  test('includes a record type that this release does not know, written by another device', async () => {
+    const record = buildRecord('future_type');
+    phone.server.writeChanges([record]);
+
+    expect((await createDecryptedBackup()).manifest.records).toEqual([record]);
+  });
+
+  test('includes a queued edit and omits a deleted record', async () => {
+    const keptTrip = phone.dispatch(saveRecord(buildAbsence()));
+    phone.dispatch(deleteRecord(phone.dispatch(saveRecord(buildAbsence()))));
+
+    expect((await createDecryptedBackup()).manifest.records).toEqual([keptTrip]);
+  });
+
+  test('includes a file whose upload is still queued', async () => {
+    phone.server.failOnce('POST /attachments', 503, 'storage_unavailable');
+    await attachPdf(phone);
+
+    expect((await createDecryptedBackup()).contents).toEqual([PDF_FILE.content]);
+  });
+
+  test('downloads a file that is not on this phone', async () => {
+    await attachPdf(phone);
+    await createBackupBytes(phone);
+    phone.adapters.files.contents.clear();
+
+    expect((await createDecryptedBackup()).contents).toEqual([PDF_FILE.content]);
+  });
+
+  test('names a file that it cannot download, and leaves no partial backup', async () => {
+    await attachPdf(phone);
+    await createBackupBytes(phone);
+    phone.adapters.files.contents.clear();
+    phone.server.failOnce('GET /attachments/{id}', 503, 'storage_unavailable');
+
+    await expect(createBackupBytes(phone)).rejects.toMatchObject({
+      code: 'backup_file_unavailable',
+      fileName: 'Passport.pdf',
+    });
+    expect(phone.adapters.files.contents.size).toBe(0);
+  });
+
+  test('rejects with backup_write_failed when the disk is full', async () => {
+    phone.adapters.files.openWriter = () => Promise.reject(new Error('ENOSPC'));
+
+    await expect(createBackupBytes(phone)).rejects.toMatchObject({ code: 'backup_write_failed' });
+  });
+
+  test('rejects instead of omitting a change that the server refused', async () => {
+    phone.server.failOnce('PUT /records/{type}/{id}', 409, 'absence_overlap');
+    phone.dispatch(saveRecord(buildAbsence()));
+
+    await expect(createBackupBytes(phone)).rejects.toMatchObject({ code: 'unsent_changes' });
+  });
+});
+
+describe('saveBackup', () => {
+  test('keeps the date of the backup through a restart', async () => {
+    await phone.dispatch(saveBackup({ uri: 'backup' }));
+
+    const restartedStore = await createSignedInStore(phone.adapters);
+
+    expect(selectLastBackupDate(restartedStore.getState())).toBe('2027-01-08');
+  });
+
+  test('records no date if the user cancels', async () => {
+    phone.adapters.fileSaver.saveFile.mockResolvedValue(false);
+
+    await phone.dispatch(saveBackup({ uri: 'backup' }));
+
+    expect(selectLastBackupDate(phone.getState())).toBeNull();
+  });
+});
+
+describe('restoreBackup', () => {
+  let backup, otherPhone;
+
+  beforeEach(async () => {
+    await attachPdf(phone);
+    backup = await createBackupBytes(phone);
+    otherPhone = await createPhone();
+  });
+
+  test('gives an attachment the storage key of the account that it is restored into', async () => {
+    otherPhone.server.setHandler('POST /attachments', () => ({ storageKey: 'other-key' }));
+
+    await restoreBytes(otherPhone, backup);
+
+    expect(listRequests(otherPhone, 'POST /attachments')).toMatchObject([
+      { body: PDF_FILE.content, params: { restore: 'true' } },
+    ]);
+    expect(selectRecords(otherPhone.getState(), 'attachment')).toMatchObject([
+      { storageKey: 'other-key' },
+    ]);
+  });
+
+  test('does not upload a file that the account still has', async () => {
+    await restoreBytes(phone, backup);
+
+    expect(listRequests(phone, 'POST /attachments')).toHaveLength(1);
+  });
+
+  test('leaves no decrypted file on the phone', async () => {
+    await restoreBytes(otherPhone, backup);
+
+    expect([...otherPhone.adapters.files.contents.keys()]).toEqual(['picked']);
+  });
+
+  test('sends a queued edit before it replaces the records', async () => {
+    const { id } = otherPhone.dispatch(saveRecord(buildAbsence()));
+    otherPhone.server.setHandler('POST /restore', () => {
+      expect(otherPhone.server.listRecords('absence')).toMatchObject([{ id }]);
+      return null;
+    });
+
+    await expect(restoreBytes(otherPhone, backup)).resolves.toEqual({ isSynced: true });
+  });
+
+  test('replaces nothing while a refused change waits for the user', async () => {
+    otherPhone.server.failOnce('PUT /records/{type}/{id}', 409, 'absence_overlap');
+    otherPhone.dispatch(saveRecord(buildAbsence()));
+
+    await expect(restoreBytes(otherPhone, backup)).rejects.toMatchObject({
+      code: 'unsent_changes',
+    });
+    expect(listRequests(otherPhone, 'POST /restore')).toEqual([]);
+  });
+
+  test('replaces nothing if an upload fails', async () => {
+    otherPhone.server.failOnce('POST /attachments', 503, 'storage_unavailable');
+
+    await expect(restoreBytes(otherPhone, backup)).rejects.toMatchObject({
+      code: 'storage_unavailable',
+    });
+    expect(listRequests(otherPhone, 'POST /restore')).toEqual([]);
+  });
+
+  test('replaces nothing if it is cancelled during the last upload', async () => {
+    const controller = new AbortController();
+    otherPhone.server.setHandler('POST /attachments', () => controller.abort());
+
+    await expect(
+      restoreBytes(otherPhone, backup, { signal: controller.signal }),
+    ).rejects.toMatchObject({ code: 'cancelled' });
+    expect(listRequests(otherPhone, 'POST /restore')).toEqual([]);
+  });
+
+  test.each([
+    [422, 'validation_failed', 'validation_failed'],
+    [503, 'database_unavailable', 'restore_unconfirmed'],
+  ])('reports a %i %s from the server as %s', async (status, code, expectedCode) => {
+    otherPhone.server.failOnce('POST /restore', status, code);
+
+    await expect(restoreBytes(otherPhone, backup)).rejects.toMatchObject({ code: expectedCode });
+  });
+});

@@ -4,6 +4,7 @@ import { APPLICATION_SCREENS } from '../screens/application';
 import { BACKUP_SCREENS } from '../screens/backup';
 import { CHECKLIST_SCREENS } from '../screens/checklist';
 import { COSTS_SCREENS } from '../screens/costs';
+import { CV_SCREENS } from '../screens/cv';
 import { DOCUMENT_SCREENS } from '../screens/documents';
 import { ELIGIBILITY_SCREENS } from '../screens/eligibility';
 import { FAMILY_SCREENS } from '../screens/family';
@@ -24,6 +25,7 @@ export const STACK_SCREENS = [
   ...BACKUP_SCREENS,
   ...CHECKLIST_SCREENS,
   ...COSTS_SCREENS,
+  ...CV_SCREENS,
   ...DOCUMENT_SCREENS,
   ...ELIGIBILITY_SCREENS,
   ...FAMILY_SCREENS,

@@ -18,6 +18,7 @@ import { formatDate } from '../../domain/format';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { selectJobApplication } from '../../store/directory/selectors';
 import { saveRecord } from '../../store/records/thunks';
+import { MatchCvCard } from '../cv/entryPoints';
 
 export function JobDetails({ job }) {
   const { applyUrl, closesAt, isClosed } = job;
@@ -42,6 +43,7 @@ export function JobDetails({ job }) {
       <JobCard job={job} />
       {closesAt && !isClosed && <Notice text={`Apply by ${formatDate(closesAt)}.`} />}
       <JobDescription text={job.description} />
+      <MatchCvCard job={job} />
       <SalaryCheck job={job} />
       <EmployerLicence employer={job.employer} />
       <Disclaimer />

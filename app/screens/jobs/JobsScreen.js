@@ -11,6 +11,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { LockedState } from '../../components/states/LockedState';
 import { selectTrackedJobs } from '../../store/directory/selectors';
 import { selectIsPremium } from '../../store/session/slice';
+import { CvStudioButton } from '../cv/entryPoints';
 
 export function JobsScreen() {
   const isPremium = useSelector(selectIsPremium);
@@ -26,7 +27,9 @@ export function JobsScreen() {
   ];
   const header = (
     <>
-      <ScreenTitle title="Jobs" />
+      <ScreenTitle title="Jobs">
+        <CvStudioButton />
+      </ScreenTitle>
       <SegmentedControl options={tabs} value={tab} onChange={setTab} />
     </>
   );

@@ -14,6 +14,7 @@ import { SyncBanner } from '../../components/sync/SyncBanner';
 import { describePlan } from '../../domain/premium';
 import { selectToday } from '../../store/device/slice';
 import { selectProfile } from '../../store/session/slice';
+import { CvStudioRow } from '../cv/entryPoints';
 import { DocumentsRow } from '../documents/DocumentsRow';
 import { BackupRow } from '../backup/BackupRow';
 import { FamilyRow } from '../family/FamilyRow';
@@ -54,6 +55,7 @@ export function MoreScreen({ navigation }) {
         />
       </ListCard>
       <ListCard>
+        <CvStudioRow />
         <ListRow
           icon={LifeBuoy}
           tone="info"

@@ -1,6 +1,7 @@
 //! Reads the text of a PDF or DOCX file.
 
 mod docx;
+mod font_widths;
 mod pdf;
 mod process;
 mod routes;

@@ -3,7 +3,7 @@ use std::sync::LazyLock;
 use pdf_extract::{Document, MediaBox, OutputDev, OutputError, Transform, output_doc};
 use regex::Regex;
 
-use super::{ExtractedText, ExtractionError};
+use super::{ExtractedText, ExtractionError, font_widths::normalize_font_widths};
 use crate::cv::lines::unwrap_lines;
 
 /// Wider than the letter spacing of a heading, which pdf-extract's own text output splits into words.
@@ -16,7 +16,7 @@ static PAGE_NUMBER: LazyLock<Regex> =
 /// Reads text in content order, which keeps the columns of a page apart.
 pub(super) fn read_pdf(bytes: &[u8]) -> Result<ExtractedText, ExtractionError> {
     // Loading decrypts a file that restricts editing but opens without a password.
-    let document = Document::load_mem(bytes).map_err(|_| ExtractionError::Corrupt)?;
+    let mut document = Document::load_mem(bytes).map_err(|_| ExtractionError::Corrupt)?;
     if document.is_encrypted() {
         return Err(ExtractionError::Encrypted);
     }
@@ -25,6 +25,7 @@ pub(super) fn read_pdf(bytes: &[u8]) -> Result<ExtractedText, ExtractionError> {
         return Err(ExtractionError::Corrupt);
     }
 
+    normalize_font_widths(&mut document);
     let mut collector = TextCollector::default();
     output_doc(&document, &mut collector).map_err(|_| ExtractionError::Corrupt)?;
     Ok(ExtractedText {

@@ -1,0 +1,65 @@
+import { FileText } from '@tamagui/lucide-icons/icons/FileText';
+import { FileUp } from '@tamagui/lucide-icons/icons/FileUp';
+
+import { ListCard } from '../../components/Card';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Field } from '../../components/forms/Field';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { MAX_CV_FILE_BYTES } from '../../domain/cv/cvDocs';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+
+const MIME_TYPES = [
+  'application/pdf',
+  'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+];
+
+export function validateCvFile(file) {
+  if (!file) return 'Choose your CV, or paste its text.';
+  if (file.sizeBytes > MAX_CV_FILE_BYTES) {
+    return 'This file is over the limit of 10 MB. Choose a smaller one, or paste the text.';
+  }
+  return true;
+}
+
+/** Shows previousFile until a file is picked. */
+export function CvFileField({ value, previousFile, error, onChange }) {
+  const { pickers } = useAdapters();
+  const file = value ?? previousFile;
+  const picking = useAsyncAction(async () => {
+    const [pickedFile] = await pickers.pickDocuments({ mimeTypes: MIME_TYPES });
+    if (pickedFile) onChange(pickedFile);
+  });
+
+  return (
+    <Field error={error}>
+      <ListCard>
+        {file ? (
+          <CvFileRow
+            title={file.fileName}
+            subtitle={value ? 'Ready to analyse' : 'From your last analysis'}
+            onPress={picking.runAction}
+          />
+        ) : (
+          <ListRow
+            icon={FileUp}
+            title="Choose a file"
+            subtitle="PDF or DOCX, up to 10 MB"
+            onPress={picking.runAction}
+          />
+        )}
+      </ListCard>
+      <ErrorNotice error={picking.error} />
+    </Field>
+  );
+}
+
+export function CvFileRow(props) {
+  const trailing = (
+    <Text variant="strong" color="$primary">
+      Change
+    </Text>
+  );
+  return <ListRow icon={FileText} tone="neutral" trailing={trailing} {...props} />;
+}

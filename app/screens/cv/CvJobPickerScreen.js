@@ -1,0 +1,72 @@
+import { BriefcaseBusiness } from '@tamagui/lucide-icons/icons/BriefcaseBusiness';
+import { SearchX } from '@tamagui/lucide-icons/icons/SearchX';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import { Button } from '../../components/Button';
+import { SearchField } from '../../components/forms/SearchField';
+import { ListRow } from '../../components/ListRow';
+import { ListScreen } from '../../components/ListScreen';
+import { SearchResultsScreen } from '../../components/SearchResultsScreen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { EmptyState } from '../../components/states/EmptyState';
+import { usePagedSearch } from '../../hooks/usePagedSearch';
+import { useSearchJobsInfiniteQuery } from '../../store/directory/queries';
+import { selectTrackedJobs } from '../../store/directory/selectors';
+
+const TABS = [
+  { value: 'tracked', label: 'Tracked' },
+  { value: 'board', label: 'Job board' },
+];
+
+export function CvJobPickerScreen({ navigation }) {
+  const trackedJobs = useSelector(selectTrackedJobs);
+  const [tab, setTab] = useState('tracked');
+  const [query, setQuery] = useState('');
+  const search = usePagedSearch(useSearchJobsInfiniteQuery, { q: query });
+  const tabs = trackedJobs.length > 0 && (
+    <SegmentedControl options={TABS} value={tab} onChange={setTab} />
+  );
+
+  const renderJob = (job) => (
+    <ListRow
+      icon={BriefcaseBusiness}
+      tone="info"
+      title={job.title}
+      subtitle={[job.employer, job.city].filter(Boolean).join(' · ')}
+      onPress={() => navigation.popTo('CvStudio', { job })}
+    />
+  );
+
+  if (tabs && tab === 'tracked') {
+    return <ListScreen variant="rows" header={tabs} items={trackedJobs} renderItem={renderJob} />;
+  }
+  return (
+    <SearchResultsScreen
+      variant="rows"
+      search={search}
+      header={
+        <>
+          {tabs}
+          <SearchField
+            label="Search jobs"
+            placeholder="Job title or employer"
+            value={query}
+            onChange={setQuery}
+          />
+        </>
+      }
+      renderItem={renderJob}
+      emptyState={
+        <EmptyState
+          icon={SearchX}
+          tone="info"
+          title="No jobs found"
+          text="Try other words, or use an advert that you found elsewhere."
+        >
+          <Button label="Paste an advert" onPress={() => navigation.goBack()} />
+        </EmptyState>
+      }
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { Files } from '@tamagui/lucide-icons/icons/Files';
+import { Sparkles } from '@tamagui/lucide-icons/icons/Sparkles';
+import { useSelector } from 'react-redux';
+
+import { AnalysisForm } from './AnalysisForm';
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { LockedState } from '../../components/states/LockedState';
+import { formatCount } from '../../domain/format';
+import { selectCvDocs } from '../../store/cv/selectors';
+import { selectIsPremium } from '../../store/session/slice';
+
+/** route.params.job is an optional job from the board or the tracked list. */
+export function CvStudioScreen({ navigation, route }) {
+  const isPremium = useSelector(selectIsPremium);
+  const cvDocs = useSelector(selectCvDocs);
+  const header = cvDocs.length > 0 && (
+    <ListCard>
+      <ListRow
+        icon={Files}
+        tone="info"
+        title="Your drafts"
+        subtitle={`Saved for ${formatCount(cvDocs.length, 'job')}`}
+        onPress={() => navigation.navigate('CvDrafts')}
+      />
+    </ListCard>
+  );
+
+  if (isPremium) return <AnalysisForm header={header} job={route.params?.job} cvDocs={cvDocs} />;
+  return (
+    <Screen>
+      {header}
+      <LockedState
+        icon={Sparkles}
+        title="Match your CV to a job"
+        text="See your score and your gaps, then export a tailored CV that recruiters’ software can read."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { BriefcaseBusiness } from '@tamagui/lucide-icons/icons/BriefcaseBusiness';
+import { X } from '@tamagui/lucide-icons/icons/X';
+
+import { ListCard } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+
+export function JobField({ job }) {
+  const navigation = useNavigation();
+  const clearJob = () => navigation.setParams({ job: undefined });
+  return (
+    <ListCard>
+      {job ? (
+        <ListRow
+          icon={BriefcaseBusiness}
+          tone="neutral"
+          title={job.title}
+          subtitle={job.employer}
+          trailing={<IconButton icon={X} tone="neutral" label="Clear job" onPress={clearJob} />}
+        />
+      ) : (
+        <ListRow
+          icon={BriefcaseBusiness}
+          title="Choose a job"
+          subtitle="From the board or your tracked jobs"
+          onPress={() => navigation.navigate('CvJobPicker')}
+        />
+      )}
+    </ListCard>
+  );
+}

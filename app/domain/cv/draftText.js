@@ -48,10 +48,17 @@ export function removeFact(draftText, { text, lineIndex }) {
   const remainder = items.includes(text)
     ? items.filter((item) => item !== text).join(', ')
     : splitSentences(content)
-        .filter((sentence) => !sentence.includes(text))
+        .filter((sentence) => !containsFact(sentence, text))
         .join(' ');
   lines.splice(lineIndex, 1, ...(remainder ? [bullet + remainder] : []));
   return lines.join('\n');
+}
+
+/** The digits of "2019" do not contain the fact "9". */
+function containsFact(sentence, text) {
+  const parts = sentence.split(text);
+  const isWhole = (after, index) => !/\d$/.test(parts[index]) && !/^\d/.test(after);
+  return parts.slice(1).some(isWhole);
 }
 
 function splitSentences(text) {

@@ -34,6 +34,7 @@ describe('removeFact', () => {
   test.each([
     ['only its item of a list', 'Java, JavaScript, SQL', 'Java', 'Name\nJavaScript, SQL'],
     ['only its sentence', '• Cut costs by 2.5%. Ran the ward.', '2.5%', 'Name\n• Ran the ward.'],
+    ['no longer number', 'Led 9 nurses. Joined in 2019.', '9', 'Name\nJoined in 2019.'],
     ['a line that says nothing else', '• MSc in Nursing, 2019', 'MSc', 'Name'],
   ])('removes %s', (_, line, text, expectedText) => {
     expect(removeFact(`Name\n${line}`, { text, lineIndex: 1 })).toBe(expectedText);

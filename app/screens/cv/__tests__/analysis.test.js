@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildApplication } from '../../../../test/builders';
 import {
@@ -119,7 +119,8 @@ test('retries after a provider failure', async () => {
 test('Cancel stops the upload without an error', async () => {
   const { server } = await fillForm();
   server.setHandler('POST /cv/extract', () => new Promise(() => {}));
-  await pressButton('Analyse');
+  // Unlike pressButton, userEvent does not await the handler's promise.
+  await userEvent.press(screen.getByRole('button', { name: 'Analyse' }));
 
   await pressButton('Cancel');
 

@@ -104,6 +104,7 @@ test('counts a file that is not uploaded in the banner and the sign-out warning'
 
   await closeChecklist();
   await openTab('More');
+  await pressButton(/^Settings/);
   await pressButton('Sign out');
 
   expect(screen.getByText(/You will lose 1 file/)).toBeOnTheScreen();

@@ -1,7 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { mockAppState } from '../../../../test/appState';
-import { buildApplication, buildRecord } from '../../../../test/builders';
+import {
+  buildAbsence,
+  buildApplication,
+  buildDependant,
+  buildRecord,
+} from '../../../../test/builders';
 import { createNotificationsFake } from '../../../../test/notifications-fake';
 import { openTab, pressButton, renderApp } from '../../../../test/renderApp';
 
@@ -47,6 +52,29 @@ test('a tap that launches the app opens the reminder’s screen', async () => {
   await renderHome(notifications);
 
   expect(await screen.findByRole('button', { name: /^Your path/ })).toBeOnTheScreen();
+});
+
+test.each([
+  { title: 'Amara Okafor’s passport expires', expectedText: 'Include in application' },
+  { title: 'Amara Okafor is close to the limit', expectedText: '150 days' },
+])('a tap on "$title" opens that person’s details', async ({ title, expectedText }) => {
+  const dependant = buildDependant();
+  const trip = buildAbsence({
+    personId: dependant.id,
+    exitDate: '2026-01-01',
+    returnDate: '2026-06-01',
+  });
+  const { adapters } = await renderApp({
+    records: [buildApplication(), dependant, trip],
+    isPremium: true,
+  });
+  const { id } = adapters.notifications
+    .listScheduled()
+    .find((notification) => notification.title.startsWith(title));
+
+  await act(async () => adapters.notifications.tapNotification(id));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a tap on a withdrawn reminder opens the list', async () => {

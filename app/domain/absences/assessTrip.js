@@ -1,5 +1,9 @@
 import { addMonths, compareDates, getEarliestDate, getLatestDate } from '../dates';
-import { calculateLongestAbsence, getContinuousReturnDate } from './continuousAbsence';
+import {
+  calculateLongestAbsence,
+  getContinuousReturnDate,
+  isAbsentAfter,
+} from './continuousAbsence';
 import { evaluateAbsences, getAbsenceStatus } from './evaluateAbsences';
 import { findLatestReturnDate, findNextExitDate } from './findLatestReturnDate';
 import { replaceAbsences } from './replaceAbsences';
@@ -82,6 +86,8 @@ function getPlannerPeriod({ purpose, outcome }, plan, { exitDate, returnDate }) 
 }
 
 function checkContinuousAbsence(evaluation, plan, trip) {
+  if (!isAbsentAfter(trip, plan.currentVisa.startDate)) return null;
+
   const { rule } = evaluation;
   const totals = [calculateLongestAbsence([trip], rule, plan.today)];
   const date = getEarliestDate(

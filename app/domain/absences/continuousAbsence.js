@@ -6,6 +6,10 @@ export function getContinuousReturnDate(exitDate, rule) {
   return addMonths(exitDate, rule.maxContinuousMonths);
 }
 
+export function isAbsentAfter({ returnDate }, date) {
+  return !returnDate || returnDate > date;
+}
+
 /** Returns the longest of trips as a total of kind `continuous`. */
 export function calculateLongestAbsence(trips, rule, today) {
   const { exitDate, returnDate } = trips.reduce(

@@ -3,12 +3,11 @@
 import { describeCondition } from '../explanation/summaries';
 import { formatDate, formatDateRange } from '../format';
 import { getRuleTitle } from './ruleSummaries';
-import { findPendingSubmission } from '../route/submission';
+import { findSubmittedDate } from '../route/submission';
 
-const WITHDRAWN_APPLICATION_NAMES = {
-  extension: 'application to extend',
-  switch: 'application to switch visa',
-  settlement: 'application to settle',
+const BREACH_EFFECTS = {
+  settlement: 'Until settlement is granted, going over restarts the qualifying time.',
+  ilr: 'A stay abroad this long ends ILR.',
 };
 
 /** Returns the sentence that precedes the latest safe return date, and that date. */
@@ -59,7 +58,7 @@ function describeBreach(check) {
   if (check.isAlreadyOver) {
     return `The limit for ${describeRule(check)} is passed even without this trip.`;
   }
-  return check.purpose === 'ilr' && check.status === 'over' && 'A stay abroad this long ends ILR.';
+  return check.status === 'over' && BREACH_EFFECTS[check.purpose];
 }
 
 function listDateChanges({ planWithoutTrip, planWithTrip }, stageName) {
@@ -80,7 +79,7 @@ function describeLaterCitizenshipTrip({ checks, trip, planWithTrip, planWithoutT
   const outcome = planWithTrip.citizenship?.planned;
   const isCounted = checks.some(({ purpose }) => purpose === 'citizenship');
   if (!outcome || isCounted || trip.exitDate < outcome.baseDate) return null;
-  if (findPendingSubmission(planWithTrip.application)?.kind === 'citizenship') return null;
+  if (findSubmittedDate(planWithTrip.application, 'citizenship')) return null;
 
   const listRanges = ({ citizenship }) =>
     citizenship.planned.ineligibleRanges.map(({ startDate, endDate }) =>
@@ -90,57 +89,4 @@ function describeLaterCitizenshipTrip({ checks, trip, planWithTrip, planWithoutT
   const newRanges = listRanges(planWithTrip).filter((range) => !previousRanges.includes(range));
   const exception = newRanges.length > 0 ? `, but not ${newRanges.join(' or ')}` : '';
   return `With this trip, you can apply for citizenship from ${formatDate(outcome.eligibilityDate)}${exception}.`;
-}
-
-/**
- * Warns if the return, or the latest return that the planner offers, is not before the visa's
- * expiry or the last day to apply.
- *
- * @returns {import('../explanation/notices').RouteNotice[]}
- */
-export function listReturnNotices({ trip, bindingCheck, planWithoutTrip: plan }) {
-  const returnDate = trip.returnDate ?? plan.today;
-  if (returnDate < plan.today) return [];
-
-  return listCutoffs(plan)
-    .filter(({ date }) => returnDate >= date || bindingCheck?.latestReturn.date >= date)
-    .map(({ date, ...notice }) => ({ ...notice, tone: returnDate >= date ? 'danger' : 'warning' }));
-}
-
-function listCutoffs({ currentVisa: { expiryDate }, settlement, application, today }) {
-  const isSubmitted = findPendingSubmission(application)?.kind === 'settlement';
-  const outcomes = isSubmitted ? [] : [settlement?.closing, settlement?.planned];
-  const deadlineDates = new Set(outcomes.map((outcome) => outcome?.deadlineDate));
-  const cutoffs = [...deadlineDates]
-    .filter((date) => date >= today && date !== expiryDate)
-    .map((date) => ({
-      date,
-      title: `The last day to apply for settlement is ${formatDate(date)}.`,
-      text: 'Be back before then, because you must apply from inside the UK.',
-    }));
-  if (!expiryDate) return cutoffs;
-  return [
-    ...cutoffs,
-    {
-      date: expiryDate,
-      title: `The visa ${expiryDate < today ? 'ended' : 'ends'} on ${formatDate(expiryDate)}.`,
-      text: 'On or after that day, you may not be able to come back without a new visa.',
-    },
-  ];
-}
-
-/**
- * @param {string | null} exitDate Null while it has not been chosen.
- * @returns {import('../explanation/notices').RouteNotice | null}
- */
-export function findWithdrawalNotice({ application }, exitDate) {
-  const submission = findPendingSubmission(application);
-  const applicationName = WITHDRAWN_APPLICATION_NAMES[submission?.kind];
-  if (!applicationName || (exitDate && exitDate < submission.date)) return null;
-  return {
-    tone: 'danger',
-    title: `Leaving withdraws your ${applicationName}.`,
-    text: 'Until it is decided, stay in the UK, Ireland, the Channel Islands or the Isle of Man. Even one night elsewhere withdraws it.',
-    needsAdvice: true,
-  };
 }

@@ -1,6 +1,6 @@
 import { findAbsenceRule } from './content';
 import { getAssessmentDate } from './submission';
-import { calculateLongestAbsence } from '../absences/continuousAbsence';
+import { calculateLongestAbsence, isAbsentAfter } from '../absences/continuousAbsence';
 import { evaluateAbsences, getAbsenceStatus } from '../absences/evaluateAbsences';
 import { groupBy } from '../collections';
 import { getLatestDate } from '../dates';
@@ -59,9 +59,7 @@ function evaluateIlr({ content, template, currentVisa, absences, today }) {
   const rule = findAbsenceRule(content, template);
   if (currentVisa.visaType !== 'ilr' || !rule.maxContinuousMonths) return [];
 
-  const trips = absences.filter(
-    (trip) => !trip.returnDate || trip.returnDate > currentVisa.startDate,
-  );
+  const trips = absences.filter((trip) => isAbsentAfter(trip, currentVisa.startDate));
   const totals = [calculateLongestAbsence(trips, rule, today)];
   const status = getAbsenceStatus(totals, rule);
   return [{ purpose: 'ilr', rule, outcome: null, isConditional: false, status, totals }];

@@ -11,12 +11,8 @@ import { RouteNotices } from '../../components/RouteNotices';
 import { Heading, Text } from '../../components/Text';
 import { buildChartSeries } from '../../domain/absences/chartSeries';
 import { getAbsenceStatus } from '../../domain/absences/evaluateAbsences';
-import {
-  countPeriodDays,
-  describeWindow,
-  getRuleTitle,
-  listRuleNotices,
-} from '../../domain/absences/ruleSummaries';
+import { listRuleNotices } from '../../domain/absences/ruleNotices';
+import { countPeriodDays, describeWindow, getRuleTitle } from '../../domain/absences/ruleSummaries';
 import { formatDate } from '../../domain/format';
 import { evaluateRules } from '../../domain/route/absenceStatus';
 

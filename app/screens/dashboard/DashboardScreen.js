@@ -47,6 +47,11 @@ function RouteOverview({ plan }) {
         <StatusHero plan={plan} />
         <FamilyExpiryNotices />
         <NextStepsCard plan={plan} />
+        {plan.currentVisa.visaType === 'ilr' && (
+          <XStack>
+            <AbsenceTile />
+          </XStack>
+        )}
         <GoalReachedState visaType={plan.currentVisa.visaType} />
       </>
     );

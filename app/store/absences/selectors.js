@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { sortTrips } from '../../domain/absences/trips';
+import { getShortName } from '../../domain/family/dependants';
 import { SELF_ID } from '../../domain/ids';
 import { selectRecords } from '../records/selectors';
 import { selectDependantPlans, selectPlan } from '../route/selectors';
@@ -13,12 +14,12 @@ export const selectTravellers = createSelector(
   [selectPlan, selectDependantPlans, (state) => selectRecords(state, 'absence')],
   (mainPlan, dependantPlans, absences) => {
     if (!mainPlan) return [];
-    const dependantNames = dependantPlans.map(({ dependant }) => dependant.name);
+    const dependants = dependantPlans.map(({ dependant }) => dependant);
     return [mainPlan, ...dependantPlans].map((plan) => {
       const id = plan.dependant?.id ?? SELF_ID;
       return {
         id,
-        name: plan.dependant ? shortenName(plan.dependant.name, dependantNames) : 'You',
+        name: plan.dependant ? getUniqueName(plan.dependant, dependants) : 'You',
         plan,
         trips: sortTrips(absences.filter(({ personId }) => personId === id)).reverse(),
       };
@@ -26,9 +27,9 @@ export const selectTravellers = createSelector(
   },
 );
 
-/** Returns the first name, unless another of allNames shares it. */
-function shortenName(name, allNames) {
-  const getFirstName = (fullName) => fullName.split(' ')[0];
-  const matches = allNames.filter((other) => getFirstName(other) === getFirstName(name));
-  return matches.length > 1 ? name : getFirstName(name);
+/** Returns the short name, unless another of dependants shares it. */
+function getUniqueName(dependant, dependants) {
+  const shortName = getShortName(dependant);
+  const matches = dependants.filter((other) => getShortName(other) === shortName);
+  return matches.length > 1 ? dependant.name : shortName;
 }

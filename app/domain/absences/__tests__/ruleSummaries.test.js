@@ -1,7 +1,9 @@
-import { buildAbsence, buildPlan } from '../../../../test/builders';
+import { buildAbsence, buildDependant, buildPlan } from '../../../../test/builders';
 import { evaluateRules, summarizeAbsences } from '../../route/absenceStatus';
+import { planDependant } from '../../route/planDependant';
 import { buildChartSeries, describeChartSeries } from '../chartSeries';
-import { getRuleTitle, listRuleNotices } from '../ruleSummaries';
+import { listRuleNotices } from '../ruleNotices';
+import { getRuleTitle } from '../ruleSummaries';
 
 const BREACH = { exitDate: '2025-01-01', returnDate: '2025-07-11' };
 
@@ -64,6 +66,17 @@ describe('a permitted absence', () => {
 
   test('adds the settlement result without it', () => {
     expect(getNoticeText(route)).toMatch(/If accepted: 0 of 180 days.*10 Jan 2029/);
+  });
+
+  test('that a couple shared is left out for both in the partner’s result', () => {
+    const mainPlan = buildPlan(route);
+    const plan = planDependant({ dependant: buildDependant(), absences: route.absences, mainPlan });
+
+    const { text } = listRuleNotices(evaluateRules(plan)[0], plan).at(-1);
+
+    expect(normalizeSpaces(text)).toContain(
+      '1 May 2029 on a 5-year path, or 1 May 2034 on a 10-year path',
+    );
   });
 
   test('is never deducted for citizenship', () => {

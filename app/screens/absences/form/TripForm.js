@@ -16,7 +16,7 @@ import { TextField } from '../../../components/forms/TextField';
 import { Notice } from '../../../components/Notice';
 import { RouteNotices } from '../../../components/RouteNotices';
 import { Screen } from '../../../components/Screen';
-import { findWithdrawalNotice } from '../../../domain/absences/tripAdvice';
+import { findWithdrawalNotice } from '../../../domain/absences/tripNotices';
 import { MAX_REASON_LENGTH, PERMITTED_REASON_LABELS } from '../../../domain/absences/trips';
 import { deleteRecord } from '../../../store/records/thunks';
 import { selectIsPremium } from '../../../store/session/slice';

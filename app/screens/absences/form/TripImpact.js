@@ -12,11 +12,8 @@ import {
   describeWindowLength,
   getRuleTitle,
 } from '../../../domain/absences/ruleSummaries';
-import {
-  describeLatestReturn,
-  listReturnNotices,
-  listTripConsequences,
-} from '../../../domain/absences/tripAdvice';
+import { describeLatestReturn, listTripConsequences } from '../../../domain/absences/tripAdvice';
+import { listReturnNotices } from '../../../domain/absences/tripNotices';
 import { formatCount, formatDate } from '../../../domain/format';
 import { findHighestTotal } from '../../../domain/route/absenceStatus';
 import { TONES } from '../../../theme/colors';

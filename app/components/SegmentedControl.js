@@ -25,7 +25,7 @@ export function SegmentedControl({ options, value, onChange }) {
           >
             <YStack
               minHeight={38}
-              paddingHorizontal="$sm"
+              paddingHorizontal="$xs"
               justifyContent="center"
               borderRadius={9}
               backgroundColor={isSelected ? '$surface' : 'transparent'}

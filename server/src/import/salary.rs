@@ -6,7 +6,7 @@ use regex::Regex;
 
 use super::values::{is_annual_amount, parse_integer};
 
-const NUMBER_PATTERN: &str = r"[0-9](?:[,.]?[0-9]|,?\s[0-9]{3}\b)*k?";
+const NUMBER_PATTERN: &str = r"[0-9]{1,3}(?:,?\s[0-9]{3}\b)?(?:[,.]?[0-9])*k?";
 
 /// A figure or a range. Without a pound sign, a figure counts only at the start of the text.
 static AMOUNT: LazyLock<Regex> = LazyLock::new(|| {
@@ -103,6 +103,7 @@ mod tests {
             ("Between £45k and £52.5k", Some(45_000), Some(52_500)),
             ("£33,000 - £51,000 + £8,000", Some(33_000), Some(51_000)),
             ("£26,400 (£13.70 per hour)", Some(26_400), None),
+            ("£9,000 195 days a year", Some(9_000), None),
             ("Up to £60,000", None, Some(60_000)),
         ] {
             assert_eq!(parse_salary_text(text), SalaryRange { min, max }, "{text}");

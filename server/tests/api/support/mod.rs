@@ -1,5 +1,6 @@
 mod app;
 pub mod attachments;
+pub mod directory;
 pub mod fixtures;
 mod full_account;
 mod live;

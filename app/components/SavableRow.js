@@ -19,7 +19,12 @@ export function SavableRow({ item, icon, initials, role, onPress, ...props }) {
   return (
     <XStack alignItems="center" {...props}>
       {onPress ? (
-        <Touchable role={role} style={{ flex: 1, flexDirection: 'row' }} onPress={onPress}>
+        <Touchable
+          role={role}
+          aria-label={`${item.title}, ${item.summary}`}
+          style={{ flex: 1, flexDirection: 'row' }}
+          onPress={onPress}
+        >
           {content}
         </Touchable>
       ) : (

@@ -71,6 +71,6 @@ export function parseAnnualSalary(text) {
 
 /** Adds a missing https://. Returns null if text is not a web address. */
 export function parseWebUrl(text) {
-  const match = /^(https?:\/\/)?([^\s/:@]+\.[^\s/:@]+(?::\d+)?(?:\/\S*)?)$/i.exec(text.trim());
+  const match = /^(https?:\/\/)?([^\s/:@]+\.[^\s/:@]+(?::\d+)?(?:[/?#]\S*)?)$/i.exec(text.trim());
   return match && `${match[1]?.toLowerCase() ?? 'https://'}${match[2]}`;
 }

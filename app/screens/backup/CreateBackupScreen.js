@@ -33,7 +33,7 @@ export function CreateBackupScreen() {
   const creation = useBackupTask(async (task) => {
     setFile(await dispatch(createBackup(getValues('password'), task)));
   });
-  const submitForm = handleSubmit(creation.startTask);
+  const submitForm = handleSubmit(() => void creation.startTask());
 
   if (creation.progress) return <TaskProgress {...creation} />;
   if (file) return <CreatedBackup file={file} />;

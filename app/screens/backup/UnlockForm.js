@@ -25,7 +25,7 @@ export function UnlockForm({ picker, onUnlock }) {
     const source = { uri, password: getValues('password') };
     onUnlock({ ...source, manifest: await dispatch(inspectBackup(source, task)) });
   });
-  const submitForm = handleSubmit(inspection.startTask);
+  const submitForm = handleSubmit(() => void inspection.startTask());
 
   if (inspection.progress) return <TaskProgress {...inspection} />;
   return (

@@ -14,9 +14,9 @@ import { SyncBanner } from '../../components/sync/SyncBanner';
 import { describePlan } from '../../domain/premium';
 import { selectToday } from '../../store/device/slice';
 import { selectProfile } from '../../store/session/slice';
+import { BackupRow } from '../backup/BackupRow';
 import { CvStudioRow } from '../cv/entryPoints';
 import { DocumentsRow } from '../documents/DocumentsRow';
-import { BackupRow } from '../backup/BackupRow';
 import { FamilyRow } from '../family/FamilyRow';
 import { VisaHistoryRow } from '../visas/VisaHistoryRow';
 

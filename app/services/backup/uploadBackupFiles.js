@@ -1,5 +1,5 @@
-import { uploadFile } from '../api/transfers';
 import { readBackup } from './backupFile';
+import { uploadFile } from '../api/transfers';
 
 /**
  * Uploads a backup's attachments, which changes none of the account's records.

@@ -10,11 +10,11 @@ import {
 } from './elements';
 import { countAbsentDays } from '../../../domain/absences/calendar';
 import { getAbsenceStatus } from '../../../domain/absences/evaluateAbsences';
+import { listRuleNotices } from '../../../domain/absences/ruleNotices';
 import {
   describeUsage,
   describeWindow,
   getRuleTitle,
-  listRuleNotices,
 } from '../../../domain/absences/ruleSummaries';
 import { PERMITTED_REASON_LABELS, sortTrips } from '../../../domain/absences/trips';
 import { formatCount, formatDate } from '../../../domain/format';

@@ -9,6 +9,7 @@ import {
   renderUserText,
 } from './elements';
 import { countAbsentDays } from '../../../domain/absences/calendar';
+import { listRuleNotices } from '../../../domain/absences/ruleNotices';
 import { getAbsenceStatus } from '../../../domain/absences/evaluateAbsences';
 import { listRuleNotices } from '../../../domain/absences/ruleNotices';
 import {

@@ -9,7 +9,6 @@ import {
   renderUserText,
 } from './elements';
 import { countAbsentDays } from '../../../domain/absences/calendar';
-import { listRuleNotices } from '../../../domain/absences/ruleNotices';
 import { getAbsenceStatus } from '../../../domain/absences/evaluateAbsences';
 import { listRuleNotices } from '../../../domain/absences/ruleNotices';
 import {

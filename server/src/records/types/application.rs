@@ -4,7 +4,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::{
-    content::Goal,
+    content::{Goal, VisaType},
     error::ApiResult,
     records::{AccountScope, StoredRecord},
 };
@@ -58,6 +58,8 @@ pub struct Application {
     /// What was applied for, once `status` is `submitted`.
     pub submission_kind: Option<SubmissionKind>,
     pub submitted_date: Option<Date>,
+    /// The visa applied for, where `submissionKind` is `switch`.
+    pub submitted_visa_type: Option<VisaType>,
     /// Submission date of a refused settlement application, which ends a one-off chance.
     pub refused_settlement_date: Option<Date>,
     /// Expected length of each future visa. Null means the template's `nextVisaMonths`.
@@ -75,16 +77,17 @@ impl StoredRecord for Application {
                  dependant_ids, status, pathway_key, first_entry_date,
                  residence_start_date, has_british_spouse, switch_date,
                  extension_count, submission_kind, submitted_date,
-                 refused_settlement_date, next_visa_months, is_health_and_care
+                 refused_settlement_date, next_visa_months, is_health_and_care,
+                 submitted_visa_type
              )
-             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19)
+             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20)
              ON CONFLICT (account_id, id) DO UPDATE SET
                  template_id = $3, visa_start = $4, visa_expiry = $5, goal = $6,
                  dependant_ids = $7, status = $8, pathway_key = $9,
                  first_entry_date = $10, residence_start_date = $11,
                  has_british_spouse = $12, switch_date = $13, extension_count = $14,
                  submission_kind = $15, submitted_date = $16, refused_settlement_date = $17,
-                 next_visa_months = $18, is_health_and_care = $19",
+                 next_visa_months = $18, is_health_and_care = $19, submitted_visa_type = $20",
             scope.account_id,
             self.id,
             self.template_id,
@@ -104,6 +107,7 @@ impl StoredRecord for Application {
             self.refused_settlement_date as _,
             self.next_visa_months,
             self.is_health_and_care,
+            self.submitted_visa_type as _,
         )
         .execute(&mut *scope.transaction)
         .await?;
@@ -118,7 +122,8 @@ impl StoredRecord for Application {
                    first_entry_date, residence_start_date, has_british_spouse,
                    switch_date, extension_count,
                    submission_kind AS "submission_kind: _", submitted_date,
-                   refused_settlement_date, next_visa_months, is_health_and_care
+                   refused_settlement_date, next_visa_months, is_health_and_care,
+                   submitted_visa_type AS "submitted_visa_type: _"
                FROM applications WHERE account_id = $1 AND id = ANY($2)"#,
             scope.account_id,
             ids,

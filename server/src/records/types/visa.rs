@@ -1,4 +1,5 @@
 use serde::{Deserialize, Serialize};
+use sqlx::types::Json;
 use time::Date;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -21,6 +22,21 @@ pub struct Visa {
     pub first_entry_date: Option<Date>,
     /// Whether the next visa was applied for before `expiryDate`. Null while unanswered.
     pub applied_before_expiry: Option<bool>,
+    /// The dependants' visas that the same grant replaced. Undoing the grant restores them.
+    #[serde(default)]
+    #[schema(value_type = Vec<DependantVisa>)]
+    pub dependant_visas: Json<Vec<DependantVisa>>,
+}
+
+/// The visa fields of the `Dependant` with this `id`.
+#[derive(Deserialize, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct DependantVisa {
+    pub id: Uuid,
+    pub visa_type: VisaType,
+    pub visa_start: Option<Date>,
+    pub visa_expiry: Option<Date>,
+    pub first_entry_date: Option<Date>,
 }
 
 impl StoredRecord for Visa {
@@ -28,12 +44,12 @@ impl StoredRecord for Visa {
         sqlx::query!(
             "INSERT INTO visas (
                  account_id, id, visa_type, start_date, expiry_date,
-                 first_entry_date, applied_before_expiry
+                 first_entry_date, applied_before_expiry, dependant_visas
              )
-             VALUES ($1, $2, $3, $4, $5, $6, $7)
+             VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
              ON CONFLICT (account_id, id) DO UPDATE SET
                  visa_type = $3, start_date = $4, expiry_date = $5,
-                 first_entry_date = $6, applied_before_expiry = $7",
+                 first_entry_date = $6, applied_before_expiry = $7, dependant_visas = $8",
             scope.account_id,
             self.id,
             self.visa_type as _,
@@ -41,6 +57,7 @@ impl StoredRecord for Visa {
             self.expiry_date as _,
             self.first_entry_date as _,
             self.applied_before_expiry,
+            self.dependant_visas as _,
         )
         .execute(&mut *scope.transaction)
         .await?;
@@ -51,7 +68,7 @@ impl StoredRecord for Visa {
         let rows = sqlx::query_as!(
             Self,
             r#"SELECT id, visa_type AS "visa_type: _", start_date, expiry_date,
-                   first_entry_date, applied_before_expiry
+                   first_entry_date, applied_before_expiry, dependant_visas AS "dependant_visas: _"
                FROM visas WHERE account_id = $1 AND id = ANY($2)"#,
             scope.account_id,
             ids,

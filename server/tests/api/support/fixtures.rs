@@ -34,7 +34,8 @@ pub fn build_application() -> Value {
         "hasBritishSpouse": true,
         "switchDate": "2026-01-01",
         "extensionCount": 1,
-        "submissionKind": "extension",
+        "submissionKind": "switch",
+        "submittedVisaType": "spouse_partner",
         "submittedDate": "2026-12-01",
         "refusedSettlementDate": "2026-06-01",
         "nextVisaMonths": 36,
@@ -50,6 +51,13 @@ pub fn build_visa() -> Value {
         "expiryDate": "2024-01-09",
         "firstEntryDate": "2021-09-15",
         "appliedBeforeExpiry": true,
+        "dependantVisas": [{
+            "id": Uuid::new_v4(),
+            "visaType": "dependant",
+            "visaStart": "2021-10-01",
+            "visaExpiry": "2024-01-09",
+            "firstEntryDate": "2021-10-15",
+        }],
     });
     build_record("visa", fields)
 }

@@ -1,6 +1,13 @@
 import { expect, test } from './support/fixtures';
 import { addPartner, choosePathway } from './support/routeActions';
 
+async function recordSharedExtension(device) {
+  await device.pickDate('Start date', '2027-01-06');
+  await device.pickDate('Expiry date', '2030-01-06');
+  await device.getControl('switch', 'Amara Okafor').click();
+  await device.tapButton('Save');
+}
+
 test.beforeEach(async ({ device }) => {
   await device.signIn();
   await device.completeOnboarding({
@@ -42,13 +49,29 @@ test('an extension goes from submitted to granted for the whole family', async (
   await device.tapButton(/^Your application/);
   await device.chooseOption('Decided');
   await device.tapButton('Continue');
-  await device.pickDate('Start date', '2027-01-06');
-  await device.pickDate('Expiry date', '2030-01-06');
-  await device.getControl('switch', 'Amara Okafor').click();
-  await device.tapButton('Save');
+  await recordSharedExtension(device);
 
   await expect(device.getText('Apply 13 Dec 2028 – 6 Jan 2030')).toBeVisible();
   await expect
     .poll(() => device.fetchServerRecords('dependant'))
     .toMatchObject([{ visaExpiry: '2030-01-06' }]);
+});
+
+test('deleting a shared grant restores the partner’s visa', async ({ device }) => {
+  await device.getText('Amara Okafor').waitFor();
+  await device.goBack();
+  await device.tapButton(/^Visa history/);
+  await device.tapButton('Record a new visa or status');
+  await recordSharedExtension(device);
+  await expect.poll(() => device.fetchServerRecords('visa')).toHaveLength(1);
+
+  await device.tapButton('Delete current visa or status');
+  await device.page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Delete/ })
+    .click();
+
+  await expect
+    .poll(() => device.fetchServerRecords('dependant'))
+    .toMatchObject([{ visaExpiry: '2027-01-20' }]);
 });

@@ -1,12 +1,16 @@
 import { formatPence } from '../format';
-import { findFee, findRequirementTemplate } from '../route/content';
+import { findRequirementTemplate } from '../route/content';
 
-/** Returns the current help and fee of a requirement. The user's own requirements have neither. */
-export function describeRequirement({ key }, content) {
-  const template = findRequirementTemplate(content, key);
-  if (!template?.feeKey) return { help: template?.help };
+/**
+ * Returns a requirement's current help, which starts with the price of its charge if it has one.
+ * The user's own requirements have no help.
+ */
+export function describeRequirement({ key }, content, charge) {
+  const help = findRequirementTemplate(content, key)?.help;
+  return charge ? `${describePrice(charge.fee)}. ${help}` : help;
+}
 
-  const fee = findFee(content, template.feeKey);
-  const amount = `${formatPence(fee.amountPence)}${fee.unit === 'year' ? ' a year' : ''}`;
-  return { help: `${amount}. ${template.help}`, fee };
+function describePrice(fee) {
+  if (!fee) return 'Usually not charged for your visa';
+  return `${formatPence(fee.amountPence)}${fee.unit === 'year' ? ' a year' : ''}`;
 }

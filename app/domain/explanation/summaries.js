@@ -39,12 +39,19 @@ export function listAssumptions(plan, { areAbsencesChecked }) {
 export function describeStepTiming(step, today) {
   const dependantLines = (step.dependantSteps ?? [])
     .filter((other) => other.kind !== 'preparation' && other.dueDate !== step.dueDate)
-    .map((other) => `For ${getShortName(other.dependant)}:\n${describePersonTiming(other, today)}`);
+    .map((other) => `${describeStepOwner(other)}:\n${describePersonTiming(other, today)}`);
   return [describePersonTiming(step, today), ...dependantLines].join('\n');
 }
 
+function describeStepOwner({ dependant, stage }) {
+  const condition =
+    stage && dependant.relationship === 'child' ? ', if applying with the later parent' : '';
+  return `For ${getShortName(dependant)}${condition}`;
+}
+
 /** Returns one line for each date that is still possible. */
-function describePersonTiming({ kind, stage, dueDate, submittedDate, isEstimate }, today) {
+function describePersonTiming(step, today) {
+  const { kind, stage, anchor, offsetMonths, dueDate, submittedDate, isEstimate } = step;
   if (submittedDate) return describeSubmission(submittedDate);
   if (stage?.outcomes.length > 1) {
     return stage.outcomes
@@ -53,6 +60,9 @@ function describePersonTiming({ kind, stage, dueDate, submittedDate, isEstimate 
   }
   if (stage) return describeApplicationWindow(stage.planned);
   if (isEstimate) return `Around ${formatDate(dueDate)}, depending on your next visa`;
+  if (anchor === 'citizenship_date' && offsetMonths > 0) {
+    return `Around ${formatDate(dueDate)}, depending on the decision`;
+  }
   if (dueDate >= today) return `Due ${formatDate(dueDate)} · ${formatTimeUntil(dueDate, today)}`;
   return kind === 'extension' || kind === 'switch' ? `Was due ${formatDate(dueDate)}` : 'Start now';
 }

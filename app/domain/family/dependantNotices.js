@@ -1,3 +1,4 @@
+import { listDeadlineNotices } from '../explanation/notices';
 import { formatDate } from '../format';
 import { getShortName } from './dependants';
 import { isPermissionExtended } from '../route/submission';
@@ -5,7 +6,12 @@ import { calculateExpiryCountdown, hasExpiry } from '../route/visas';
 
 /** @returns {import('../explanation/notices').RouteNotice[]} */
 export function listDependantNotices(plan) {
-  return [findVisaNotice(plan), findPassportNotice(plan.dependant, plan.today)].filter(Boolean);
+  return [
+    findVisaNotice(plan),
+    ...listDeadlineNotices(plan),
+    findPassportNotice(plan.dependant, plan.today),
+    findChildNotice(plan.dependant),
+  ].filter(Boolean);
 }
 
 export function findPassportNotice({ passportExpiry, visaType, visaExpiry }, today) {
@@ -31,6 +37,14 @@ export function findExpiryNotice(plan) {
   return {
     tone: status === 'warning' ? 'warning' : 'danger',
     title: `${getShortName(dependant)}’s visa ${verb} on ${formatDate(expiryDate)}.`,
+  };
+}
+
+function findChildNotice({ relationship, visaType }) {
+  if (relationship !== 'child' || !hasExpiry(visaType)) return null;
+  return {
+    tone: 'info',
+    text: 'We assume that a child settles once both parents do. Some can apply sooner, so check before you plan on it.',
   };
 }
 

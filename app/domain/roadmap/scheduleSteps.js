@@ -1,6 +1,6 @@
 import { addMonths, getEarliestDate } from '../dates';
 import { deriveId } from '../ids';
-import { findSubmittedDate } from '../route/submission';
+import { findSubmittedDate, isRenewalPending } from '../route/submission';
 import { getNextVisaMonths } from '../route/visas';
 
 const RENEWAL_KINDS = ['extension', 'path_confirmation'];
@@ -18,7 +18,7 @@ export function scheduleSteps(plan) {
     visaMonths: getNextVisaMonths(plan),
     submittedDate:
       step === nextVisaStep
-        ? findSubmittedDate(plan.application, ...VISA_KINDS)
+        ? findVisaSubmittedDate(step, plan)
         : (step.stage?.planned.submittedDate ?? null),
   }));
 }
@@ -28,12 +28,34 @@ export function insertByDueDate(steps, newStep) {
   steps.splice(laterIndex === -1 ? steps.length : laterIndex, 0, newStep);
 }
 
-function listFixedSteps({ application, template, settlement, citizenship }) {
+function findVisaSubmittedDate({ kind }, plan) {
+  if (kind === 'switch' && !isPlannedSwitchSubmitted(plan)) return null;
+  return findSubmittedDate(plan.application, ...VISA_KINDS);
+}
+
+function isPlannedSwitchSubmitted({ application, settlement }) {
+  return application.submittedVisaType === settlement?.switchVisa?.visaType;
+}
+
+/** Returns when the planned switch is due, as { date, isEstimate }, or null without one. */
+function findSwitchAnchor(plan) {
+  const startDate = plan.settlement?.switchVisa?.startDate;
+  if (!startDate) return null;
+  // An intermediate visa, such as Graduate, is pending, and its expiry is unknown.
+  if (isRenewalPending(plan) && !isPlannedSwitchSubmitted(plan)) {
+    return { date: startDate, isEstimate: true };
+  }
+  // The application is due by the expiry, even if the new visa starts later.
+  return { date: getEarliestDate(startDate, plan.application.visaExpiry), isEstimate: false };
+}
+
+function listFixedSteps(plan) {
+  const { application, template, settlement, citizenship } = plan;
+  const switchAnchor = findSwitchAnchor(plan);
   const anchorDates = {
     visa_start: application.visaStart,
     visa_expiry: application.visaExpiry,
-    // The application to switch is due by the expiry, even if the new visa starts later.
-    switch_date: getEarliestDate(settlement?.switchVisa?.startDate, application.visaExpiry),
+    switch_date: switchAnchor?.date,
     settlement_date: settlement?.planned.eligibilityDate,
     citizenship_date: citizenship?.planned.eligibilityDate,
   };
@@ -50,6 +72,7 @@ function listFixedSteps({ application, template, settlement, citizenship }) {
         stage,
         anchorDate: anchorDates[step.anchor],
         dueDate: getEarliestDate(targetDate, stage?.planned.deadlineDate),
+        isEstimate: step.kind === 'switch' && Boolean(switchAnchor?.isEstimate),
       };
     });
 }

@@ -38,8 +38,8 @@ export function hasGapBefore(visaStart, currentVisa) {
   );
 }
 
-/** Returns the updated application, and the current visa as a new record of the history. */
-export function applyGrant(plan, grant) {
+/** Returns the updated application and dependants, and the current visa as a record of the history. */
+export function applyGrant(plan, grant, dependants) {
   const { application, currentVisa } = plan;
   const grantedVisa = {
     visaType: getGrantedVisaType(grant, currentVisa),
@@ -58,12 +58,18 @@ export function applyGrant(plan, grant) {
       type: 'visa',
       expiryDate: currentVisa.expiryDate ?? grant.visaStart,
       appliedBeforeExpiry: hasGap ? grant.appliedBeforeExpiry : null,
+      dependantVisas: dependants.map(toDependantVisa),
     },
+    dependants: dependants.map((dependant) => applyDependantGrant(dependant, grant)),
   };
 }
 
+function toDependantVisa({ id, visaType, visaStart, visaExpiry, firstEntryDate }) {
+  return { id, visaType, visaStart, visaExpiry, firstEntryDate };
+}
+
 /** Returns a dependant who received the same grant as the main applicant. */
-export function applyDependantGrant(dependant, grant) {
+function applyDependantGrant(dependant, grant) {
   if (grant.kind === 'extension' || grant.kind === 'switch') {
     return { ...dependant, visaExpiry: grant.visaExpiry };
   }
@@ -91,6 +97,14 @@ export function revertGrant(plan, visa) {
     ...replaceCurrentVisa(plan, visa),
     extensionCount: Math.max(0, plan.application.extensionCount - Number(wasExtension)),
   };
+}
+
+/** Returns the dependants who shared the grant that replaced visa, with their visas before it. */
+export function revertDependantGrants(dependants, { dependantVisas = [] }) {
+  return dependants.flatMap((dependant) => {
+    const dependantVisa = dependantVisas.find(({ id }) => id === dependant.id);
+    return dependantVisa ? [{ ...dependant, ...dependantVisa }] : [];
+  });
 }
 
 function replaceCurrentVisa({ application, template, content }, visa) {

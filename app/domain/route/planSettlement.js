@@ -39,7 +39,9 @@ export function planSettlement(route) {
     choices: pathways.filter((pathway) => !isClosing(pathway)),
     pathwayOutcomes: Object.fromEntries(outcomes.map((outcome) => [outcome.pathway.key, outcome])),
     isPathwayChosen: Boolean(chosen),
-    closing: closing.find((outcome) => !outcome.submittedDate) ?? null,
+    closing:
+      closing.find((outcome) => !outcome.submittedDate && outcome.deadlineDate >= route.today) ??
+      null,
     missed: candidates.find((outcome) => outcome.isMissed) ?? null,
     switchVisa,
     permissionEndDate: visas.at(-1).expiryDate,

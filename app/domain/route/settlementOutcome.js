@@ -1,7 +1,7 @@
 import { getLatestDate, MAX_DATE, MIN_DATE } from '../dates';
 import { findAbsenceRule } from './content';
 import { findDependantPeriod, findQualifyingPeriod } from './qualifyingPeriod';
-import { findSubmittedDate, getAssessmentDate } from './submission';
+import { findSubmittedDate, getAssessmentDate, isRenewalPending } from './submission';
 import {
   calculateApplicationDeadline,
   calculatePathwayDeadline,
@@ -28,9 +28,12 @@ export function calculateSettlementOutcome(route, visas, pathway) {
     today: assessmentDate,
   });
 
-  const deadlineInput = { ...eligibility, ...getHeldVisaDates(route, visas), pathway };
+  const lastVisa = visas.at(-1);
+  const isExpirySuspended = lastVisa === currentVisa && isRenewalPending(route);
+  const deadlineInput = { ...eligibility, ...getHeldVisaDates(lastVisa, sponsorPlan), pathway };
   const isRefused = isOneOffRefused(pathway, application);
-  const isLate = (calculatePathwayDeadline(deadlineInput) ?? MAX_DATE) < assessmentDate;
+  const pathwayDeadlineDate = calculatePathwayDeadline(deadlineInput);
+  const isLate = (pathwayDeadlineDate ?? MAX_DATE) < assessmentDate;
   const isMissed = isRefused || isLate || Boolean(sponsorOutcome?.isMissed);
 
   return {
@@ -39,20 +42,21 @@ export function calculateSettlementOutcome(route, visas, pathway) {
     rule,
     period,
     sponsorOutcome,
-    deadlineDate: calculateApplicationDeadline(deadlineInput),
+    deadlineDate: isExpirySuspended
+      ? pathwayDeadlineDate
+      : calculateApplicationDeadline(deadlineInput),
     submittedDate: !isMissed && eligibility.applyFromDate <= assessmentDate ? submittedDate : null,
-    needsExtension: visas.at(-1).expiryDate < eligibility.applyFromDate,
+    needsExtension: lastVisa.expiryDate < eligibility.applyFromDate,
     isRefused,
     isMissed,
   };
 }
 
-function getHeldVisaDates({ currentVisa, sponsorPlan }, visas) {
+function getHeldVisaDates({ startDate, expiryDate }, sponsorPlan) {
   return {
     // A partner's startDate is their first visa's. They are taken to renew with their sponsor.
-    visaStart: getLatestDate(currentVisa.startDate, sponsorPlan?.currentVisa.startDate),
-    // The expiry of a visa that must be switched is no deadline for settlement.
-    visaExpiry: visas.at(-1) === currentVisa ? currentVisa.expiryDate : null,
+    visaStart: getLatestDate(startDate, sponsorPlan?.currentVisa.startDate),
+    visaExpiry: expiryDate,
   };
 }
 

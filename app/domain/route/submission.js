@@ -2,7 +2,12 @@
 
 import { hasExpiry } from './visas';
 
-export const NO_SUBMISSION = { status: 'planning', submissionKind: null, submittedDate: null };
+export const NO_SUBMISSION = {
+  status: 'planning',
+  submissionKind: null,
+  submittedDate: null,
+  submittedVisaType: null,
+};
 
 /** Returns the application that awaits a decision, as { kind, date }, or null. */
 export function findPendingSubmission({ status, submissionKind, submittedDate }) {
@@ -27,6 +32,11 @@ export function isPermissionExtended({ application, currentVisa }) {
   return submittedDate !== null && submittedDate <= currentVisa.expiryDate;
 }
 
+/** Whether an application for another temporary visa, sent before expiry, awaits a decision. */
+export function isRenewalPending(route) {
+  return isPermissionExtended(route) && route.application.submissionKind !== 'settlement';
+}
+
 /** Returns what the holder of visaType can apply for. A Graduate visa cannot be extended. */
 export function listSubmissionKinds(visaType) {
   if (!hasExpiry(visaType)) return visaType === 'ilr' ? ['citizenship'] : [];
@@ -47,7 +57,9 @@ export function isSent(status) {
 }
 
 /** Converts the status form's values to Application fields. A stored `decided` is a refusal. */
-export function toStatusFields({ status, submissionKind, submittedDate, refusedSettlementDate }) {
+export function toStatusFields(values) {
+  const { status, submissionKind, submittedDate, submittedVisaType, refusedSettlementDate } =
+    values;
   if (!isSent(status)) {
     return { ...NO_SUBMISSION, status, refusedSettlementDate };
   }
@@ -56,6 +68,7 @@ export function toStatusFields({ status, submissionKind, submittedDate, refusedS
     status,
     submissionKind,
     submittedDate,
+    submittedVisaType: submissionKind === 'switch' ? submittedVisaType : null,
     refusedSettlementDate: isSettlementRefused ? submittedDate : refusedSettlementDate,
   };
 }

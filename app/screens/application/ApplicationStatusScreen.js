@@ -36,6 +36,7 @@ export function ApplicationStatusScreen({ navigation, route, plan }) {
       decision: application.status === 'decided' ? 'refused' : 'granted',
       submissionKind: application.submissionKind ?? getNextSubmissionKind(plan),
       submittedDate: application.submittedDate,
+      submittedVisaType: application.submittedVisaType,
       refusedSettlementDate: application.refusedSettlementDate,
     },
   });

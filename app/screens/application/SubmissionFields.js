@@ -1,3 +1,5 @@
+import { useWatch } from 'react-hook-form';
+
 import { DateField } from '../../components/forms/DateField';
 import { FormField } from '../../components/forms/FormField';
 import { requireDate } from '../../components/forms/rules';
@@ -7,6 +9,7 @@ import { SUBMISSION_KIND_LABELS } from '../../domain/explanation/applicationStat
 import { pickLabels } from '../../domain/labels';
 import { listSubmissionKinds } from '../../domain/route/submission';
 import { validateSubmittedDate } from '../../domain/route/validation';
+import { SwitchVisaField } from '../visas/SwitchVisaField';
 
 const DECISION_OPTIONS = [
   { value: 'granted', label: 'Granted' },
@@ -16,6 +19,7 @@ const DECISION_OPTIONS = [
 /** What was sent and when. A grant has a form of its own, so it needs neither. */
 export function SubmissionFields({ plan, isDecided, isGranted }) {
   const kinds = listSubmissionKinds(plan.currentVisa.visaType);
+  const submissionKind = useWatch({ name: 'submissionKind' });
   return (
     <>
       {isDecided && (
@@ -29,6 +33,7 @@ export function SubmissionFields({ plan, isDecided, isGranted }) {
             label="Applied for"
             optionLabels={pickLabels(SUBMISSION_KIND_LABELS, kinds)}
           />
+          {submissionKind === 'switch' && <SwitchVisaField name="submittedVisaType" plan={plan} />}
           <FormField
             component={DateField}
             name="submittedDate"

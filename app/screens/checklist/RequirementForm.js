@@ -2,6 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { RequirementFiles } from './RequirementFiles';
+import { useRequirementHelp } from './useRequirementHelp';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DeleteButton } from '../../components/DeleteButton';
@@ -14,10 +15,8 @@ import { Screen } from '../../components/Screen';
 import { SourceLink } from '../../components/SourceLink';
 import { Heading, Text } from '../../components/Text';
 import { formatRequirementLabel } from '../../domain/evidence/documents';
-import { describeRequirement } from '../../domain/explanation/requirements';
 import { CATEGORY_LABELS } from '../../domain/labels';
 import { selectPersonName } from '../../store/attachments/documentSelectors';
-import { selectContent } from '../../store/content/slice';
 import { deleteRecord, saveRecord } from '../../store/records/thunks';
 
 const TITLE_RULES = requireText('Enter a name for this item.', 200);
@@ -26,7 +25,7 @@ const NOTES_RULES = limitLength(5000);
 export function RequirementForm({ requirement }) {
   const { id, key, title, category, notes } = requirement;
   const dispatch = useDispatch();
-  const { help, fee } = describeRequirement(requirement, useSelector(selectContent));
+  const { help, fee } = useRequirementHelp(requirement);
   const personName = useSelector((state) => selectPersonName(state, requirement));
   const { control, handleSubmit } = useForm({ defaultValues: { title, category, notes } });
 

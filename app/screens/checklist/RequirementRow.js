@@ -7,16 +7,15 @@ import { useDispatch, useSelector } from 'react-redux';
 import { XStack, YStack } from 'tamagui';
 
 import { EvidenceButton } from './EvidenceButton';
+import { useRequirementHelp } from './useRequirementHelp';
 import { CheckMark } from '../../components/CheckMark';
 import { ListRow } from '../../components/ListRow';
 import { RecordSyncStatus } from '../../components/sync/RecordSyncStatus';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatRequirementLabel } from '../../domain/evidence/documents';
-import { describeRequirement } from '../../domain/explanation/requirements';
 import { useAdapters } from '../../hooks/useAdapters';
 import { selectPersonName } from '../../store/attachments/documentSelectors';
-import { selectContent } from '../../store/content/slice';
 import { saveRecord } from '../../store/records/thunks';
 import { SIZE, SPACE } from '../../theme/metrics';
 
@@ -35,7 +34,7 @@ export const RequirementRow = memo(function RequirementRow({ requirement, onAtta
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { haptics } = useAdapters();
-  const { help } = describeRequirement(requirement, useSelector(selectContent));
+  const { help } = useRequirementHelp(requirement);
   const personName = useSelector((state) => selectPersonName(state, requirement));
   const label = formatRequirementLabel(requirement, personName);
   const { fontScale } = useWindowDimensions();

@@ -1,13 +1,12 @@
 import { useWatch } from 'react-hook-form';
 
 import { GapField } from './GapField';
+import { SwitchVisaField } from './SwitchVisaField';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { FormField } from '../../components/forms/FormField';
-import { SelectField } from '../../components/forms/SelectField';
 import { VisaDateFields } from '../../components/forms/VisaDateFields';
 import { SUBMISSION_KIND_LABELS } from '../../domain/explanation/applicationStatus';
-import { pickLabels, VISA_TYPE_LABELS } from '../../domain/labels';
-import { getGrantedVisaType, hasGapBefore, listSwitchVisaTypes } from '../../domain/route/grants';
+import { getGrantedVisaType, hasGapBefore } from '../../domain/route/grants';
 import { listSubmissionKinds } from '../../domain/route/submission';
 import { validateGrantStart } from '../../domain/route/validation';
 import { hasExpiry } from '../../domain/route/visas';
@@ -27,15 +26,7 @@ export function GrantFields({ plan }) {
   return (
     <>
       <FormField component={ChoiceField} name="kind" label="Granted" options={kindOptions} />
-      {grant.kind === 'switch' && (
-        <FormField
-          component={SelectField}
-          name="visaType"
-          rules={{ required: 'Choose your new visa.' }}
-          label="New visa"
-          optionLabels={pickLabels(VISA_TYPE_LABELS, listSwitchVisaTypes(plan))}
-        />
-      )}
+      {grant.kind === 'switch' && <SwitchVisaField name="visaType" plan={plan} />}
       <VisaDateFields
         hasExpiry={hasExpiry(visaType)}
         validateStart={(date) => validateGrantStart(date, visaType, plan)}

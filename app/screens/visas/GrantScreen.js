@@ -27,7 +27,7 @@ export function GrantScreen({ route, plan: latestPlan }) {
   const form = useForm({
     defaultValues: {
       kind: route.params?.kind ?? getNextSubmissionKind(plan),
-      visaType: null,
+      visaType: plan.application.submittedVisaType,
       visaStart: null,
       visaExpiry: null,
       firstEntryDate: null,

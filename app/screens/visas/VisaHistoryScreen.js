@@ -18,6 +18,7 @@ import { getVisaName } from '../../domain/route/visas';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectRecords } from '../../store/records/selectors';
 import { restoreVisa } from '../../store/route/visaThunks';
+import { selectIsPremium } from '../../store/session/slice';
 
 export function VisaHistoryScreen({ navigation, plan }) {
   const refresh = useSyncRefresh();
@@ -64,12 +65,18 @@ function IgnoredVisas({ plan }) {
 
 function RestoreVisaButton({ plan }) {
   const dispatch = useDispatch();
+  const isPremium = useSelector(selectIsPremium);
   const visa = findRestorableVisa(plan);
   if (!visa) return null;
+
+  const familyEffect =
+    isPremium && visa.dependantVisas?.length > 0
+      ? 'Family members who were granted it with you go back to their earlier visas too.'
+      : 'Your family’s details do not change.';
   return (
     <DeleteButton
       label="Delete current visa or status"
-      consequence={`Do this if you recorded it by mistake. Your ${getVisaName(visa.visaType)} from ${formatDate(visa.startDate)} becomes current again. Ticks, notes, files and your family’s details do not change.`}
+      consequence={`Do this if you recorded it by mistake. Your ${getVisaName(visa.visaType)} from ${formatDate(visa.startDate)} becomes current again. ${familyEffect} Ticks, notes and files are kept.`}
       onDelete={() => dispatch(restoreVisa(visa))}
     />
   );

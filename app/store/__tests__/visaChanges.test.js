@@ -1,6 +1,8 @@
-import { buildApplication, buildVisa } from '../../../test/builders';
+import { buildApplication, buildDependant, buildRecord, buildVisa } from '../../../test/builders';
 import { createEnvironment, createSignedInStore, waitUntilIdle } from '../../../test/environment';
 import { toRouteAnswers } from '../../domain/route/application';
+import { selectRequirementAttachments } from '../attachments/selectors';
+import { selectRecords } from '../records/selectors';
 import { saveRecord } from '../records/thunks';
 import { selectPlan, selectRoadmap, selectStep } from '../route/selectors';
 import { saveRoute } from '../route/thunks';
@@ -20,14 +22,15 @@ const SETTLEMENT = { ...EXTENSION, kind: 'settlement' };
 let store;
 afterEach(() => waitUntilIdle(store));
 
-async function createRouteStore(answers, visas = []) {
+async function createRouteStore(answers, records = [], options = {}) {
   const application = buildApplication({ pathwayKey: 'work_standard', ...answers });
   store = await createSignedInStore(
-    createEnvironment({ records: [application, ...visas] }).adapters,
+    createEnvironment({ records: [application, ...records], ...options }).adapters,
   );
 }
 
 const getPlan = () => selectPlan(store.getState());
+const getDependant = () => selectRecords(store.getState(), 'dependant')[0];
 const getPeriodStartDate = () => getPlan().settlement.planned.period.startDate;
 const findStep = (kind) => selectRoadmap(store.getState()).steps.find((step) => step.kind === kind);
 
@@ -45,6 +48,24 @@ test.each([EXTENSION, SWITCH, SETTLEMENT])('$kind keeps ticks and notes', async 
     { id, done: true, notes: 'Ref 42' },
   ]);
 });
+
+test.each([EXTENSION, SWITCH, SETTLEMENT])(
+  '$kind keeps the file of an unticked requirement',
+  async (grant) => {
+    await createRouteStore();
+    const [{ id, stepId }] = findStep('extension').requirements;
+    store.dispatch(
+      saveRecord(buildRecord('attachment', { requirementId: id, fileName: 'Passport.pdf' })),
+    );
+
+    store.dispatch(recordGrant(grant));
+
+    const attachments = selectStep(store.getState(), stepId).requirements.flatMap((requirement) =>
+      selectRequirementAttachments(store.getState(), requirement.id),
+    );
+    expect(attachments).toMatchObject([{ fileName: 'Passport.pdf' }]);
+  },
+);
 
 test('an extension that overlaps the old visa keeps the period', async () => {
   await createRouteStore();
@@ -77,6 +98,35 @@ test('undoing an extension restores its step', async () => {
     dueDate: '2029-01-10',
     readiness: { doneCount: 1 },
   });
+});
+
+test.each([EXTENSION, SETTLEMENT])(
+  'undoing a shared $kind restores the dependant’s visa',
+  async (grant) => {
+    const dependant = buildDependant({ visaExpiry: '2028-06-01', firstEntryDate: '2024-06-01' });
+    await createRouteStore({}, [dependant], { isPremium: true });
+    store.dispatch(recordGrant(grant, [dependant]));
+
+    store.dispatch(restoreVisa(getPlan().visaHistory[0]));
+
+    expect(getDependant()).toMatchObject({
+      visaType: 'dependant',
+      visaStart: '2024-05-01',
+      visaExpiry: '2028-06-01',
+      firstEntryDate: '2024-06-01',
+    });
+  },
+);
+
+test('undoing a grant without premium edits no dependant', async () => {
+  const dependant = buildDependant();
+  const dependantVisas = [{ id: dependant.id, visaExpiry: '2024-06-01' }];
+  const visa = buildVisa({ startDate: '2021-02-01', expiryDate: '2024-02-01', dependantVisas });
+  await createRouteStore({}, [dependant, visa]);
+
+  store.dispatch(restoreVisa(visa));
+
+  expect(getDependant()).toEqual(dependant);
 });
 
 test('a switch clears the pathway', async () => {

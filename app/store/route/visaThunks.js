@@ -1,22 +1,31 @@
 import { selectPlan } from './selectors';
-import { applyDependantGrant, applyGrant, revertGrant } from '../../domain/route/grants';
+import { applyGrant, revertDependantGrants, revertGrant } from '../../domain/route/grants';
 import { clearStaleGapAnswers } from '../../domain/route/visaHistory';
 import { selectRecords } from '../records/selectors';
 import { saveRecords, toTombstone } from '../records/thunks';
+import { selectIsPremium } from '../session/slice';
 
 /** Makes grant the current visa of the main applicant and of dependants, as one transaction. */
 export function recordGrant(grant, dependants = []) {
   return (dispatch, getState) => {
-    const { application, earlierVisa } = applyGrant(selectPlan(getState()), grant);
-    const updatedDependants = dependants.map((dependant) => applyDependantGrant(dependant, grant));
-    dispatch(saveRecords([application, earlierVisa, ...updatedDependants]));
+    const changes = applyGrant(selectPlan(getState()), grant, dependants);
+    dispatch(saveRecords([changes.application, changes.earlierVisa, ...changes.dependants]));
   };
 }
 
-/** Replaces the current visa with visa, the one before it. */
+/** Replaces the current visa with visa, the one before it, for everyone who shared its grant. */
 export function restoreVisa(visa) {
   return (dispatch, getState) => {
-    dispatch(saveRecords([revertGrant(selectPlan(getState()), visa), toTombstone(visa)]));
+    const state = getState();
+    // Without premium, the server rejects the whole transaction if it edits a dependant.
+    const dependants = selectIsPremium(state) ? selectRecords(state, 'dependant') : [];
+    dispatch(
+      saveRecords([
+        revertGrant(selectPlan(state), visa),
+        toTombstone(visa),
+        ...revertDependantGrants(dependants, visa),
+      ]),
+    );
   };
 }
 

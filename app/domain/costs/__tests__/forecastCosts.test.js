@@ -1,4 +1,5 @@
 import { buildDependant, buildFamilyPlans } from '../../../../test/builders';
+import { listCharges } from '../charges';
 import { forecastCosts } from '../forecastCosts';
 
 const SETTLEMENT_POUNDS = 3226 + 50;
@@ -6,7 +7,7 @@ const EXTENSION_ANSWERS = { visaExpiry: '2027-03-15' };
 
 function buildForecast({ dependants = [], doneIds = [], ...answers } = {}) {
   const plans = buildFamilyPlans(dependants, { pathwayKey: 'work_public_service', ...answers });
-  return forecastCosts({ ...plans, doneIds: new Set(doneIds) });
+  return forecastCosts(listCharges(plans), new Set(doneIds));
 }
 
 const getTotalPounds = (options) => buildForecast(options).totalPence / 100;
@@ -79,4 +80,16 @@ test('dates a child’s settlement fee by the later parent', () => {
     date: '2029-04-03',
     totalPence: 2 * 322_600,
   });
+});
+
+test('keeps the work visa’s fees while a switch to a Graduate visa is pending', () => {
+  const totalPounds = getTotalPounds({
+    visaType: 'student',
+    status: 'submitted',
+    submissionKind: 'switch',
+    submittedVisaType: 'graduate',
+    submittedDate: '2027-01-05',
+  });
+
+  expect(totalPounds).toBe(SETTLEMENT_POUNDS + 1865 + 5 * 1035);
 });

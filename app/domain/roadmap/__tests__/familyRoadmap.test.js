@@ -1,4 +1,6 @@
-import { buildDependant, buildFamilyPlans } from '../../../../test/builders';
+import { buildDependant, buildFamilyPlans, TODAY } from '../../../../test/builders';
+import { describeStepTiming } from '../../explanation/summaries';
+import { formatDateRange } from '../../format';
 import { buildRoadmap } from '../buildRoadmap';
 
 function buildFamilyRoadmap(dependant, answers) {
@@ -56,4 +58,29 @@ test('keeps a partner’s requirement ids after the main applicant settles', () 
       .sort();
 
   expect(listIds({ visaType: 'ilr', visaStart: '2026-12-01' })).toEqual(listIds());
+});
+
+test('keeps a child’s settlement step after their parent settles', () => {
+  const child = buildDependant({
+    relationship: 'child',
+    visaStart: null,
+    visaExpiry: '2027-06-01',
+  });
+
+  const step = buildFamilyRoadmap(child, { visaType: 'ilr', visaStart: '2026-10-01' }).find(
+    ({ kind }) => kind === 'settlement',
+  );
+
+  expect(describeStepTiming(step, TODAY)).toBe(
+    `Apply ${formatDateRange('2026-10-01', '2027-06-01')}`,
+  );
+});
+
+test('states the condition of a child’s later date', () => {
+  const child = buildDependant({ name: 'Tobi', relationship: 'child' });
+  const { plan, dependantPlans } = buildFamilyPlans([buildDependant(), child]);
+
+  const step = buildRoadmap(plan, dependantPlans).find(({ kind }) => kind === 'settlement');
+
+  expect(describeStepTiming(step, TODAY)).toContain('For Tobi, if applying with the later parent:');
 });

@@ -51,3 +51,13 @@ test('a refusal points to advice', async () => {
 
   expect(await screen.findByText('Your application was refused.')).toBeOnTheScreen();
 });
+
+test('a submitted switch requires the new visa', async () => {
+  await renderDashboard({ ...EXPIRED, visaType: 'student' });
+  await pressButton(/I have applied/);
+
+  await pickDate('Date submitted', '2026-11-20');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Choose your new visa.')).toBeOnTheScreen();
+});

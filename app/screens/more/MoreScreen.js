@@ -11,6 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { SyncBanner } from '../../components/sync/SyncBanner';
+import { Text } from '../../components/Text';
 import { describePlan } from '../../domain/premium';
 import { selectToday } from '../../store/device/slice';
 import { selectProfile } from '../../store/session/slice';
@@ -30,10 +31,13 @@ export function MoreScreen({ navigation }) {
       <ListCard>
         <ListRow
           icon={Crown}
-          title={profile.email}
-          subtitle={describePlan(profile, today)}
+          title={describePlan(profile, today)}
           onPress={() => navigation.navigate('Paywall')}
-        />
+        >
+          <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
+            {profile.email}
+          </Text>
+        </ListRow>
       </ListCard>
       <ListCard>
         <FamilyRow />

@@ -53,3 +53,33 @@ test('enables resend only after 30 seconds', async () => {
 
   expect(screen.getByRole('button', { name: 'Resend code' })).toBeEnabled();
 });
+
+test('asks for the code that was mailed within the last 30 seconds', async () => {
+  const { server } = await renderApp({ isSignedIn: false });
+  server.failOnce('POST /auth/code', 429, 'resend_too_soon');
+
+  await requestCode();
+
+  expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen();
+});
+
+test.each([
+  { status: 429, code: 'too_many_codes', expected: /asked for many codes/ },
+  { status: 503, code: 'mail_unavailable', expected: /could not send/ },
+])('explains the error $code', async ({ status, code, expected }) => {
+  const { server } = await renderApp({ isSignedIn: false });
+  server.failOnce('POST /auth/code', status, code);
+
+  await requestCode();
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('accepts a code that is pasted with spaces', async () => {
+  await renderApp({ isSignedIn: false });
+  await requestCode();
+
+  await fillField('Six-digit code', ' 123 456');
+
+  expect(await screen.findByText('Where are you planning to stay?')).toBeOnTheScreen();
+});

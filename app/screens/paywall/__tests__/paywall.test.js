@@ -45,3 +45,23 @@ test('says that purchases are unavailable without a billing adapter', async () =
 
   expect(await screen.findByText('Purchases are unavailable')).toBeOnTheScreen();
 });
+
+test('stays open without an error after a cancelled purchase', async () => {
+  await openPaywall(createBillingFake({ outcome: 'cancelled' }));
+  await screen.findByText('£29.99');
+
+  await pressButton('Continue');
+
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeEnabled();
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('loads the prices on Retry after a store failure', async () => {
+  const billing = createBillingFake();
+  jest.spyOn(billing, 'getOffers').mockRejectedValueOnce(new Error('getOffers failed'));
+  await openPaywall(billing);
+
+  await pressButton(/Retry/);
+
+  expect(await screen.findByText('£29.99')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-use std::io::{Cursor, Read, read_to_string};
+use std::io::{Cursor, ErrorKind, Read, read_to_string};
 
 use quick_xml::{Reader, escape::unescape, events::Event};
 use zip::ZipArchive;
@@ -48,9 +48,12 @@ fn read_parts(
         if entry.size() > MAX_PART_BYTES {
             return Err(ExtractionError::ResourceLimit);
         }
-        parts.push(
-            read_to_string(entry.take(MAX_PART_BYTES)).map_err(|_| ExtractionError::Corrupt)?,
-        );
+        let xml =
+            read_to_string(entry.take(MAX_PART_BYTES)).map_err(|error| match error.kind() {
+                ErrorKind::OutOfMemory => ExtractionError::ResourceLimit,
+                _ => ExtractionError::Corrupt,
+            })?;
+        parts.push(xml);
     }
     Ok(parts)
 }

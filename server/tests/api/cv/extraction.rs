@@ -148,6 +148,24 @@ async fn refuses_a_part_over_the_decompression_limit(pool: PgPool) {
     assert_refusal(pool, file, "cv_too_complex").await;
 }
 
+#[cfg(target_os = "linux")]
+#[sqlx::test]
+async fn refuses_parts_that_together_exceed_the_memory_limit(pool: PgPool) {
+    let file = build_zip(&[("word/document.xml", &" ".repeat(17 * 1024 * 1024))]);
+    let mut writer = zip::ZipWriter::new_append(std::io::Cursor::new(file)).unwrap();
+    for index in 0..32 {
+        let name = format!("word/header{index}.xml");
+        writer.deep_copy_file("word/document.xml", &name).unwrap();
+    }
+
+    assert_refusal(
+        pool,
+        writer.finish().unwrap().into_inner(),
+        "cv_too_complex",
+    )
+    .await;
+}
+
 #[sqlx::test]
 async fn refuses_text_over_the_character_limit(pool: PgPool) {
     let file = build_zip(&[("word/document.xml", &build_paragraph(&"a".repeat(50_001)))]);

@@ -20,7 +20,7 @@ static SUPPLEMENT_PREFIX: LazyLock<Regex> =
 static SALARY_PREFIX: LazyLock<Regex> =
     LazyLock::new(|| Regex::new(r"actual|salary|pro.?rat").unwrap());
 static NON_SALARY_SUFFIX: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(r"^\s*(?:(?:per|a|/)\s*(?:month|week|term)\b|monthly|weekly|pcm|p/?[mw]\b|tlr|(?:\w+ )?(?:allowance|bonus)|[$€]|usd|eur)").unwrap()
+    Regex::new(r"^\s*(?:(?:per|a|/)\s*(?:month|week|term|day)\b|monthly|weekly|daily|pcm|p/?[mw]\b|tlr|(?:\w+ )?(?:allowance|bonus)|[$€]|usd|eur)").unwrap()
 });
 
 #[derive(Debug, Default, PartialEq)]
@@ -115,6 +115,7 @@ mod tests {
         for text in [
             "MPS / UPS",
             "£16.50 Hourly",
+            "£1,100 per day",
             "£4,000 per month",
             "Salary: MPS plus TLR of £6,000",
             "2026 pay scale",

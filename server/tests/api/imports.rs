@@ -170,6 +170,20 @@ async fn utf16_with_crlf_equals_the_clean_file(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn decomposed_accents_and_invisible_characters_equal_the_clean_file(pool: PgPool) {
+    let app = TestApp::new(pool);
+    app.import_sponsors(&["Café Ltd"]).await;
+
+    for name in ["Cafe\u{301} Ltd", "Ca\u{200b}fé\u{a0}Ltd"] {
+        assert_eq!(
+            app.import_sponsors(&[name]).await.unchanged_count,
+            1,
+            "{name:?}"
+        );
+    }
+}
+
+#[sqlx::test]
 async fn legacy_encoding_is_refused_with_its_line(pool: PgPool) {
     let app = TestApp::new(pool);
 

@@ -7,7 +7,7 @@ import { renderPdf } from '../dev/printer';
 
 const NURSE_CV = readFileSync('server/tests/fixtures/cv/nurse-cv.txt', 'utf8');
 const NURSING_ADVERT = readFileSync('server/tests/fixtures/cv/nursing-advert.txt', 'utf8');
-const ADDED_LINE = 'Fluent in Igbo & happy to work <flexible> shifts';
+const ADDED_LINE = 'Free to start & happy to work <flexible> shifts';
 
 const test = baseTest.extend({
   aiProvider: async ({ device }, provideFixture) => {
@@ -96,7 +96,12 @@ test("a model's invented facts block export until each is resolved", async ({
   });
   aiProvider.queueOutput({
     headerLines: ['Amara Okafor'],
-    sections: [{ heading: 'Education', lines: ['• MSc Nursing', '• Mentored 9 student nurses'] }],
+    sections: [
+      {
+        heading: 'Education',
+        lines: ['• MSc Nursing', 'Oxbridge College', '• Mentored 9 student nurses'],
+      },
+    ],
   });
 
   await analyseNurseCv(device, browser);
@@ -105,10 +110,11 @@ test("a model's invented facts block export until each is resolved", async ({
   await expect(device.getText('Made by an AI language model.')).toBeVisible();
   await device.tapButton('Generate tailored CV');
   await appendDraftLine(device, ADDED_LINE);
-  await expect(device.getText('2 details are not in your CV')).toBeVisible();
+  await expect(device.getText('3 details are not in your CV')).toBeVisible();
   await expect(device.getControl('button', 'Export PDF')).toBeDisabled();
 
   await device.tapButton('Remove: MSc');
+  await device.tapButton('Remove: Oxbridge College');
   await device.tapButton('It is true: 9');
 
   expect((await exportPdf(device)).suggestedFilename()).toBe('Amara Okafor CV.pdf');

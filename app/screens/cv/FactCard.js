@@ -5,7 +5,12 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Text } from '../../components/Text';
 
-const KIND_LABELS = { number: 'New number', date: 'New date', skill: 'New skill' };
+const KIND_LABELS = {
+  number: 'New number',
+  date: 'New date',
+  skill: 'New skill',
+  name: 'New name or title',
+};
 const BUTTON_STYLE = { flexGrow: 1 };
 
 export function FactCard({ fact, onConfirm, onRemove }) {

@@ -8,7 +8,7 @@ export function FactCheckNotice({ factCheck: { openFacts, isCleared, error, retr
     return (
       <Notice
         tone="primary"
-        title="Numbers, dates and skills checked"
+        title="Names, numbers, dates and skills checked"
         text="Read the rest before you send it."
       />
     );

@@ -5,7 +5,7 @@ use std::sync::LazyLock;
 use regex::{Regex, RegexSet};
 use serde::Deserialize;
 
-use super::lines::unwrap_lines;
+use super::{header::move_name_first, lines::unwrap_lines};
 
 pub const CONTACT_HEADING: &str = "Contact";
 pub const PROFILE_HEADING: &str = "Profile";
@@ -47,6 +47,7 @@ const HEADINGS: &[(&str, &str)] = &[
     ("Languages", "languages"),
     (CONTACT_HEADING, "contact( details| information)?"),
     ("Interests", "interests|hobbies( (and|&) interests)?"),
+    ("Additional information", "(additional|other) information"),
     ("References", "references|referees"),
 ];
 
@@ -92,6 +93,7 @@ impl Draft {
                 draft.header_lines.push(line);
             }
         }
+        move_name_first(&mut draft.header_lines, cv_text);
         draft
     }
 
@@ -122,7 +124,7 @@ fn parse_section_start(line: &str) -> Option<Section> {
     })
 }
 
-fn find_standard_heading(title: &str) -> Option<String> {
+pub fn find_standard_heading(title: &str) -> Option<String> {
     let index = HEADING_PATTERNS.matches(title).into_iter().next()?;
     Some(HEADINGS[index].0.to_owned())
 }

@@ -1,4 +1,4 @@
-//! Finds the numbers, dates and known skills of a draft that its source CV does not state.
+//! Finds the numbers, dates, known skills and names of a draft that its source CV does not state.
 
 use std::{collections::HashSet, ops::Range, sync::LazyLock};
 
@@ -6,7 +6,7 @@ use regex::{Captures, Regex};
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::{lines::unwrap_lines, matcher::SkillIndex};
+use super::{lines::unwrap_lines, matcher::SkillIndex, names::find_names, quotes::QuotableText};
 
 const MONTHS: [&str; 12] = [
     "jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec",
@@ -56,6 +56,7 @@ pub enum FactKind {
     Number,
     Date,
     Skill,
+    Name,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -81,14 +82,17 @@ pub fn find_unsupported_facts(
     draft_text: &str,
 ) -> Vec<UnsupportedFact> {
     let source_keys = collect_source_keys(skills, source_text);
+    let source = QuotableText::new(source_text);
     let mut unsupported_facts = Vec::new();
     for (line_index, line) in draft_text.lines().enumerate() {
+        let mut facts = extract_facts(skills, line);
+        facts.extend(extract_new_names(line, &facts, &source));
         let mut reported_keys = HashSet::new();
         for Fact {
             kind,
             key,
             byte_range,
-        } in extract_facts(skills, line)
+        } in facts
         {
             if !source_keys.contains(&key) && reported_keys.insert(key) {
                 unsupported_facts.push(UnsupportedFact {
@@ -150,6 +154,31 @@ fn extract_facts(skills: &SkillIndex, line: &str) -> Vec<Fact> {
         }
     });
     claims.chain(quantities).collect()
+}
+
+/// Omits names that `other_facts` cover, because a skill or month has several valid spellings.
+fn extract_new_names(line: &str, other_facts: &[Fact], source: &QuotableText) -> Vec<Fact> {
+    let mut undated_line = line.to_owned();
+    let mut covered_ranges = Vec::new();
+    for Fact {
+        kind, byte_range, ..
+    } in other_facts
+    {
+        // Keeps the month of "Acme Jan 2021" out of the name.
+        if *kind == FactKind::Date {
+            undated_line.replace_range(byte_range.clone(), &"0".repeat(byte_range.len()));
+        }
+        covered_ranges.push(byte_range.clone());
+    }
+    find_names(&undated_line, &covered_ranges)
+        .into_iter()
+        .filter(|byte_range| !source.contains_quote(&line[byte_range.clone()]))
+        .map(|byte_range| Fact {
+            kind: FactKind::Name,
+            key: line[byte_range.clone()].to_owned(),
+            byte_range,
+        })
+        .collect()
 }
 
 fn get_lowercase_group(captures: &Captures, name: &str) -> String {

@@ -4,9 +4,12 @@ pub mod analysis;
 mod draft;
 pub mod extraction;
 mod facts;
+mod header;
 mod lines;
 pub mod matcher;
+mod names;
 pub mod provider;
+mod quotes;
 mod routes;
 mod tailor;
 

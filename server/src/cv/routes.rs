@@ -117,7 +117,7 @@ struct FactCheckRequest {
     generated_text: String,
 }
 
-/// List the numbers, dates and known skills of a draft that its source CV lacks
+/// List the numbers, dates, known skills and names of a draft that its source CV lacks
 ///
 /// Needs no premium plan, so that a saved draft can be exported after the plan has lapsed.
 #[utoipa::path(post, path = "/cv/check", responses((status = OK, body = Vec<UnsupportedFact>)))]

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildApplication } from '../../../../test/builders';
 import { fillField, openTab, pressButton, renderApp } from '../../../../test/renderApp';
 
-const CLEARED_TITLE = 'Numbers, dates and skills checked';
+const CLEARED_TITLE = 'Names, numbers, dates and skills checked';
 const CV_DOC = {
   type: 'cv_doc',
   id: 'cv-doc',

@@ -1,6 +1,4 @@
-use std::{ops::Range, rc::Rc, sync::LazyLock};
-
-use regex::Regex;
+use std::{ops::Range, rc::Rc};
 
 use super::{
     phrases::find_key_phrases,
@@ -9,10 +7,6 @@ use super::{
     tokens::{Token, split_tokens},
 };
 use crate::cv::analysis::{Importance, MAX_NAME_CHARACTERS, calculate_weight};
-
-/// The rest of a list of short items whose last item follows "or".
-static ALTERNATIVES: LazyLock<Regex> =
-    LazyLock::new(|| Regex::new(r"^(?:, [^, ]+(?: [^, ]+)?){0,6}?,? or ").expect("valid regex"));
 
 pub enum KeywordKind<'a> {
     Skill(&'a Skill),
@@ -42,21 +36,12 @@ impl Keyword<'_> {
         matches!(self.kind, KeywordKind::KeyPhrase { .. })
     }
 
-    /// Whether either keyword will do, as in "AWS, Azure or GCP".
-    pub fn is_alternative_to(&self, other: &Keyword) -> bool {
-        let first_end = self.byte_range.end.min(other.byte_range.end);
-        let last_start = self.byte_range.start.max(other.byte_range.start);
-        Rc::ptr_eq(&self.sentence, &other.sentence)
-            && ALTERNATIVES
-                .find(&self.sentence[first_end..])
-                .is_some_and(|list| last_start <= first_end + list.end())
-    }
-
     pub fn get_weight(&self) -> u32 {
         calculate_weight(self.importance, self.is_key_phrase())
     }
 }
 
+/// Returns keywords in the order of `advert_text`.
 pub fn extract_keywords<'a>(skills: &'a SkillIndex, advert_text: &str) -> Vec<Keyword<'a>> {
     split_sentences(advert_text)
         .iter()
@@ -95,5 +80,6 @@ fn extract_sentence_keywords<'a>(skills: &'a SkillIndex, sentence: &Sentence) ->
             byte_range,
         });
     }
+    keywords.sort_by_key(|keyword| keyword.byte_range.start);
     keywords
 }

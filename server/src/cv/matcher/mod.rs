@@ -1,5 +1,6 @@
 //! The built-in keyword matcher, used when no provider is configured.
 
+mod alternatives;
 mod keywords;
 mod phrases;
 mod sentences;
@@ -9,9 +10,14 @@ mod tokens;
 use std::collections::HashSet;
 
 pub use keywords::{Keyword, KeywordKind, extract_keywords};
+pub(super) use phrases::is_job_title;
 pub use skills::SkillIndex;
+pub(super) use tokens::{Token, split_tokens};
 
-use self::{skills::split_claimed_tokens, tokens::Token};
+use self::{
+    alternatives::{Alternatives, group_alternatives},
+    skills::split_claimed_tokens,
+};
 use super::{
     analysis::{Criterion, CvAnalysis, CvMethod, select_most_important},
     lines::unwrap_lines,
@@ -70,23 +76,31 @@ pub fn rank_keywords<'a>(skills: &'a SkillIndex, advert_text: &str) -> Vec<Keywo
 
 pub fn analyse_cv(skills: &SkillIndex, cv_text: &str, advert_text: &str) -> ApiResult<CvAnalysis> {
     let evidence = Evidence::from_cv_text(skills, cv_text);
-    let is_met = |keyword| evidence.iter().any(|line| line.supports_keyword(keyword));
-    let keywords = rank_keywords(skills, advert_text);
-    let has_met_alternative = |keyword: &Keyword| {
-        keywords
-            .iter()
-            .any(|other| keyword.is_alternative_to(other) && is_met(other))
-    };
-    let criteria = keywords
+    let keywords = extract_keywords(skills, advert_text);
+    let groups = select_most_important(
+        group_alternatives(&keywords),
+        |group| group.get_most_important().get_weight(),
+        Alternatives::get_name,
+    );
+    let criteria = groups
         .iter()
-        .filter(|&keyword| is_met(keyword) || !has_met_alternative(keyword))
-        .map(|keyword| Criterion {
-            name: keyword.get_name(),
-            sentence: keyword.sentence.to_string(),
-            importance: keyword.importance,
-            is_key_phrase: keyword.is_key_phrase(),
-            is_met: is_met(keyword),
-        })
+        .map(|group| build_criterion(group, &evidence))
         .collect();
     CvAnalysis::from_criteria(CvMethod::KeywordMatcher, criteria)
+}
+
+/// A met criterion is named after the alternative that the CV has.
+fn build_criterion(group: &Alternatives, evidence: &[Evidence]) -> Criterion {
+    let met_keyword = group
+        .keywords
+        .iter()
+        .find(|keyword| evidence.iter().any(|line| line.supports_keyword(keyword)));
+    let most_important = group.get_most_important();
+    Criterion {
+        name: met_keyword.map_or_else(|| group.get_name(), Keyword::get_name),
+        sentence: most_important.sentence.to_string(),
+        importance: most_important.importance,
+        is_key_phrase: most_important.is_key_phrase(),
+        is_met: met_keyword.is_some(),
+    }
 }

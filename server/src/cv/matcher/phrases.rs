@@ -60,16 +60,19 @@ pub fn find_key_phrases<'a>(sentence: &'a [Token<'a>]) -> Vec<&'a [Token<'a>]> {
     let mut follows_duty_verb = false;
     let mut start = 0;
     for run in sentence.chunk_by(|left, right| is_content_word(left) && is_content_word(right)) {
-        let (preceding, next) = (&sentence[..start], sentence.get(start + run.len()));
+        let (preceding, following) = (&sentence[..start], &sentence[start + run.len()..]);
+        let next = following.first();
         let starts_with_verb = is_duty_verb(&run[0], preceding.last());
         follows_cue |= is_cue(&run[0]);
         follows_duty_verb |= starts_with_verb;
         let is_requested = match run {
             // One word is too vague, unless it is a name or the very subject of the cue.
             [word] => {
-                (follows_cue && !starts_with_verb && (is_name(word) || ends_with_cue(preceding)))
+                let is_subject = ends_with_cue(preceding) && !starts_with_shared_noun(following);
+                (follows_cue && !starts_with_verb && (word.is_capitalized() || is_subject))
                     || next.is_some_and(|next| next.key == "skill")
             }
+            [_, _] if starts_with_verb && starts_with_shared_noun(following) => false,
             _ => follows_cue || follows_duty_verb || next.is_some_and(is_cue),
         };
         if is_requested && is_skill_like(run) {
@@ -91,7 +94,7 @@ fn describes_employer(sentence: &[Token]) -> bool {
         .is_some_and(|word| ["we", "we're", "our"].contains(&word.key.as_str()))
         || sentence
             .windows(3)
-            .take_while(|words| is_name(&words[0]) && !is_cue(&words[0]))
+            .take_while(|words| words[0].is_capitalized() && !is_cue(&words[0]))
             .any(|words| words[1].text == "is" && words[2].is_any_of(&["a", "an", "the", "one"]));
     has_employer_subject
         && !sentence
@@ -99,8 +102,13 @@ fn describes_employer(sentence: &[Token]) -> bool {
             .any(|word| word.key.starts_with("you") || word.is_any_of(REQUEST_WORDS))
 }
 
-fn is_name(token: &Token) -> bool {
-    token.text.starts_with(char::is_uppercase)
+/// Detects the rest of "batch and streaming pipelines", whose first word only modifies the last.
+fn starts_with_shared_noun(following: &[Token]) -> bool {
+    matches!(following, [conjunction, modifier, noun, ..]
+        if conjunction.is_any_of(&["and", "&", "/"])
+            && is_content_word(modifier)
+            && is_content_word(noun)
+            && !is_duty_verb(modifier, None))
 }
 
 fn ends_with_cue(tokens: &[Token]) -> bool {
@@ -108,8 +116,11 @@ fn ends_with_cue(tokens: &[Token]) -> bool {
 }
 
 fn is_skill_like(run: &[Token]) -> bool {
-    let last_word = &run[run.len() - 1];
-    is_content_word(last_word)
-        && run.len() <= MAX_PHRASE_WORD_COUNT
-        && !OCCUPATIONS.contains(&last_word.key)
+    is_content_word(&run[0]) && run.len() <= MAX_PHRASE_WORD_COUNT && !is_job_title(run)
+}
+
+pub fn is_job_title(words: &[Token]) -> bool {
+    words
+        .last()
+        .is_some_and(|word| OCCUPATIONS.contains(&word.key))
 }

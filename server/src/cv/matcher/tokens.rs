@@ -23,6 +23,10 @@ impl Token<'_> {
             .any(|word| self.text.eq_ignore_ascii_case(word))
     }
 
+    pub fn is_capitalized(&self) -> bool {
+        self.text.starts_with(char::is_uppercase)
+    }
+
     pub fn to_stem(&self) -> String {
         Stemmer::create(Algorithm::English)
             .stem(&self.key)

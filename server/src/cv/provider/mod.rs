@@ -12,6 +12,7 @@ use self::error::ProviderError;
 use super::{
     analysis::{Criterion, CvAnalysis, CvMethod, Importance, MAX_NAME_CHARACTERS},
     draft::Draft,
+    quotes::QuotableText,
 };
 use crate::error::ApiResult;
 
@@ -91,12 +92,12 @@ fn validate_criteria(
     cv_text: &str,
     advert_text: &str,
 ) -> Result<Vec<Criterion>, ProviderError> {
-    let (cv_words, advert_words) = (normalize_quote(cv_text), normalize_quote(advert_text));
+    let (cv, advert) = (QuotableText::new(cv_text), QuotableText::new(advert_text));
     let quoted_count = quoted_criteria.len();
     let criteria: Vec<_> = quoted_criteria
         .into_iter()
         .filter(|quoted| (1..=MAX_NAME_CHARACTERS).contains(&quoted.name.trim().chars().count()))
-        .filter(|quoted| advert_words.contains(&normalize_quote(&quoted.advert_quote)))
+        .filter(|quoted| advert.contains_quote(&quoted.advert_quote))
         .map(|quoted| Criterion {
             name: quoted.name.trim().to_owned(),
             sentence: quoted.advert_quote,
@@ -104,20 +105,11 @@ fn validate_criteria(
             is_key_phrase: false,
             is_met: quoted
                 .cv_quote
-                .is_some_and(|quote| cv_words.contains(&normalize_quote(&quote))),
+                .is_some_and(|quote| cv.contains_quote(&quote)),
         })
         .collect();
     if criteria.is_empty() && quoted_count > 0 {
         return Err(ProviderError::Malformed("no advertQuote is in the advert"));
     }
     Ok(criteria)
-}
-
-/// Returns lower-case words between single spaces, so that a quote matches only whole words and an empty one matches none.
-fn normalize_quote(text: &str) -> String {
-    let words: Vec<_> = text
-        .split(|character: char| !character.is_alphanumeric() && !"+#".contains(character))
-        .filter(|word| !word.is_empty())
-        .collect();
-    format!(" {} ", words.join(" ").to_lowercase())
 }

@@ -5,11 +5,11 @@ use uuid::Uuid;
 use super::{NURSE_CV, NURSING_ADVERT, facts::list_unsupported_facts, post_cv};
 use crate::support::TestApp;
 
-async fn generate_nurse_draft(app: &TestApp) -> String {
+async fn generate_draft(app: &TestApp, cv_text: &str) -> String {
     let response = post_cv(
         &app.create_premium_user().await,
         "/ai/generate",
-        NURSE_CV,
+        cv_text,
         NURSING_ADVERT,
     )
     .await;
@@ -28,7 +28,7 @@ fn get_next_line<'a>(text: &'a str, prefix: &str) -> &'a str {
 
 #[sqlx::test]
 async fn draft_has_standard_headings(pool: PgPool) {
-    let draft = generate_nurse_draft(&TestApp::new(pool)).await;
+    let draft = generate_draft(&TestApp::new(pool), NURSE_CV).await;
 
     let first_lines: Vec<_> = draft
         .split("\n\n")
@@ -47,8 +47,32 @@ async fn draft_has_standard_headings(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn draft_starts_with_the_name_alone(pool: PgPool) {
+    let app = TestApp::new(pool);
+
+    for (header, expected_header) in [
+        ("Curriculum Vitae\nName: Ada Obi", "Ada Obi"),
+        ("Staff Nurse\nAda Obi", "Ada Obi\nStaff Nurse"),
+        ("Ada Obi | Staff Nurse", "Ada Obi\nStaff Nurse"),
+        (
+            "Ada Obi · Leeds · 07700 900123",
+            "Ada Obi\nLeeds · 07700 900123",
+        ),
+        (
+            "Site Engineer\nAda\nObi\nada.obi@example.com",
+            "Ada Obi\nSite Engineer\nada.obi@example.com",
+        ),
+        ("Ada\nLeeds", "Ada\nLeeds"),
+    ] {
+        let draft = generate_draft(&app, header).await;
+
+        assert_eq!(draft.split("\n\n").next(), Some(expected_header));
+    }
+}
+
+#[sqlx::test]
 async fn most_relevant_bullet_leads_under_its_own_employer(pool: PgPool) {
-    let draft = generate_nurse_draft(&TestApp::new(pool)).await;
+    let draft = generate_draft(&TestApp::new(pool), NURSE_CV).await;
 
     assert!(get_next_line(&draft, "Staff Nurse").starts_with("• Administered medication"));
     assert!(get_next_line(&draft, "Nurse, Lagos").starts_with("• Provided wound care"));
@@ -56,7 +80,7 @@ async fn most_relevant_bullet_leads_under_its_own_employer(pool: PgPool) {
 
 #[sqlx::test]
 async fn draft_keeps_every_bullet(pool: PgPool) {
-    let draft = generate_nurse_draft(&TestApp::new(pool)).await;
+    let draft = generate_draft(&TestApp::new(pool), NURSE_CV).await;
 
     for bullet in NURSE_CV.lines().filter_map(|line| line.strip_prefix("- ")) {
         assert!(draft.contains(bullet), "{bullet}");
@@ -66,7 +90,7 @@ async fn draft_keeps_every_bullet(pool: PgPool) {
 #[sqlx::test]
 async fn draft_adds_no_fact(pool: PgPool) {
     let app = TestApp::new(pool);
-    let draft = generate_nurse_draft(&app).await;
+    let draft = generate_draft(&app, NURSE_CV).await;
 
     assert!(
         list_unsupported_facts(&app, NURSE_CV, &draft)

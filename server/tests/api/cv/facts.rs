@@ -83,3 +83,40 @@ async fn planned_qualification_does_not_support_holding_it(pool: PgPool) {
 
     assert_eq!(facts, ["NMC registered"]);
 }
+
+#[sqlx::test]
+async fn invented_employer_title_or_qualification_is_unsupported(pool: PgPool) {
+    let app = TestApp::new(pool);
+
+    for (draft_text, expected_name) in [
+        (
+            "Staff Nurse, Royal Sample Infirmary",
+            "Royal Sample Infirmary",
+        ),
+        (
+            "Staff Nurse, Lagos General Hospital",
+            "Lagos General Hospital",
+        ),
+        ("• Kept stock records at Zenco.", "Zenco"),
+        ("Charge Nurse, Example General Hospital", "Charge Nurse"),
+        ("Matron at Example General Hospital", "Matron"),
+        ("Worked as a ward manager.", "manager"),
+        ("BSc Nursing, University of Leeds", "University of Leeds"),
+        ("BSc Dietetics, Sample University", "BSc Dietetics"),
+    ] {
+        assert_eq!(
+            check_facts(&app, NURSE_CV, draft_text).await,
+            [json!({ "kind": "name", "text": expected_name, "lineIndex": 0 })]
+        );
+    }
+}
+
+#[sqlx::test]
+async fn reworded_draft_has_no_new_name(pool: PgPool) {
+    let draft_text = "AMARA OKAFOR\n\nPROFILE\nDedicated nurse in Leeds. Today I support families.\n\n\
+        WORK EXPERIENCE\nExample General Hospital - Staff Nurse Mar 2021 to Present\n• Ran Band 5 rotas";
+
+    let facts = list_unsupported_facts(&TestApp::new(pool), NURSE_CV, draft_text).await;
+
+    assert!(facts.is_empty(), "{facts:?}");
+}

@@ -152,6 +152,52 @@ async fn one_of_several_alternatives_is_enough(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn alternatives_are_read_in_each_wording(pool: PgPool) {
+    let app = TestApp::new(pool);
+
+    for advert_text in [
+        "ACCA or CIMA or AAT",
+        "CIMA and/or ACCA",
+        "A CIMA qualification or the ACCA",
+        "CIMA (or ACCA)",
+        "ACCA is essential. You hold CIMA or ACCA.",
+    ] {
+        assert_eq!(
+            fetch_score(&app, "ACCA", advert_text).await,
+            100,
+            "{advert_text}"
+        );
+    }
+}
+
+#[sqlx::test]
+async fn unmet_alternatives_are_one_gap(pool: PgPool) {
+    let analysis = analyse_cv(
+        &TestApp::new(pool),
+        "Docker",
+        "AWS, Azure or GCP, and Docker.",
+    )
+    .await;
+
+    assert_eq!(analysis["gaps"], json!(["AWS, Azure or Google Cloud"]));
+    assert_eq!(analysis["matchScore"], 50);
+}
+
+#[sqlx::test]
+async fn modifier_without_its_noun_is_not_a_gap(pool: PgPool) {
+    let app = TestApp::new(pool);
+
+    for advert_text in [
+        "Build batch and nightly feeds.",
+        "Experience of batch and nightly feeds.",
+    ] {
+        let analysis = analyse_cv(&app, "Python", advert_text).await;
+
+        assert_eq!(analysis["gaps"], json!(["Nightly feeds"]), "{advert_text}");
+    }
+}
+
+#[sqlx::test]
 async fn description_of_the_employer_gives_no_key_phrase(pool: PgPool) {
     let advert_text =
         "Acme is a firm helping online retailers. We are passionate about fresh ideas. Python.";

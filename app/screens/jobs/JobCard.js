@@ -9,6 +9,7 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { SavableRow } from '../../components/SavableRow';
 import { Text } from '../../components/Text';
 import { describePostingAge, describeSalary } from '../../domain/directory/jobs';
+import { isRestricted } from '../../domain/directory/occupations';
 import { getStandardRateStatus } from '../../domain/directory/salaryCheck';
 import { toSavedJob } from '../../domain/directory/savedItems';
 import { getInitials } from '../../domain/format';
@@ -33,17 +34,20 @@ export function JobCard({ job, onPress }) {
           <Chip icon={CircleHelp} tone="neutral" label="Not found on the register" />
         )}
         {rateChip && <Chip {...rateChip} />}
+        {isRestricted(job.occupation) && <Chip tone="warning" label="Occupation restricted" />}
       </ChipGroup>
     </Card>
   );
 }
 
 function getRateChip(job, thresholds) {
-  const rateName = job.occupation ? 'standard rate' : 'general threshold';
+  const rateName = job.occupation?.goingRate ? 'standard rate' : 'general threshold';
   const chipsByStatus = {
     met: { tone: 'primary', label: `Meets ${rateName}` },
     met_if_full_time: { tone: 'info', label: `Meets ${rateName} if full time` },
     within_range: { tone: 'info', label: `May meet ${rateName}` },
+    depends_on_hours: { tone: 'info', label: `May meet ${rateName}` },
+    pay_scale: { tone: 'info', label: 'Pay scale may apply' },
     below: { tone: 'warning', label: `Below ${rateName}` },
     ineligible: { tone: 'danger', label: 'Occupation not eligible' },
   };

@@ -12,7 +12,7 @@ import { Section } from '../../components/Section';
 import { SourceLink } from '../../components/SourceLink';
 import { Text } from '../../components/Text';
 import { formatPounds } from '../../domain/directory/jobs';
-import { checkSalary, getOccupationCaveat } from '../../domain/directory/salaryCheck';
+import { checkSalary, listSalaryCaveats } from '../../domain/directory/salaryCheck';
 import { selectSalaryThresholds } from '../../store/directory/selectors';
 import { TONES } from '../../theme/colors';
 
@@ -20,6 +20,8 @@ const STATUS_STYLES = {
   met: { icon: CircleCheck, tone: 'primary', label: 'The salary meets this' },
   met_if_full_time: { icon: Info, tone: 'info', label: 'Met if you work full time' },
   within_range: { icon: Info, tone: 'info', label: 'Depends on the offer you get' },
+  pay_scale: { icon: Info, tone: 'info', label: 'A national pay scale may apply instead' },
+  depends_on_hours: { icon: Info, tone: 'info', label: 'Depends on your hours' },
   below: { icon: CircleAlert, tone: 'warning', label: 'The salary is below this' },
   unknown: { icon: CircleHelp, tone: 'neutral', label: 'Unknown' },
 };
@@ -29,7 +31,7 @@ export function SalaryCheck({ job }) {
   const thresholds = useSelector(selectSalaryThresholds);
   if (thresholds.length === 0) return null;
 
-  const caveat = getOccupationCaveat(job.occupation);
+  const caveat = listSalaryCaveats(job).join('\n\n');
   return (
     <Section title="Salary check">
       <ListCard>

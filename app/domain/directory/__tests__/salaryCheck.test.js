@@ -1,6 +1,6 @@
 import { buildJob } from '../../../../test/directoryBuilders';
 import { salaryThresholds } from '../../../../test/fixtures/content.json';
-import { checkSalary, getOccupationCaveat, getStandardRateStatus } from '../salaryCheck';
+import { checkSalary, getStandardRateStatus, listSalaryCaveats } from '../salaryCheck';
 
 function buildOccupation(fields) {
   return {
@@ -40,7 +40,8 @@ test.each([
   [43_000, { goingRate: 45_000 }, 'below'],
   [40_000, { goingRate: 35_000 }, 'below'],
   [45_000, { goingRate: 45_000 }, 'met'],
-  [33_000, { goingRate: null }, 'unknown'],
+  [33_000, { goingRate: null }, 'pay_scale'],
+  [33_000, { goingRate: null, skillLevel: 'Medium Skilled – extending only' }, 'below'],
   [90_000, { goingRate: null, skillLevel: 'Ineligible' }, 'ineligible'],
 ])('rates %d for occupation %j as %s', (salaryMin, occupationFields, expectedStatus) => {
   const job = buildJob({ salaryMin, occupation: buildOccupation(occupationFields) });
@@ -48,8 +49,41 @@ test.each([
   expect(getStandardRateStatus(job, salaryThresholds)).toBe(expectedStatus);
 });
 
-test('warns that a medium-skilled occupation is restricted', () => {
-  expect(getOccupationCaveat(buildOccupation({ skillLevel: 'Medium Skilled' }))).toMatch(
-    'limited cases',
-  );
+test.each([
+  [{ title: 'Teacher of Maths' }, 'pay_scale'],
+  [{ title: 'Staff Nurse', salaryMax: 45_000 }, 'pay_scale'],
+  [{ title: 'Head of Art', salaryText: 'MPS £33,000' }, 'pay_scale'],
+  [{ title: 'Nursery Cook' }, 'below'],
+  [{ title: 'Lecturer', occupation: buildOccupation() }, 'below'],
+])('rates 33000 for the job %j as %s', (fields, expectedStatus) => {
+  const job = buildJob({ salaryMin: 33_000, ...fields });
+
+  expect(getStandardRateStatus(job, salaryThresholds)).toBe(expectedStatus);
+});
+
+test.each([
+  [46_000, '£46,000', 'met_if_full_time'],
+  [46_000, '£46,000 (Actual)', 'met'],
+  [43_000, '£43,000 (Actual)', 'depends_on_hours'],
+  [30_000, '£30,000 (Actual)', 'below'],
+])(
+  'rates part-time pay of %d, advertised as %j, as %s',
+  (salaryMin, salaryText, expectedStatus) => {
+    const job = buildJob({
+      title: 'Engineer (part-time)',
+      salaryMin,
+      salaryText,
+      occupation: buildOccupation(),
+    });
+
+    expect(getStandardRateStatus(job, salaryThresholds)).toBe(expectedStatus);
+  },
+);
+
+test.each([
+  [{ occupation: buildOccupation({ skillLevel: 'Medium Skilled' }) }, 'limited cases'],
+  [{ title: 'Midwife' }, 'national pay scale'],
+  [{ title: 'Engineer, 0.6 FTE' }, 'actually paid'],
+])('the caveats for %j mention "%s"', (fields, expectedText) => {
+  expect(listSalaryCaveats(buildJob(fields))).toContainEqual(expect.stringContaining(expectedText));
 });

@@ -106,6 +106,15 @@ describe('job page', () => {
     expect(await screen.findAllByText('Unknown')).toHaveLength(2);
   });
 
+  test('does not call a teacher’s pay below the general threshold', async () => {
+    await openJobs({ job: buildJob({ title: 'Teacher', salaryMin: 33_000 }) });
+
+    await pressButton(/^Teacher/);
+
+    expect(await screen.findByText('A national pay scale may apply instead')).toBeOnTheScreen();
+    expect(screen.queryByText('Below general threshold')).not.toBeOnTheScreen();
+  });
+
   test('does not present a similar name as the employer’s licence', async () => {
     const page = buildSponsorPage([buildSponsor({ isExactMatch: false })]);
     await openJobs({ handlers: { 'GET /sponsors': () => page } });
@@ -150,6 +159,16 @@ describe('tracking', () => {
         { jobId: null, title: 'Nurse', applyUrl: 'https://jobs.example/9' },
       ]),
     );
+  });
+
+  test('says that a tracked job has closed, and hides its apply link', async () => {
+    await openJobs({ job: { ...JOB, isClosed: true }, records: [TRACKED_JOB] });
+    await openTrackedJob();
+
+    await pressButton(/^Data Engineer/);
+
+    expect(await screen.findByText('This job has closed')).toBeOnTheScreen();
+    expect(screen.queryByRole('link', { name: 'Apply' })).not.toBeOnTheScreen();
   });
 
   test('shows the tracked copy of a deleted advert', async () => {

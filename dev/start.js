@@ -3,8 +3,11 @@
 const { spawn } = require('node:child_process');
 const { setTimeout: sleep } = require('node:timers/promises');
 
+const { createMissingDemoAccounts, DEMO_ACCOUNTS } = require('./demo');
+
 const apiPort = process.env.BIND_ADDRESS?.split(':').at(-1) ?? '8080';
 const metroPort = process.env.RCT_METRO_PORT ?? '8081';
+const apiUrl = `http://127.0.0.1:${apiPort}`;
 const children = [];
 
 function stopChildren() {
@@ -25,7 +28,7 @@ function startChild(command, args) {
 /** Resolves to false if the server exits before it is healthy. */
 async function waitUntilHealthy(server) {
   while (server.exitCode === null && server.signalCode === null) {
-    const response = await fetch(`http://127.0.0.1:${apiPort}/health`).catch(() => null);
+    const response = await fetch(`${apiUrl}/health`).catch(() => null);
     if (response?.ok) return true;
     await sleep(250);
   }
@@ -42,12 +45,19 @@ async function startDevelopment() {
     '--example=dev',
   ]);
   if (!(await waitUntilHealthy(server))) return;
+  await createMissingDemoAccounts(apiUrl).catch((error) =>
+    console.error('Creating the demo accounts failed.', error),
+  );
 
+  const demoLines = DEMO_ACCOUNTS.map(
+    ({ label, email, summary }) => `  ${label.padEnd(17)}${email}: ${summary}`,
+  );
   console.log(`
   API              http://localhost:${apiPort}
   Browser preview  http://localhost:${metroPort}
   Phone            Open the development build on this network, and scan the code below
-  Sign in          Use any e-mail address. Its code is printed here
+  Sign in          Use a demo address or any other. Tap Send code, and the code is printed here
+${demoLines.join('\n')}
 `);
   startChild(process.execPath, [
     require.resolve('expo/bin/cli'),

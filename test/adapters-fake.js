@@ -48,7 +48,7 @@ function createNetworkFake() {
   };
 }
 
-function createSecureStoreFake() {
+export function createSecureStoreFake() {
   const items = new Map();
   return {
     items,
@@ -58,7 +58,7 @@ function createSecureStoreFake() {
   };
 }
 
-function createStorageFake() {
+export function createStorageFake() {
   const items = new Map();
   return {
     items,

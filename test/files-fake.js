@@ -11,7 +11,7 @@ export function createFileAdaptersFake(httpAdapter) {
   return { files, pickers: createPickersFake(files), share: createShareFake(files) };
 }
 
-function createFilesFake(httpAdapter) {
+export function createFilesFake(httpAdapter) {
   /** @type {Map<string, Buffer>} */
   const contents = new Map();
   const listUris = (prefix) => [...contents.keys()].filter((uri) => uri.startsWith(prefix));

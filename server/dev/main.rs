@@ -57,7 +57,7 @@ async fn run_dev_server() -> anyhow::Result<()> {
     let state = AppState::new(&config.server, pool, adapters)?;
     // Only the browser preview needs CORS.
     let router = http::build_router(state.clone())
-        .merge(routes::build_router(mailer))
+        .merge(routes::build_router(mailer, state.pool.clone()))
         .layer(CorsLayer::very_permissive().expose_headers([ETAG]));
     http::serve_router(config.server.bind_address, router, &state).await
 }

@@ -35,7 +35,7 @@ async function createAccountWithTrip(device) {
   return email;
 }
 
-test('acceptance 8: a backup from device A restores the same records on device B', async ({
+test('acceptance 8: device A’s backup restores on device B, and a wrong password changes nothing', async ({
   device: deviceA,
   openDevice,
 }) => {
@@ -55,18 +55,15 @@ test('acceptance 8: a backup from device A restores the same records on device B
     await expect(device.getText('Spain')).toBeHidden();
   }
   expect(readPortableData(await createBackup(deviceB))).toEqual(readPortableData(path));
-});
 
-test('acceptance 8: a wrong password gives "Cannot decrypt" and changes no data', async ({
-  device,
-}) => {
-  await createAccountWithTrip(device);
-  const expectedTrips = await device.fetchServerRecords('absence');
+  await addTrip(deviceA, '2025-06-01', '2025-06-10', 'Spain');
+  await expect.poll(() => deviceB.fetchServerRecords('absence')).toHaveLength(2);
+  const expectedTrips = await deviceB.fetchServerRecords('absence');
 
-  await openBackupFile(device, FIXTURE_PATH, 'wronghorse11');
+  await openBackupFile(deviceB, path, 'wronghorse11');
 
-  await expect(device.getText('Cannot decrypt')).toBeVisible();
-  expect(await device.fetchServerRecords('absence')).toEqual(expectedTrips);
+  await expect(deviceB.getText('Cannot decrypt')).toBeVisible();
+  expect(await deviceB.fetchServerRecords('absence')).toEqual(expectedTrips);
 });
 
 test('the version 1 fixture restores into another account with every record and file', async ({

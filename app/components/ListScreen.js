@@ -3,6 +3,7 @@ import { RefreshControl } from 'react-native';
 import { styled, YStack } from 'tamagui';
 
 import { Divider } from './Card';
+import { ListCell } from './ListCell';
 import { ScreenFrame } from './Screen';
 import { Heading } from './Text';
 import { SPACE } from '../theme/metrics';
@@ -86,6 +87,7 @@ export function ListScreen({
         data={items}
         keyExtractor={getItemId}
         renderItem={renderCell}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={header ? <Block>{header}</Block> : null}
         ListEmptyComponent={emptyState ? <Block flexGrow={1}>{emptyState}</Block> : null}
         ListFooterComponent={listFooter ? <Block>{listFooter}</Block> : null}

@@ -2,7 +2,9 @@ import { Spinner, XStack } from 'tamagui';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { RADIUS } from '../theme/metrics';
 
+const FOCUS_RING_STYLE = { borderRadius: RADIUS.pill };
 const VARIANTS = {
   primary: { background: '$primary', color: '$onPrimary', height: '$control', text: 'button' },
   danger: { background: '$danger', color: '$surface', height: '$control', text: 'button' },
@@ -17,11 +19,18 @@ export function Button({
   icon: Icon,
   isBusy = false,
   disabled = false,
+  style,
   ...props
 }) {
   const { background, color, height, text } = VARIANTS[variant];
   return (
-    <Touchable aria-label={label} aria-busy={isBusy} disabled={disabled || isBusy} {...props}>
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      style={[FOCUS_RING_STYLE, style]}
+      {...props}
+    >
       <XStack
         minHeight={height}
         paddingHorizontal="$lg"
@@ -34,8 +43,14 @@ export function Button({
         opacity={disabled ? 0.5 : 1}
       >
         {isBusy && <Spinner aria-hidden color={color} />}
-        {!isBusy && Icon && <Icon size={20} color={color} />}
-        <Text variant={text} color={color} textAlign="center" flexShrink={1}>
+        {!isBusy && Icon && <Icon size={20} color={color} flexShrink={0} />}
+        <Text
+          variant={text}
+          color={color}
+          textAlign="center"
+          flexShrink={1}
+          maxFontSizeMultiplier={1.6}
+        >
           {label}
         </Text>
       </XStack>

@@ -16,7 +16,7 @@ export function Chip({ label, icon: Icon, tone = 'primary', ...props }) {
       backgroundColor={background}
       {...props}
     >
-      {Icon && <Icon size={14} color={color} />}
+      {Icon && <Icon size={14} color={color} flexShrink={0} />}
       <Text variant="chip" color={color} flexShrink={1}>
         {label}
       </Text>

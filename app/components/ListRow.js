@@ -4,24 +4,43 @@ import { XStack, YStack } from 'tamagui';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 
-/** A row of a ListCard. With onPress and no trailing element, it ends in a chevron. */
+/**
+ * A row of a ListCard. With onPress and no trailing element, it ends in a chevron. value is a short
+ * text that ends the title's line, or follows it at large text sizes.
+ */
 export function ListRow({
   icon,
   tone,
   leading,
   title,
+  value,
   subtitle,
   trailing,
   onPress,
   children,
   ...props
 }) {
+  const isTextLarge = useIsTextLarge();
   const row = (
     <XStack minHeight="$control" paddingVertical="$md" gap="$md" alignItems="center">
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon && !isTextLarge ? <IconTile icon={icon} tone={tone} /> : leading}
       <YStack flex={1} gap={2}>
-        <Text variant="strong">{title}</Text>
+        <YStack
+          flexDirection={isTextLarge ? 'column' : 'row'}
+          columnGap="$sm"
+          justifyContent="space-between"
+        >
+          <Text variant="strong" flexShrink={1}>
+            {title}
+          </Text>
+          {value ? (
+            <Text variant="strong" flexShrink={0}>
+              {value}
+            </Text>
+          ) : null}
+        </YStack>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         {children}
       </YStack>

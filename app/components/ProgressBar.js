@@ -19,7 +19,7 @@ export function ProgressBar({ percent, label, tone = 'primary' }) {
       height={8}
       borderWidth={0}
       color={theme[TONES[tone].fill].val}
-      unfilledColor={tone === 'hero' ? theme.heroOverlay.val : theme.sunken.val}
+      unfilledColor={tone === 'hero' ? theme.heroOverlay.val : theme.border.val}
     />
   );
 }

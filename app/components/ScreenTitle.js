@@ -7,7 +7,7 @@ export function ScreenTitle({ title, subtitle, children }) {
   return (
     <YStack gap="$xs" marginBottom={subtitle ? '$xs' : 0}>
       <XStack minHeight="$touch" gap="$sm" alignItems="center">
-        <Heading variant="title" flex={1}>
+        <Heading variant="title" flex={1} maxFontSizeMultiplier={1.4}>
           {title}
         </Heading>
         {children}

@@ -10,5 +10,7 @@ export const Text = styled(TamaguiText, {
 });
 
 export function Heading({ variant = 'heading', ...props }) {
-  return <Text role="heading" variant={variant} {...props} />;
+  return (
+    <Text role="heading" aria-level={variant === 'title' ? 1 : 2} variant={variant} {...props} />
+  );
 }

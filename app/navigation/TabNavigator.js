@@ -29,6 +29,8 @@ export function TabNavigator() {
   const insets = useSafeAreaInsets();
   const screenOptions = {
     headerShown: false,
+    // Five larger labels cannot fit. iOS enlarges a label while its tab is held.
+    tabBarAllowFontScaling: false,
     tabBarInactiveTintColor: theme.muted.val,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: { fontSize: 11, lineHeight: 16 },

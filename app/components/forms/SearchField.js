@@ -14,6 +14,7 @@ export function SearchField({ label, value, trailing, onChange, ...inputProps })
       aria-label={label}
       value={value}
       maxLength={MAX_QUERY_LENGTH}
+      maxFontSizeMultiplier={1.5}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 import { useTheme } from 'tamagui';
 
 import { Field, FieldBox } from './Field';
@@ -14,7 +14,7 @@ const INPUT_STYLE = {
   outlineStyle: 'solid',
   outlineWidth: 0,
 };
-const MULTILINE_STYLE = { minHeight: 120, textAlignVertical: 'top' };
+const MULTILINE_MIN_HEIGHT = 120;
 const FILLING_STYLE = { minHeight: 0, alignSelf: 'stretch' };
 
 /** With fillsParent, a multiline field takes its parent's height and scrolls its own text. */
@@ -31,6 +31,8 @@ export function TextField({
 }) {
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const multilineStyle = { minHeight: MULTILINE_MIN_HEIGHT * fontScale, textAlignVertical: 'top' };
   const flex = fillsParent ? 1 : undefined;
   return (
     <Field label={label} hint={hint} error={error} flex={flex}>
@@ -42,7 +44,7 @@ export function TextField({
           placeholderTextColor={theme.muted.val}
           style={[
             INPUT_STYLE,
-            inputProps.multiline && MULTILINE_STYLE,
+            inputProps.multiline && multilineStyle,
             fillsParent && FILLING_STYLE,
             { color: theme.text.val },
           ]}

@@ -13,7 +13,7 @@ export function PaymentCard({ payment, today }) {
           <Heading variant="strong">{payment.step.title}</Heading>
           <Text variant="caption">{describePaymentDate(payment, today)}</Text>
         </YStack>
-        <Text variant="heading" maxFontSizeMultiplier={1.2}>
+        <Text variant="heading" maxFontSizeMultiplier={1.5}>
           {formatPence(payment.totalPence)}
         </Text>
       </XStack>
@@ -26,7 +26,7 @@ export function PaymentCard({ payment, today }) {
             </Text>
             <Text variant="caption">{describeCharge(charge)}</Text>
           </YStack>
-          <Text variant="label" color="$text" maxFontSizeMultiplier={1.4}>
+          <Text variant="label" color="$text" maxFontSizeMultiplier={1.7}>
             {formatPence(charge.amountPence)}
           </Text>
         </XStack>

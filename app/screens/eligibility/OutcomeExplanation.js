@@ -28,11 +28,7 @@ export function OutcomeExplanation({ outcome, plan, isConditional }) {
             leading={<IconTile tone="neutral" size={30} borderRadius="$pill" text={index + 1} />}
             title={title}
             subtitle={detail}
-            trailing={
-              <Text variant="strong" maxFontSizeMultiplier={1.2}>
-                {value}
-              </Text>
-            }
+            value={value}
           />
         ))}
       </ListCard>

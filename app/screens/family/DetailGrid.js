@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 
 const MIN_CELL_WIDTH = 120;
 
-export const DetailGrid = styled(XStack, { flexWrap: 'wrap', gap: '$sm' });
+export const DetailGrid = styled(XStack, { flexWrap: 'wrap', rowGap: '$sm' });
 
 /** Half of a DetailGrid's row, or a whole row at large text sizes. */
 export function DetailCell({ label, value, children }) {

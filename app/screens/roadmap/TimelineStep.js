@@ -16,13 +16,14 @@ export function TimelineStep({ step, previousStep, isLast, today }) {
   const openStep = useOpenStep();
   const isCurrent = step.status === 'current';
   const subtitle = getSubtitle(step, today);
+  const progressLabel = isCurrent ? `. Next step, ${describeReadiness(step.readiness)}` : '';
   const TrailingIcon = step.isLocked ? Lock : ChevronRight;
 
   return (
     <XStack gap="$sm">
       <TimelineRail step={step} previousStep={previousStep} isLast={isLast} />
       <Touchable
-        aria-label={`Step ${step.number}${isCurrent ? ', next' : ''}: ${step.title}. ${subtitle}`}
+        aria-label={`Step ${step.number}: ${step.title}. ${subtitle}${progressLabel}`}
         style={{ flex: 1, paddingVertical: 6 }}
         onPress={() => openStep(step)}
       >

@@ -68,6 +68,7 @@ module.exports = defineConfig([
       'dev/{printer,start}.js',
       'e2e/**',
       'plugins/**',
+      'screenshots/**',
       'scripts/**',
     ],
     languageOptions: { globals: globals.node },

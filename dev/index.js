@@ -13,5 +13,7 @@ const adapters = {
 
 // Call pushFake.fireMessage() in the debugger's console to deliver a test message.
 globalThis.pushFake = adapters.push;
+// The screenshot specs replace methods to reach error states.
+globalThis.devAdapters = adapters;
 
 registerRootComponent(() => <App adapters={adapters} />);

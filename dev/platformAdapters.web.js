@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DatePicker } from './browser/DatePicker';
 import { deviceLock } from './browser/deviceLock';
 import { files } from './browser/files';
+import { startReportingFontScale } from './browser/fontScale';
 import { links } from './browser/links';
 import { network } from './browser/network';
 import { notifications } from './browser/notifications';
@@ -15,6 +16,8 @@ import { share } from './browser/share';
 const apiPort =
   new URLSearchParams(window.location.search).get('apiPort') ??
   process.env.EXPO_PUBLIC_DEV_API_PORT;
+
+startReportingFontScale();
 
 /** Stand-ins for the phone's capabilities in the browser preview. */
 export const platformAdapters = {

@@ -4,7 +4,7 @@ import { API_PORT } from './addresses';
 import { Device } from './Device';
 
 /** Expected dates and countdowns depend on today, so every device's clock starts here. */
-const START_TIME = '2027-01-08T10:00:00Z';
+export const START_TIME = '2027-01-08T10:00:00Z';
 
 export const test = baseTest.extend({
   /** Opens the app on another device, with its own storage. An uncaught error fails the test. */

@@ -1,0 +1,8 @@
+const e2eConfig = require('./playwright.config');
+
+module.exports = {
+  ...e2eConfig,
+  testDir: 'screenshots',
+  outputDir: 'build/screenshot-results',
+  timeout: 600_000,
+};

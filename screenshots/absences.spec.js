@@ -1,0 +1,62 @@
+import { seedPremiumAccount } from '../dev/demo/premiumAccount';
+import { addTrip } from '../e2e/support/trips';
+import { seedBareAccount, test } from './support/fixtures';
+
+test('the trip log and form', async ({ device, openAccount, captureScreen }) => {
+  await openAccount(seedPremiumAccount);
+  await device.openTab('Absences');
+  await captureScreen('log', 'Plan a trip');
+
+  await device.tapButton(/^Spain/);
+  await captureScreen('trip', 'Save trip');
+
+  await device.tapButton('Delete trip');
+  await captureScreen('trip-delete', 'Delete trip?');
+
+  await device.tapButton('Close');
+  await device.goBack();
+  await device.tapButton('New trip');
+  await device.tapButton(/^Country:/);
+  await device.fillField('Search countries', 'ind');
+  await captureScreen('country', 'India');
+
+  await device.tapButton('India');
+  await device.pickDate('Leave the UK', '2026-11-20');
+  await device.pickDate('Return', '2026-11-25');
+  await captureScreen('trip-overlap', 'Overlaps an existing trip');
+});
+
+test('an empty log and an import', async ({ device, openAccount, captureScreen }) => {
+  await openAccount(seedBareAccount());
+  await device.openTab('Absences');
+  await captureScreen('empty', 'No trips logged');
+
+  await device.tapButton('Import trips');
+  await captureScreen('import', 'Choose a file');
+
+  await device.fillField(
+    'Or paste your trips',
+    'Country,Left,Returned\nSpain,11/04/2025,20/04/2025\nFrance,19/06/2025,14/06/2025',
+  );
+  await device.tapButton('Preview trips');
+  await captureScreen('import-preview', 'Add 1 trip');
+
+  await device.tapButton(/France/);
+  await captureScreen('import-correction', 'Update row');
+
+  await device.tapButton('Close');
+  await device.setOffline(true);
+  await device.tapButton('Add 1 trip');
+  await captureScreen('pending', 'Waiting to sync');
+});
+
+test('days over the limit', async ({ device, openAccount, captureScreen }) => {
+  await openAccount(seedPremiumAccount);
+  await device.openTab('Absences');
+  await addTrip(device, '2026-09-10', '2026-10-25');
+  await captureScreen('over', 'Over');
+
+  await device.openTab('More');
+  await device.tapButton(/^Eligibility/);
+  await captureScreen('over-eligibility', 'How we worked it out');
+});

@@ -1,0 +1,48 @@
+import { seedPremiumAccount } from '../dev/demo/premiumAccount';
+import { FIXTURE_PATH, openBackupFile, PASSWORD } from '../e2e/support/backups';
+import { stallRequests } from './support/faults';
+import { test } from './support/fixtures';
+
+test('creating a backup', async ({ device, openAccount, captureScreen }) => {
+  await openAccount(seedPremiumAccount);
+  await device.openTab('More');
+  await device.tapButton(/^Backup/);
+  await captureScreen('menu', 'Create a backup');
+
+  await device.tapButton(/^Create a backup/);
+  await device.fillField('Password', PASSWORD);
+  await device.fillField('Confirm password', PASSWORD);
+  await captureScreen('create', 'Create backup');
+
+  await stallRequests(device, '/attachments/*');
+  await device.tapButton('Create backup');
+  await captureScreen('progress', 'Cancel');
+
+  await device.tapButton('Cancel');
+  await device.page.unrouteAll();
+  await device.tapButton('Create backup');
+  await captureScreen('created', 'Your backup is ready');
+});
+
+test('restoring a backup', async ({ device, openAccount, captureScreen }) => {
+  await openAccount(seedPremiumAccount);
+  await device.openTab('More');
+  await device.tapButton(/^Backup/);
+  await device.tapButton(/^Restore a backup/);
+  await captureScreen('restore', 'Find your backup');
+
+  await device.goBack();
+  await device.goBack();
+  await openBackupFile(device, FIXTURE_PATH, 'wronghorse11');
+  await captureScreen('wrong-password', 'Cannot decrypt');
+
+  await device.fillField('Password', PASSWORD);
+  await device.tapButton('Open backup');
+  await captureScreen('preview', 'Restore this backup');
+
+  await device.tapButton('Restore this backup');
+  await captureScreen('confirm', 'Replace all your data?');
+
+  await device.tapButton('Replace my data');
+  await captureScreen('restored', 'Backup restored');
+});

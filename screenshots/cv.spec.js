@@ -1,0 +1,50 @@
+import { buildCvText } from '../dev/demo/cvText';
+import { seedPremiumAccount } from '../dev/demo/premiumAccount';
+import { failRequests, stallRequests } from './support/faults';
+import { seedBareAccount, test } from './support/fixtures';
+
+test('an analysed CV', async ({ device, openAccount, captureScreen }) => {
+  await openAccount(seedPremiumAccount);
+  await device.openTab('Jobs');
+  await device.tapButton('CV Studio');
+  await device.tapButton(/^Your drafts/);
+  await captureScreen('drafts', 'Senior Data Engineer');
+
+  await device.tapButton(/Senior Data Engineer/);
+  await captureScreen('result', 'Open tailored CV');
+
+  await device.tapButton(/^Check the text we read/);
+  await captureScreen('source', 'Analyse again');
+
+  await device.goBack();
+  await device.tapButton('Open tailored CV');
+  await captureScreen('draft', 'Numbers, dates and skills checked');
+
+  await device.tapButton('Edit draft');
+  await captureScreen('draft-edit', 'Save');
+});
+
+test('a first analysis', async ({ device, openAccount, captureScreen }) => {
+  await openAccount(seedBareAccount());
+  await device.openTab('Jobs');
+  await device.tapButton('CV Studio');
+  await captureScreen('studio', 'Choose a file');
+
+  await device.openTab('Paste text');
+  await device.fillField('Text of your CV', buildCvText('2024-01-10'));
+  await device.tapButton(/^Choose a job/);
+  await captureScreen('job-picker', 'Senior Data Engineer');
+
+  await device.tapButton(/^Senior Data Engineer/);
+  await stallRequests(device, '/ai/*');
+  await device.tapButton('Analyse');
+  await captureScreen('analysing', 'Cancel');
+
+  await device.tapButton('Cancel');
+  await failRequests(device, '/ai/*', { status: 503, code: 'ai_busy' });
+  await device.tapButton('Analyse');
+  await captureScreen('failed', 'Retry');
+
+  await device.setOffline(true);
+  await captureScreen('offline', 'Needs connection');
+});

@@ -36,5 +36,11 @@ pub async fn load_samples(pool: &PgPool) -> anyhow::Result<()> {
         .bind(SAMPLE_SOURCE)
         .execute(pool)
         .await?;
+    // Keeps the intervals between the adverts, and makes the newest three days old.
+    sqlx::query(
+        "UPDATE jobs SET posted_at = current_date - 3 - ((SELECT max(posted_at) FROM jobs) - posted_at)",
+    )
+    .execute(pool)
+    .await?;
     Ok(())
 }

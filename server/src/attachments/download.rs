@@ -1,9 +1,7 @@
 use axum::{
     body::Body,
     extract::State,
-    http::header::{
-        CACHE_CONTROL, CONTENT_DISPOSITION, CONTENT_LENGTH, CONTENT_TYPE, X_CONTENT_TYPE_OPTIONS,
-    },
+    http::header::{CONTENT_DISPOSITION, CONTENT_LENGTH, CONTENT_TYPE, X_CONTENT_TYPE_OPTIONS},
     response::IntoResponse,
 };
 use futures_util::{StreamExt, TryStreamExt, stream};
@@ -52,7 +50,6 @@ async fn download_attachment(
         (CONTENT_TYPE, attachment.mime_type),
         (CONTENT_LENGTH, attachment.size_bytes.to_string()),
         (CONTENT_DISPOSITION, "attachment".to_owned()),
-        (CACHE_CONTROL, "no-store".to_owned()),
         (X_CONTENT_TYPE_OPTIONS, "nosniff".to_owned()),
     ];
     Ok((

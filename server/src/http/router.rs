@@ -1,5 +1,11 @@
 use anyhow::anyhow;
-use axum::{Router, extract::Request, http::StatusCode, response::IntoResponse};
+use axum::{
+    Router,
+    extract::Request,
+    http::{StatusCode, header::CACHE_CONTROL},
+    middleware::map_response,
+    response::{IntoResponse, Response},
+};
 use tower_http::{catch_panic::CatchPanicLayer, trace::TraceLayer};
 use tracing::Span;
 use utoipa::OpenApi;
@@ -40,8 +46,14 @@ pub fn build_router(state: AppState) -> Router {
         .layer(CatchPanicLayer::custom(|_| {
             ApiError::Internal(anyhow!("handler panicked")).into_response()
         }))
+        .layer(map_response(forbid_caching))
         .layer(TraceLayer::new_for_http().make_span_with(create_request_span))
         .with_state(state)
+}
+
+/// A phone's HTTP cache is not encrypted, and outlives signing out.
+async fn forbid_caching(response: Response) -> impl IntoResponse {
+    ([(CACHE_CONTROL, "no-store")], response)
 }
 
 /// Omits the query string, which can hold what a user searched for.

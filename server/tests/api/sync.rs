@@ -155,3 +155,14 @@ async fn tombstone_of_an_unknown_record_stops_an_earlier_edit(pool: PgPool) {
 
     assert!(user.fetch_records().await.is_empty());
 }
+
+#[sqlx::test]
+async fn response_forbids_http_caching(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+
+    let response = user.get("/sync").add_query_param("since", 0).await;
+
+    response.assert_status_ok();
+    response.assert_header("cache-control", "no-store");
+}

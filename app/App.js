@@ -1,6 +1,5 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
@@ -16,9 +15,20 @@ import { NAVIGATION_THEMES } from './theme/navigationTheme';
 import { tamaguiConfig } from './theme/tamaguiConfig';
 import { FONT_FILES } from './theme/typography';
 
-/** @param {{ adapters: import('./adapters').Adapters }} props */
-export function App({ adapters }) {
-  const [store] = useState(() => createStore(adapters));
+/**
+ * Returns the root component. Android mounts it again whenever it recreates the activity, and a
+ * store for each mount would leave two of them syncing and writing to one cache.
+ *
+ * @param {import('./adapters').Adapters} adapters
+ */
+export function createApp(adapters) {
+  const store = createStore(adapters);
+  return function Root() {
+    return <App adapters={adapters} store={store} />;
+  };
+}
+
+function App({ adapters, store }) {
   const themeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   if (!areFontsLoaded && !fontError) return null;

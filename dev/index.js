@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import { platformAdapters } from './platformAdapters';
 import { createPushFake } from './push-fake';
-import { App } from '../app/App';
+import { createApp } from '../app/App';
 import { createBillingFake } from '../test/billing-fake';
 
 const adapters = {
@@ -16,4 +16,4 @@ globalThis.pushFake = adapters.push;
 // The screenshot specs replace methods to reach error states.
 globalThis.devAdapters = adapters;
 
-registerRootComponent(() => <App adapters={adapters} />);
+registerRootComponent(createApp(adapters));

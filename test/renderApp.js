@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { createEnvironment, createSignedInStore } from './environment';
-import { App } from '../app/App';
+import { createApp } from '../app/App';
 
 function DatePickerFake({ onConfirm }) {
   return <TextInput aria-label="Date picker" onChangeText={onConfirm} />;
@@ -12,9 +12,10 @@ function DatePickerFake({ onConfirm }) {
 export async function renderApp({ isSignedIn = true, ...options } = {}) {
   const { server, adapters } = createEnvironment(options);
   if (isSignedIn) await createSignedInStore(adapters);
-  await render(<App adapters={{ DatePicker: DatePickerFake, ...adapters }} />);
+  const App = createApp({ DatePicker: DatePickerFake, ...adapters });
+  await render(<App />);
   await screen.findAllByRole('button');
-  return { server, adapters };
+  return { server, adapters, App };
 }
 
 export async function pressControl(role, name) {

@@ -23,6 +23,8 @@ export function useDeviceEvents() {
 
   useEffect(() => {
     const updateToday = () => dispatch(todayChanged(clock.getNow()));
+    // The store can be days older than this mount.
+    updateToday();
     const intervalId = setInterval(updateToday, DATE_CHECK_INTERVAL_MS);
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'active') return;

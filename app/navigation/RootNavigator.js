@@ -25,14 +25,15 @@ const SCREEN_OPTIONS = {
 
 export function RootNavigator({ theme }) {
   const dispatch = useDispatch();
+  const isLoading = useSelector((state) => selectSessionStatus(state) === 'loading');
   const isSignedOut = useSelector((state) => selectSessionStatus(state) === 'signed_out');
   const isAccountLoaded = useSelector(selectIsAccountLoaded);
   const isLockedAtStartup = useSelector(selectIsLockedAtStartup);
 
   useDeviceEvents();
   useEffect(() => {
-    dispatch(restoreSession());
-  }, [dispatch]);
+    if (isLoading) dispatch(restoreSession());
+  }, [dispatch, isLoading]);
 
   // On Android, a sheet that a screen opens on mounting would appear above the lock.
   if (isLockedAtStartup) return null;

@@ -3,12 +3,17 @@ import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useAdapters } from '../../hooks/useAdapters';
-import { appLocked, selectIsAppLocked, selectIsAppLockEnabled } from '../../store/appLock/slice';
+import {
+  appLocked,
+  appUnmounted,
+  selectIsAppLocked,
+  selectIsAppLockEnabled,
+} from '../../store/appLock/slice';
 
 /** Android moves the app to the background for its pickers, camera and share sheet too. */
 const GRACE_PERIOD_MS = 30_000;
 
-/** Locks the app when it returns from more than GRACE_PERIOD_MS in the background. */
+/** Locks the app when it unmounts, or returns from more than GRACE_PERIOD_MS in the background. */
 export function useAutoLock() {
   const dispatch = useDispatch();
   const { clock } = useAdapters();
@@ -35,6 +40,8 @@ export function useAutoLock() {
     );
     return () => subscription.remove();
   }, []);
+
+  useEffect(() => () => dispatch(appUnmounted()), [dispatch]);
 
   return { isInactive };
 }

@@ -17,6 +17,9 @@ export const appLockSlice = createSlice({
     appLocked(state) {
       state.status = 'locked';
     },
+    appUnmounted(state) {
+      if (state.isEnabled) state.status = 'locked_at_startup';
+    },
     appUnlocked(state) {
       state.status = 'unlocked';
     },
@@ -37,6 +40,6 @@ export const appLockSlice = createSlice({
   },
 });
 
-export const { appLockToggled, appLocked, appUnlocked } = appLockSlice.actions;
+export const { appLockToggled, appLocked, appUnmounted, appUnlocked } = appLockSlice.actions;
 export const { selectIsAppLockEnabled, selectIsAppLocked, selectIsLockedAtStartup } =
   appLockSlice.selectors;

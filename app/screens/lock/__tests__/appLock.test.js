@@ -4,14 +4,14 @@ import { createClockFake } from '../../../../test/adapters-fake';
 import { mockAppState } from '../../../../test/appState';
 import { buildApplication } from '../../../../test/builders';
 import { openTab, pressButton, pressControl, renderApp } from '../../../../test/renderApp';
-import { App } from '../../../App';
+import { createApp } from '../../../App';
 import { AppError } from '../../../services/AppError';
 
-let adapters, setAppState;
+let adapters, App, setAppState;
 
 beforeEach(async () => {
   setAppState = mockAppState();
-  ({ adapters } = await renderApp({ records: [buildApplication()] }));
+  ({ adapters, App } = await renderApp({ records: [buildApplication()] }));
   await openTab('More');
   await pressButton(/^Settings/);
   await pressControl('switch', /^App lock/);
@@ -60,11 +60,20 @@ test('returns to the same screen after unlocking', async () => {
 
 test('starts locked after a restart', async () => {
   await screen.unmount();
+  const RestartedApp = createApp(adapters);
 
-  await render(<App adapters={adapters} />);
+  await render(<RestartedApp />);
 
   expect(await screen.findByText('Stayward is locked')).toBeOnTheScreen();
   expect(screen.queryByText('Home', { includeHiddenElements: true })).toBeNull();
+});
+
+test('locks when Android recreates the activity', async () => {
+  await screen.unmount();
+
+  await render(<App />);
+
+  expect(screen.getByText('Stayward is locked')).toBeOnTheScreen();
 });
 
 test('turns itself off when the phone no longer has a passcode', async () => {

@@ -25,6 +25,7 @@ function AndroidDatePicker({ initialDate, onConfirm, onCancel }) {
       value: toLocalNoon(initialDate),
       onValueChange: (event, localTime) => onConfirm(toCalendarDate(localTime)),
       onDismiss: onCancel,
+      onError: onCancel,
     }),
   );
 

@@ -1,8 +1,11 @@
+import { NavigationContext } from '@react-navigation/native';
 import { X } from '@tamagui/lucide-icons/icons/X';
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { use, useEffect, useLayoutEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { XStack, YStack } from 'tamagui';
 
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Heading } from './Text';
 import { SPACE } from '../theme/metrics';
@@ -12,6 +15,11 @@ const CONTENT_STYLE = { gap: SPACE.md, paddingHorizontal: SPACE.lg };
 /** A modal panel, shown for as long as it is mounted. */
 export function BottomSheet({ title, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+
+  // A Modal would stay above a screen that a notification or the Paywall opens.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
+
   return (
     <Modal
       aria-label={title}
@@ -23,7 +31,7 @@ export function BottomSheet({ title, footer, onClose, children }) {
     >
       <KeyboardAvoidingView style={{ flex: 1 }} behavior="padding">
         <YStack flex={1} backgroundColor="$scrim">
-          <YStack flexGrow={1} minHeight={insets.top + SPACE.xl} onPress={onClose} />
+          <Backdrop minHeight={insets.top + SPACE.xl} onPress={onClose} />
           <YStack
             flexShrink={1}
             paddingBottom={insets.bottom + SPACE.md}
@@ -41,9 +49,7 @@ export function BottomSheet({ title, footer, onClose, children }) {
               <Heading flex={1}>{title}</Heading>
               <IconButton icon={X} label="Close" tone="neutral" onPress={onClose} />
             </XStack>
-            <ScrollView contentContainerStyle={CONTENT_STYLE} keyboardShouldPersistTaps="handled">
-              {children}
-            </ScrollView>
+            <FormScrollView contentContainerStyle={CONTENT_STYLE}>{children}</FormScrollView>
             {footer && (
               <YStack paddingHorizontal="$lg" paddingTop="$lg" gap="$sm">
                 {footer}
@@ -54,4 +60,12 @@ export function BottomSheet({ title, footer, onClose, children }) {
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/** Closes the keyboard of the screen behind, before a field in the sheet can take the focus. */
+function Backdrop(props) {
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+  return <YStack flexGrow={1} {...props} />;
 }

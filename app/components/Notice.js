@@ -2,6 +2,8 @@ import { CircleAlert } from '@tamagui/lucide-icons/icons/CircleAlert';
 import { CircleCheck } from '@tamagui/lucide-icons/icons/CircleCheck';
 import { Info } from '@tamagui/lucide-icons/icons/Info';
 import { TriangleAlert } from '@tamagui/lucide-icons/icons/TriangleAlert';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { Text } from './Text';
@@ -19,6 +21,7 @@ const DEFAULT_ICONS = {
 export function Notice({
   tone = 'info',
   icon: Icon = DEFAULT_ICONS[tone],
+  role,
   title,
   text,
   actionLabel,
@@ -26,8 +29,16 @@ export function Notice({
   ...props
 }) {
   const { color, background } = TONES[tone];
+  const message = [title, text].filter(Boolean).join('\n');
+
+  // VoiceOver and TalkBack do not announce a view because of its role.
+  useEffect(() => {
+    if (role === 'alert') AccessibilityInfo.announceForAccessibility(message);
+  }, [message, role]);
+
   const box = (
     <XStack
+      role={onPress ? undefined : role}
       minHeight="$touch"
       padding="$md"
       gap={10}
@@ -55,5 +66,11 @@ export function Notice({
       </YStack>
     </XStack>
   );
-  return onPress ? <Touchable onPress={onPress}>{box}</Touchable> : box;
+  if (!onPress) return box;
+  // A button takes no name from the text of an alert inside it.
+  return (
+    <YStack role={role}>
+      <Touchable onPress={onPress}>{box}</Touchable>
+    </YStack>
+  );
 }

@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext, HeaderShownContext } from '@react-navigation/elements';
 import { use } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { YStack } from 'tamagui';
 
+import { FormScrollView } from './FormScrollView';
 import { SPACE } from '../theme/metrics';
 
 const CONTENT_STYLE = { flexGrow: 1, gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.sm };
@@ -45,13 +46,12 @@ export function ScreenFrame({ footer, children }) {
 export function Screen({ footer, refresh, children }) {
   return (
     <ScreenFrame footer={footer}>
-      <ScrollView
+      <FormScrollView
         contentContainerStyle={CONTENT_STYLE}
-        keyboardShouldPersistTaps="handled"
         refreshControl={refresh && <RefreshControl {...refresh} />}
       >
         {children}
-      </ScrollView>
+      </FormScrollView>
     </ScreenFrame>
   );
 }

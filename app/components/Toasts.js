@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { Notice } from './Notice';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { CARD_SHADOW, SPACE } from '../theme/metrics';
 
 const TOAST_CONFIG = {
@@ -11,9 +12,19 @@ const TOAST_CONFIG = {
   ),
 };
 
+const NO_ANIMATION = { type: 'timing', duration: 0 };
+
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast type="notice" config={TOAST_CONFIG} topOffset={insets.top + SPACE.sm} />;
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Toast
+      type="notice"
+      config={TOAST_CONFIG}
+      topOffset={insets.top + SPACE.sm}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+    />
+  );
 }
 
 /** Briefly confirms an action. Use a Notice for anything that the user must act on. */

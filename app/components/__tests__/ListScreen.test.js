@@ -1,16 +1,13 @@
-import { render, screen } from '@testing-library/react-native';
-import { TamaguiProvider } from 'tamagui';
+import { screen } from '@testing-library/react-native';
 
-import { tamaguiConfig } from '../../theme/tamaguiConfig';
+import { renderComponent } from '../../../test/renderComponent';
 import { ListScreen } from '../ListScreen';
 import { Text } from '../Text';
 
 function renderList({ itemCount, ...props }) {
   const items = Array.from({ length: itemCount }, (_, index) => ({ id: `item-${index}`, index }));
-  return render(
-    <TamaguiProvider config={tamaguiConfig} defaultTheme="light">
-      <ListScreen items={items} renderItem={(item) => <Text>{item.id}</Text>} {...props} />
-    </TamaguiProvider>,
+  return renderComponent(
+    <ListScreen items={items} renderItem={(item) => <Text>{item.id}</Text>} {...props} />,
   );
 }
 

@@ -119,6 +119,7 @@ function createShareFake(files) {
     sharedFiles,
     previewedFiles,
     shareFile: jest.fn(async (file) => void sharedFiles.push(describeFile(file))),
+    shareCalendarFile: jest.fn(async () => {}),
     previewFile: jest.fn(async (file) => void previewedFiles.push(describeFile(file))),
   };
 }

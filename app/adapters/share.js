@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { AppError } from '../services/AppError';
 
@@ -19,6 +20,10 @@ export const share = {
     if (!hasViewer) return share.shareFile({ uri, mimeType, title });
     return file.preview({ mimeType, title }).catch(throwShareError);
   },
+
+  /** Android's calendar apps import a file as viewers, not as share targets. */
+  shareCalendarFile: (file) =>
+    Platform.OS === 'android' ? share.previewFile(file) : share.shareFile(file),
 };
 
 function throwShareError(cause) {

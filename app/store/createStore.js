@@ -21,6 +21,7 @@ import { handleUnauthorized } from './session/thunks';
 import { startSyncing } from './sync/listeners';
 import { syncSlice } from './sync/slice';
 import { createApiClient } from '../services/api/client';
+import { createTaskQueue } from '../services/taskQueue';
 
 const reducer = combineSlices(
   appLockSlice,
@@ -37,14 +38,14 @@ const reducer = combineSlices(
   syncSlice,
 );
 
-/** Creates the store. Thunks and listeners receive { adapters, api, persistor } as services. */
+/** Creates the store. Thunks and listeners receive `services` as their extra argument. */
 export function createStore(adapters) {
   const api = createApiClient({
     apiUrl: adapters.apiUrl,
     httpAdapter: adapters.httpAdapter,
     onUnauthorized: (error) => store.dispatch(handleUnauthorized(error)),
   });
-  const services = { adapters, api };
+  const services = { adapters, api, notificationQueue: createTaskQueue() };
   const { middleware, startListening } = createListenerMiddleware({ extra: services });
 
   const store = configureStore({

@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { share } from '../share';
 
@@ -30,4 +31,14 @@ test('rejects with share_failed if the share sheet fails', async () => {
   shareAsync.mockRejectedValue(new Error('Another share request is being processed now.'));
 
   await expect(share.shareFile(FILE)).rejects.toMatchObject({ code: 'share_failed' });
+});
+
+test('opens a calendar file in a viewer only on Android', async () => {
+  const preview = jest.fn(async () => {});
+  File.mockReturnValue({ canPreview: async () => true, preview });
+  shareAsync.mockResolvedValue();
+
+  await share.shareCalendarFile({ uri: 'file:///dates.ics', mimeType: 'text/calendar' });
+
+  expect(preview).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });

@@ -71,6 +71,30 @@ test.each([
   expect(adapters.notifications.listScheduled()).toEqual([]);
 });
 
+test('erases the notifications on the next start if the app is killed during sign-out', async () => {
+  jest
+    .spyOn(adapters.notifications, 'eraseNotifications')
+    .mockReturnValueOnce(new Promise(() => {}));
+  store.dispatch(signOut());
+  await flushPromises();
+
+  store = createStore(adapters);
+  await dispatchAndWait(restoreSession());
+
+  expect(adapters.notifications.listScheduled()).toEqual([]);
+});
+
+test('schedules nothing if the app returns to the foreground during sign-out', async () => {
+  jest.spyOn(adapters.files, 'eraseTemporaryFiles').mockImplementationOnce(async () => {
+    store.dispatch(refreshRequested());
+    await flushPromises();
+  });
+
+  await dispatchAndWait(signOut());
+
+  expect(adapters.notifications.listScheduled()).toEqual([]);
+});
+
 test('keeps the notifications of an expired session through a restart', async () => {
   await dispatchAndWait(handleUnauthorized({ code: 'unauthorized' }));
 

@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import { accountClosed, accountOpened } from '../actions';
+import { accountOpened } from '../actions';
 import { selectPlannerInput, selectReminders } from './selectors';
 import {
   localTimeChecked,
@@ -10,7 +10,7 @@ import {
 } from './slice';
 import { refreshNotifications, replanReminders } from './thunks';
 import { todayChanged } from '../device/slice';
-import { selectIsSignedIn, selectSessionStatus } from '../session/slice';
+import { selectIsSignedIn } from '../session/slice';
 import { refreshRequested, syncRequested } from '../sync/slice';
 
 export function startReminding(startListening) {
@@ -39,35 +39,14 @@ function startPlanning(startListening) {
 }
 
 function startScheduling(startListening) {
-  // Tasks run in sequence, so that none schedules a notification after a later one has erased it.
-  let lastTask = Promise.resolve();
-  function enqueueTask(task) {
-    lastTask = lastTask.then(task, task);
-    return lastTask;
-  }
-
   const isRefreshAction = isAnyOf(accountOpened, refreshRequested, rationaleAnswered);
   startListening({
     predicate: (action, state, previousState) =>
       isRefreshAction(action) ||
       selectReminders(previousState) !== selectReminders(state) ||
       selectLocalTime(previousState) !== selectLocalTime(state),
-    effect: (action, { dispatch }) => enqueueTask(() => dispatch(refreshNotifications())),
+    effect: (action, { dispatch }) => dispatch(refreshNotifications()),
   });
-
-  startListening({
-    predicate: isAccountErased,
-    effect: (action, { extra }) => enqueueTask(extra.adapters.notifications.eraseNotifications),
-  });
-}
-
-/** An expired session keeps its notifications, also through a restart, as it keeps its cache. */
-function isAccountErased(action, state, previousState) {
-  return (
-    accountClosed.match(action) &&
-    action.payload !== 'unauthorized' &&
-    selectSessionStatus(previousState) !== 'loading'
-  );
 }
 
 function startReceivingPush(startListening) {

@@ -13,7 +13,7 @@ import { getFireTime } from '../../services/notifications/fireTime';
 import { scheduleReminders } from '../../services/notifications/scheduleReminders';
 import { selectRecord } from '../records/selectors';
 import { saveGeneratedRecords, saveRecord, toTombstone } from '../records/thunks';
-import { selectIsSignedIn, selectProfile } from '../session/slice';
+import { selectProfile } from '../session/slice';
 
 export function updateReminderSettings(fields) {
   return (dispatch, getState) => {
@@ -58,18 +58,31 @@ export function markRemindersRead(reminderIds) {
 
 /** Reads the permission and schedules the stored reminders. Never rejects. */
 export function refreshNotifications() {
-  return async (dispatch, getState, { adapters }) => {
+  return runExclusively(async (dispatch, getState, { adapters, api }) => {
     try {
       const permission = await adapters.notifications.getPermission();
       dispatch(permissionChecked(permission));
-      if (permission === 'granted' && selectIsSignedIn(getState())) {
+      // The state is still signed in during an erasure, which clears the token first.
+      if (permission === 'granted' && api.getToken()) {
         await scheduleReminders(adapters, selectReminders(getState()));
       }
       dispatch(schedulingFinished({ isSuccess: true }));
     } catch {
       dispatch(schedulingFinished({ isSuccess: false }));
     }
-  };
+  });
+}
+
+export function eraseNotifications() {
+  return runExclusively((dispatch, getState, { adapters }) =>
+    adapters.notifications.eraseNotifications(),
+  );
+}
+
+/** Prevents a thunk from scheduling a notification after a later one has erased it. */
+function runExclusively(thunk) {
+  return (dispatch, getState, { notificationQueue }) =>
+    notificationQueue.enqueueTask(() => dispatch(thunk));
 }
 
 export function requestNotificationPermission() {
@@ -89,6 +102,10 @@ export function shareCalendar() {
     });
     const uri = files.createTemporaryUri('Stayward dates.ics');
     await files.writeFile(uri, calendar);
-    await share.shareFile({ uri, mimeType: 'text/calendar', title: 'Add to your calendar' });
+    await share.shareCalendarFile({
+      uri,
+      mimeType: 'text/calendar',
+      title: 'Add to your calendar',
+    });
   };
 }

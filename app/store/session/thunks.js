@@ -10,6 +10,7 @@ import { accountClosed, accountOpened } from '../actions';
 import { selectIsCacheWritable } from '../device/slice';
 import { toTables } from '../persistence/tables';
 import { queryApi } from '../queryApi';
+import { eraseNotifications } from '../reminders/thunks';
 import { selectProfile, sessionLoadFailed } from './slice';
 
 /** Opens the last session from the cache, without a request. */
@@ -103,8 +104,11 @@ function eraseAccount(endCode) {
         selectProfile(getState())?.id ?? (await loadCredentials(adapters))?.accountId;
       await persistor.detachCache();
       await eraseAccountCache(adapters, accountId);
-      await adapters.files.eraseAccountFiles(accountId);
-      await adapters.files.eraseTemporaryFiles();
+      await Promise.all([
+        dispatch(eraseNotifications()),
+        adapters.files.eraseAccountFiles(accountId),
+        adapters.files.eraseTemporaryFiles(),
+      ]);
       // Last, because credentials without a cache make the next start finish an interrupted erasure.
       await deleteCredentials(adapters);
     } finally {

@@ -139,7 +139,7 @@ test('shares a calendar file from the Roadmap', async () => {
 
   await pressButton('Add dates to calendar');
 
-  expect(adapters.share.shareFile).toHaveBeenCalledWith(
+  expect(adapters.share.shareCalendarFile).toHaveBeenCalledWith(
     expect.objectContaining({ mimeType: 'text/calendar' }),
   );
 });

@@ -19,9 +19,14 @@ jest.mock('expo-secure-store', () => {
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+// jest-expo's mock of the native module returns no subscriptions, which the adapter needs on import.
+jest.mock('../../app/adapters/notifications', () => ({
+  notifications: require('../notifications-fake').createNotificationsFake(),
+}));
 
 const API_URL = 'https://api.example.com';
 

@@ -19,7 +19,7 @@ test('dismisses the keyboard when it opens', () => {
 });
 
 test('closes on the back button', async () => {
-  await fireEvent(screen.getByText('Sign out?'), 'requestClose');
+  await fireEvent(screen.getByLabelText('Sign out?'), 'requestClose');
 
   expect(screen.queryByText('Sign out?')).toBeNull();
 });

@@ -10,8 +10,8 @@ import { accountClosed, accountOpened } from '../actions';
 import { selectIsCacheWritable } from '../device/slice';
 import { toTables } from '../persistence/tables';
 import { queryApi } from '../queryApi';
-import { eraseNotifications } from '../reminders/thunks';
 import { selectProfile, sessionLoadFailed } from './slice';
+import { eraseNotifications } from '../reminders/thunks';
 
 /** Opens the last session from the cache, without a request. */
 export function restoreSession() {

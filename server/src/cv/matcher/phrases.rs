@@ -20,6 +20,9 @@ type WordSet = LazyLock<HashSet<String>>;
 static STOP_WORDS: WordSet = LazyLock::new(|| parse_words(include_str!("words/stop_words.txt")));
 static CUE_WORDS: WordSet = LazyLock::new(|| parse_words(include_str!("words/cue_words.txt")));
 static OCCUPATIONS: WordSet = LazyLock::new(|| parse_words(include_str!("words/occupations.txt")));
+/// Stop words that complete a verb's object, as in "build batch jobs".
+static GENERIC_NOUNS: WordSet =
+    LazyLock::new(|| parse_words(include_str!("words/generic_nouns.txt")));
 static DUTY_VERBS: WordSet = LazyLock::new(|| parse_words(include_str!("words/duty_verbs.txt")));
 static DUTY_STEMS: WordSet = LazyLock::new(|| {
     DUTY_VERBS
@@ -76,10 +79,11 @@ pub fn find_key_phrases<'a>(sentence: &'a [Token<'a>]) -> Vec<&'a [Token<'a>]> {
             _ => follows_cue || follows_duty_verb || next.is_some_and(is_cue),
         };
         if is_requested && is_skill_like(run) {
-            phrases.push(if starts_with_verb && run.len() > 2 {
-                &run[1..]
-            } else {
-                run
+            let precedes_generic_noun = next.is_some_and(|next| GENERIC_NOUNS.contains(&next.key));
+            phrases.push(match run.len() {
+                2 if starts_with_verb && precedes_generic_noun => &sentence[start + 1..start + 3],
+                3.. if starts_with_verb => &run[1..],
+                _ => run,
             });
         }
         start += run.len();
@@ -116,7 +120,14 @@ fn ends_with_cue(tokens: &[Token]) -> bool {
 }
 
 fn is_skill_like(run: &[Token]) -> bool {
-    is_content_word(&run[0]) && run.len() <= MAX_PHRASE_WORD_COUNT && !is_job_title(run)
+    // "Help clinicians answer questions" describes what other people do.
+    let is_outcome = run[0].is_any_of(&["help", "helping"]);
+    let is_possessive = ["'s", "’s"]
+        .iter()
+        .any(|suffix| run[run.len() - 1].text.ends_with(suffix));
+    is_content_word(&run[0])
+        && run.len() <= MAX_PHRASE_WORD_COUNT
+        && !(is_outcome || is_possessive || is_job_title(run))
 }
 
 pub fn is_job_title(words: &[Token]) -> bool {

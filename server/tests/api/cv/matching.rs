@@ -198,6 +198,23 @@ async fn modifier_without_its_noun_is_not_a_gap(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn key_phrase_keeps_its_generic_noun(pool: PgPool) {
+    let analysis = analyse_cv(&TestApp::new(pool), "Python", "Build batch jobs in Python.").await;
+
+    assert_eq!(analysis["gaps"], json!(["Batch jobs"]));
+}
+
+#[sqlx::test]
+async fn clause_fragment_is_not_a_gap(pool: PgPool) {
+    let advert_text = "Help clinicians answer questions with SQL. Knowledge of the School’s staff.";
+
+    assert_eq!(
+        fetch_score(&TestApp::new(pool), "SQL", advert_text).await,
+        100
+    );
+}
+
+#[sqlx::test]
 async fn description_of_the_employer_gives_no_key_phrase(pool: PgPool) {
     let advert_text =
         "Acme is a firm helping online retailers. We are passionate about fresh ideas. Python.";

@@ -127,16 +127,24 @@ function findSettlementDates(input, baseDate) {
   };
 }
 
+function failsCitizenshipRule(absentDates, date, { qualifyingMonths, rule }) {
+  return (
+    absentDates.includes(getPeriodFirstDate(date, qualifyingMonths)) ||
+    listFixedTotals(absentDates, date, rule).some(isOverLimit)
+  );
+}
+
 function findCitizenshipDate(input, baseDate) {
   const absentDates = listAbsentDates(input);
   let date = getLaterDate(baseDate, input.today);
-  while (
-    absentDates.includes(getPeriodFirstDate(date, input.qualifyingMonths)) ||
-    listFixedTotals(absentDates, date, input.rule).some(isOverLimit)
-  ) {
-    date = shiftDays(date, 1);
-  }
+  while (failsCitizenshipRule(absentDates, date, input)) date = shiftDays(date, 1);
   return date;
+}
+
+/** Returns those of dates on which an application fails the citizenship rule. */
+export function filterIneligibleDates(input, dates) {
+  const absentDates = listAbsentDates(input);
+  return dates.filter((date) => failsCitizenshipRule(absentDates, date, input));
 }
 
 /** Returns whether a trip from exitDate to returnDate is within every limit and cap. */

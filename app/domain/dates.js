@@ -8,8 +8,12 @@ const MS_PER_DAY = 86_400_000;
 export const MIN_DATE = '1905-01-01';
 export const MAX_DATE = '2099-12-31';
 
+function convertMsToDay(timeMs) {
+  return Math.floor(timeMs / MS_PER_DAY);
+}
+
 export function toDay(date) {
-  return Date.parse(date) / MS_PER_DAY;
+  return convertMsToDay(Date.parse(date));
 }
 
 export function toDate(day) {
@@ -32,7 +36,7 @@ export function addMonthsToDay(day, monthCount) {
   const year = start.getUTCFullYear();
   const month = start.getUTCMonth() + monthCount;
   const monthEndMs = Date.UTC(year, month + 1, 0);
-  return Math.min(Date.UTC(year, month, start.getUTCDate()), monthEndMs) / MS_PER_DAY;
+  return convertMsToDay(Math.min(Date.UTC(year, month, start.getUTCDate()), monthEndMs));
 }
 
 export function addMonths(date, monthCount) {
@@ -49,10 +53,13 @@ export function compareDates(left, right) {
 
 /** Ignores null and undefined arguments, and returns null if no date remains. */
 export function getEarliestDate(...dates) {
-  return dates.filter(Boolean).sort().at(0) ?? null;
+  return dates.reduce(
+    (earliest, date) => (date && (!earliest || date < earliest) ? date : earliest),
+    null,
+  );
 }
 
 /** Ignores null and undefined arguments, and returns null if no date remains. */
 export function getLatestDate(...dates) {
-  return dates.filter(Boolean).sort().at(-1) ?? null;
+  return dates.reduce((latest, date) => (date && (!latest || date > latest) ? date : latest), null);
 }

@@ -4,6 +4,7 @@ import content from '../../../test/fixtures/content.json';
 import {
   calculateEligibilityByDay,
   evaluateAbsencesByDay,
+  filterIneligibleDates,
   findLatestReturnDateByDay,
   isReturnDateAllowed,
   shiftDays,
@@ -99,6 +100,19 @@ test('calculateEligibility agrees with a day-by-day count', () => {
   checkProperty(eligibilityInput, (input) => {
     expect(calculateEligibility(input)).toMatchObject(calculateEligibilityByDay(input));
   });
+});
+
+test('ineligibleRanges agree with a day-by-day count', () => {
+  const assertAgreement = (input) => {
+    const { eligibilityDate, ineligibleRanges } = calculateEligibility(input);
+    const dates = Array.from({ length: 2000 }, (_, offset) => shiftDays(eligibilityDate, offset));
+    const isInRange = (date) =>
+      ineligibleRanges.some(({ startDate, endDate }) => date >= startDate && date <= endDate);
+
+    expect(dates.filter(isInRange)).toEqual(filterIneligibleDates(input, dates));
+  };
+  const citizenshipInput = eligibilityInput.filter(({ rule }) => rule.totalYears);
+  checkProperty(citizenshipInput, assertAgreement, { numRuns: 40 });
 });
 
 test('findLatestReturnDate is allowed by a day-by-day count, and the next day is not', () => {

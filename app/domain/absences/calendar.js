@@ -28,19 +28,23 @@ export function findLastAbsentDay(ranges) {
  * Returns a function that counts, in constant time, the days from firstDay to lastDay that lie in
  * any of ranges. Days outside startDay to endDay are never counted.
  */
-export function createDayCounter(ranges, startDay, endDay) {
-  const length = Math.max(0, endDay - startDay + 1);
+export function createDayCounter(ranges, startDay, endDay = Infinity) {
+  const lastCountedDay = Math.min(endDay, findLastAbsentDay(ranges));
+  const length = Math.max(0, lastCountedDay - startDay + 1);
   // runningTotals[index] is the number of absent days before startDay + index.
   const runningTotals = new Int32Array(length + 1);
   for (const { firstDay, lastDay } of ranges) {
     if (lastDay < startDay) continue;
     runningTotals.fill(1, Math.max(firstDay - startDay, 0) + 1, lastDay - startDay + 2);
   }
-  for (let index = 1; index <= length; index++) runningTotals[index] += runningTotals[index - 1];
+  for (let index = 1, total = 0; index <= length; index++) {
+    total += runningTotals[index];
+    runningTotals[index] = total;
+  }
 
   return function countDays(firstDay, lastDay) {
     const startIndex = firstDay > startDay ? firstDay - startDay : 0;
-    const endIndex = lastDay < endDay ? lastDay - startDay + 1 : length;
+    const endIndex = lastDay < lastCountedDay ? lastDay - startDay + 1 : length;
     return startIndex < endIndex ? runningTotals[endIndex] - runningTotals[startIndex] : 0;
   };
 }

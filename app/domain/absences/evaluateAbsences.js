@@ -14,15 +14,19 @@ import { findPeakWindow, getLookbackStartDay, listLookbackLimits } from './windo
  * @param {string} input.today The last absent day of a trip without returnDate.
  */
 export function evaluateAbsences(input) {
-  const totals = calculateTotals(listAbsentRanges(input), input);
+  const totals = calculateTotals(createPeriod(input), input.rule);
   return { status: getAbsenceStatus(totals, input.rule), totals };
 }
 
-export function calculateTotals(ranges, { rule, periodStartDate, periodEndDate }) {
-  const startDay = toDay(periodStartDate);
-  const endDay = toDay(periodEndDate);
-  const countDays = createDayCounter(ranges, startDay, endDay);
+/** Converts the input of evaluateAbsences to its bounds and its counter of absent days. */
+export function createPeriod(input) {
+  const startDay = toDay(input.periodStartDate);
+  const endDay = toDay(input.periodEndDate);
+  const countDays = createDayCounter(listAbsentRanges(input), startDay, endDay);
+  return { startDay, endDay, countDays };
+}
 
+export function calculateTotals({ startDay, endDay, countDays }, rule) {
   const windows = listLookbackLimits(rule).map(({ kind, maxDays, monthCount }) => ({
     kind,
     maxDays,

@@ -1,21 +1,18 @@
 import { getEarliestDate, toDate, toDay } from '../dates';
-import { listAbsentRanges } from './calendar';
-import { calculateTotals, getAbsenceStatus } from './evaluateAbsences';
+import { calculateTotals, createPeriod, getAbsenceStatus } from './evaluateAbsences';
 
 /**
  * Returns the last return date for a new trip from exitDate that exceeds no limit, or null if a
  * limit is exceeded without the trip. The other parameters are those of evaluateAbsences.
  */
 export function findLatestReturnDate({ exitDate, ...input }) {
-  const ranges = listAbsentRanges(input);
+  const { rule } = input;
+  const period = createPeriod(input);
   const exitDay = toDay(exitDate);
+  const isWithinLimits = (checkedPeriod) =>
+    getAbsenceStatus(calculateTotals(checkedPeriod, rule), rule) !== 'over';
 
-  function isWithinLimits(returnDay) {
-    const tripRange = { firstDay: exitDay + 1, lastDay: returnDay - 1 };
-    return getAbsenceStatus(calculateTotals([...ranges, tripRange], input), input.rule) !== 'over';
-  }
-
-  if (!isWithinLimits(exitDay)) return null;
+  if (!isWithinLimits(period)) return null;
 
   // A longer trip never lowers a total, so the boundary can be found by bisection.
   let lowDay = exitDay;
@@ -24,10 +21,21 @@ export function findLatestReturnDate({ exitDate, ...input }) {
   );
   while (lowDay < highDay) {
     const middleDay = Math.ceil((lowDay + highDay) / 2);
-    if (isWithinLimits(middleDay)) lowDay = middleDay;
+    if (isWithinLimits(addTripDays(period, exitDay, middleDay))) lowDay = middleDay;
     else highDay = middleDay - 1;
   }
   return toDate(lowDay);
+}
+
+/** Returns period with one more trip. It omits the rolling windows that end before exitDay. */
+function addTripDays({ startDay, endDay, countDays }, exitDay, returnDay) {
+  function countDaysWithTrip(firstDay, lastDay) {
+    const firstTripDay = Math.max(firstDay, startDay, exitDay + 1);
+    const lastTripDay = Math.min(lastDay, returnDay - 1);
+    const tripDayCount = Math.max(0, lastTripDay - firstTripDay + 1);
+    return countDays(firstDay, lastDay) + tripDayCount - countDays(firstTripDay, lastTripDay);
+  }
+  return { startDay: Math.max(startDay, exitDay), endDay, countDays: countDaysWithTrip };
 }
 
 /** Returns the exit date of the first trip that follows a departure on exitDate, or null. */

@@ -20,16 +20,25 @@ export function getLookbackStartDay(endDay, monthCount) {
   return addMonthsToDay(endDay, -monthCount) + 1;
 }
 
+/**
+ * Returns the first day on which a window that holds dayCount absent days on day can exceed
+ * maxDays. A sliding window gains at most one absent day a day, so a search can skip to it.
+ */
+export function getFirstExceedableDay(day, dayCount, maxDays) {
+  return day + maxDays - dayCount + 1;
+}
+
 /** Returns the earliest of the windows, ending from startDay to endDay, with the most absent days. */
 export function findPeakWindow({ countDays, windowDays, startDay, endDay }) {
   let dayCount = 0;
   let lastDay = endDay;
-  for (let day = startDay; day <= endDay; day++) {
+  for (let day = startDay; day <= endDay;) {
     const windowDayCount = countDays(getWindowStartDay(day, windowDays), day);
     if (windowDayCount > dayCount) {
       dayCount = windowDayCount;
       lastDay = day;
     }
+    day = getFirstExceedableDay(day, windowDayCount, dayCount);
   }
   return { dayCount, firstDay: getWindowStartDay(lastDay, windowDays), lastDay };
 }

@@ -1,5 +1,9 @@
 import { createDayCounter, findLastAbsentDay, listAbsentRanges } from '../absences/calendar';
-import { getLookbackStartDay, listLookbackLimits } from '../absences/windows';
+import {
+  getFirstExceedableDay,
+  getLookbackStartDay,
+  listLookbackLimits,
+} from '../absences/windows';
 import { addMonthsToDay, getLatestDate, toDate, toDay } from '../dates';
 
 /**
@@ -7,20 +11,19 @@ import { addMonthsToDay, getLatestDate, toDate, toDay } from '../dates';
  * in the country on the period's first day, and the later ranges in which that stops being true.
  */
 export function applyLookbackRule(input, earliestDate) {
-  const limits = listLookbackLimits(input.rule);
   const ranges = listAbsentRanges(input);
   const startDay = toDay(input.periodStartDate);
   const lastAbsentDay = Math.max(startDay, findLastAbsentDay(ranges));
-  const countDays = createDayCounter(ranges, startDay, lastAbsentDay);
+  const countDays = createDayCounter(ranges, startDay);
+  const limitChecks = listLookbackLimits(input.rule).map((limit) =>
+    createLimitCheck(countDays, limit),
+  );
 
   function isEligibleOn(day) {
     const firstDay = getLookbackStartDay(day, input.qualifyingMonths);
     return (
       countDays(firstDay, firstDay) === 0 &&
-      limits.every(
-        ({ monthCount, maxDays }) =>
-          countDays(getLookbackStartDay(day, monthCount), day) <= maxDays,
-      )
+      limitChecks.every((isWithinLimit) => isWithinLimit(day))
     );
   }
 
@@ -41,4 +44,15 @@ export function applyLookbackRule(input, earliestDate) {
     day = nextEligibleDay + 1;
   }
   return { eligibilityDate: toDate(eligibleDay), ineligibleRanges };
+}
+
+/** Returns a function that checks the total which ends on a day. Days must come in order. */
+function createLimitCheck(countDays, { monthCount, maxDays }) {
+  let firstExceedableDay = -Infinity;
+  return function isWithinLimit(day) {
+    if (day < firstExceedableDay) return true;
+    const dayCount = countDays(getLookbackStartDay(day, monthCount), day);
+    firstExceedableDay = getFirstExceedableDay(day, dayCount, maxDays);
+    return dayCount <= maxDays;
+  };
 }

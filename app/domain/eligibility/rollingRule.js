@@ -1,5 +1,5 @@
-import { createDayCounter, findLastAbsentDay, listAbsentRanges } from '../absences/calendar';
-import { findPeakWindow, getWindowStartDay } from '../absences/windows';
+import { createDayCounter, listAbsentRanges } from '../absences/calendar';
+import { findPeakWindow, getFirstExceedableDay, getWindowStartDay } from '../absences/windows';
 import { addDays, getLatestDate, toDate, toDay } from '../dates';
 
 /** Restarts the period on the return from each trip that takes a rolling window over the limit. */
@@ -7,7 +7,7 @@ export function applyRollingRule(input, getCompletionDate) {
   const { windowDays, maxDaysInWindow } = input.rule;
   const ranges = listAbsentRanges(input);
   const startDay = toDay(input.periodStartDate);
-  const countDays = createDayCounter(ranges, startDay, findLastAbsentDay(ranges));
+  const countDays = createDayCounter(ranges, startDay);
 
   function getLastCheckedDay(periodStartDay) {
     return toDay(getLatestDate(getCompletionDate(toDate(periodStartDay)), input.today));
@@ -15,11 +15,15 @@ export function applyRollingRule(input, getCompletionDate) {
 
   let restartDay = startDay;
   let endDay = getLastCheckedDay(startDay);
-  for (let day = startDay; day <= endDay; day++) {
+  for (let day = startDay; day <= endDay;) {
     const windowStartDay = Math.max(getWindowStartDay(day, windowDays), restartDay);
-    if (countDays(windowStartDay, day) > maxDaysInWindow) {
+    const windowDayCount = countDays(windowStartDay, day);
+    if (windowDayCount > maxDaysInWindow) {
       restartDay = findReturnDay(countDays, day);
       endDay = getLastCheckedDay(restartDay);
+      day = restartDay;
+    } else {
+      day = getFirstExceedableDay(day, windowDayCount, maxDaysInWindow);
     }
   }
 

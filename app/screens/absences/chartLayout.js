@@ -16,7 +16,9 @@ export function layOutChart(series, width) {
   const getLabelX = (day) =>
     Math.min(Math.max(getX(day), LABEL_HALF_WIDTH), width - LABEL_HALF_WIDTH);
   const formatPoints = (points) =>
-    points.map(({ day, dayCount }) => `${getX(day)},${getY(dayCount)}`).join(' ');
+    points
+      .map(({ day, dayCount }) => `${getX(day).toFixed(1)},${getY(dayCount).toFixed(1)}`)
+      .join(' ');
 
   const [{ day: todayDay, dayCount: todayDayCount }] = forecast;
   const today = { x: getX(todayDay), y: getY(todayDayCount), labelX: getLabelX(todayDay) };
@@ -24,13 +26,14 @@ export function layOutChart(series, width) {
     year,
     x: getLabelX(toDay(`${year}-01-01`)),
   }));
+  const historyPoints = formatPoints(history);
   return {
     limitY: getY(maxDays),
     warningY: getY(warningDays),
     baselineY: BASELINE_Y,
-    history: formatPoints(history),
+    history: historyPoints,
     forecast: formatPoints(forecast),
-    area: `0,${BASELINE_Y} ${formatPoints(history)} ${today.x},${BASELINE_Y}`,
+    area: `0,${BASELINE_Y} ${historyPoints} ${today.x},${BASELINE_Y}`,
     today,
     yearLabels: removeOverlappingLabels(yearLabels, today.labelX),
   };

@@ -26,11 +26,11 @@ const OPEN_PERIOD_MONTHS = 24;
  *
  * @param {object} plan Its absence with trip.id, if any, is replaced.
  * @param {{ id?: string, exitDate: string, returnDate: string | null }} trip
+ * @param {{ isSponsorTravelling?: boolean }} [options] Whether the main applicant is on the trip too.
  * @returns bindingCheck is the TripCheck with the earliest latestReturn, or null.
  */
-export function assessTrip(plan, trip) {
-  const otherAbsences = plan.absences.filter(({ id }) => !trip.id || id !== trip.id);
-  const planWithoutTrip = replaceAbsences(plan, otherAbsences);
+export function assessTrip(plan, trip, { isSponsorTravelling = false } = {}) {
+  const planWithoutTrip = trip.id ? removeTrip(plan, trip) : plan;
   const checks = evaluateRules(planWithoutTrip)
     .filter(({ totals }) => totals.length > 0)
     .map((evaluation) => checkTrip(evaluation, planWithoutTrip, trip))
@@ -45,8 +45,20 @@ export function assessTrip(plan, trip) {
     bindingCheck,
     status: summarizeEvaluations(checks).status,
     planWithoutTrip,
-    planWithTrip: replaceAbsences(plan, [...otherAbsences, trip]),
+    planWithTrip: addTrip(planWithoutTrip, trip, isSponsorTravelling),
   };
+}
+
+function removeTrip(plan, trip) {
+  const otherAbsences = plan.absences.filter(({ id }) => id !== trip.id);
+  return replaceAbsences(plan, otherAbsences);
+}
+
+/** A partner's date is never before the sponsor's, which a joint trip can move too. */
+function addTrip(plan, trip, isSponsorTravelling) {
+  const isJointTrip = isSponsorTravelling && plan.sponsorPlan;
+  const sponsorPlan = isJointTrip ? addTrip(plan.sponsorPlan, trip) : plan.sponsorPlan;
+  return replaceAbsences({ ...plan, sponsorPlan }, [...plan.absences, trip]);
 }
 
 /** @returns {TripCheck | null} Null if the trip is outside the rule's period. */

@@ -19,13 +19,14 @@ export function describeLatestReturn({ bindingCheck, checks, trip, planWithTrip 
 
   const isOnlyRule = checks.length === 1 && !bindingCheck.isConditional;
   const limit = isOnlyRule ? 'the limit' : `the limit for ${describeRule(bindingCheck)}`;
+  const metLimit = checks.some((check) => check.isAlreadyOver) ? limit : 'the limit';
   const texts = {
     limit:
       date < planWithTrip.today
         ? `The last return date within ${limit} was`
         : `To stay within ${limit}, be back in the UK by`,
-    next_trip: 'You stay within the limit until the next trip starts, on',
-    period_end: 'You stay within the limit until the citizenship period ends, on',
+    next_trip: `You stay within ${metLimit} until the next trip starts, on`,
+    period_end: `You stay within ${metLimit} until the citizenship period ends, on`,
   };
   return { text: texts[cause], date };
 }

@@ -1,6 +1,7 @@
-import { buildAbsence, buildPlan } from '../../../../test/builders';
+import { buildAbsence, buildDependant, buildPlan } from '../../../../test/builders';
+import { planDependant } from '../../route/planDependant';
 import { assessTrip } from '../assessTrip';
-import { listTripConsequences } from '../tripAdvice';
+import { describeLatestReturn, listTripConsequences } from '../tripAdvice';
 import { findWithdrawalNotice, listReturnNotices } from '../tripNotices';
 
 const FIVE_YEAR_PATH = { pathwayKey: 'work_high_salary' };
@@ -61,6 +62,14 @@ describe('the latest return', () => {
     });
   });
 
+  test('names the limit that is met while another is exceeded', () => {
+    const route = { absences: [buildTrip('2027-06-01', '2028-01-01')], goal: 'citizenship' };
+
+    expect(describeLatestReturn(assessOnRoute(buildTrip('2027-02-01'), route)).text).toContain(
+      'You stay within the limit for citizenship until',
+    );
+  });
+
   test('follows the citizenship limit when it comes before the settlement limit', () => {
     const absences = [buildTrip('2025-02-01', '2025-07-22'), buildTrip('2026-02-01', '2026-07-22')];
 
@@ -118,6 +127,26 @@ describe('the consequences', () => {
     );
   });
 });
+
+test.each([
+  { isSponsorTravelling: true, expectedDate: '2032-04-01' },
+  { isSponsorTravelling: false, expectedDate: '2029-05-01' },
+])(
+  'a trip that breaches only the sponsor’s limit gives the partner $expectedDate if isSponsorTravelling is $isSponsorTravelling',
+  ({ isSponsorTravelling, expectedDate }) => {
+    const mainPlan = buildPlan({
+      ...FIVE_YEAR_PATH,
+      absences: [buildTrip('2026-06-01', '2026-11-01')],
+    });
+    const plan = planDependant({ dependant: buildDependant(), absences: [], mainPlan });
+
+    const { planWithTrip } = assessTrip(plan, buildTrip('2027-02-01', '2027-04-01'), {
+      isSponsorTravelling,
+    });
+
+    expect(planWithTrip.settlement.planned.eligibilityDate).toBe(expectedDate);
+  },
+);
 
 describe('the return notices', () => {
   const listTones = (trip, route) =>

@@ -64,6 +64,7 @@ export function TripForm({ trip }) {
             plan={plan}
             trip={draft}
             hasReturn={hasReturn}
+            isSponsorTravelling={travellers.some((other) => other.plan === plan.sponsorPlan)}
             personName={travellers.length > 1 ? name : null}
           />
         ))}

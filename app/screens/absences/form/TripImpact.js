@@ -20,8 +20,14 @@ import { TONES } from '../../../theme/colors';
 import { STATUS_TONES } from '../statusTones';
 
 /** Shows what the dates being picked do to one person's limits and eligibility. */
-export const TripImpact = memo(function TripImpact({ plan, trip, hasReturn, personName }) {
-  const assessment = assessTrip(plan, trip);
+export const TripImpact = memo(function TripImpact({
+  plan,
+  trip,
+  hasReturn,
+  isSponsorTravelling,
+  personName,
+}) {
+  const assessment = assessTrip(plan, trip, { isSponsorTravelling });
   const latestReturn = describeLatestReturn(assessment);
   const { color, background } = TONES[STATUS_TONES[assessment.status]];
   const title = hasReturn

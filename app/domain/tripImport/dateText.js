@@ -38,15 +38,15 @@ const FORMATS = [
   pattern: new RegExp(`^${WEEKDAY_SOURCE}${format.source}${TIME_SOURCE}$`, 'i'),
 }));
 
+const DATE_SOURCE = `${WEEKDAY_SOURCE}(?:${FORMATS.map(({ source }) => source).join('|')})${TIME_SOURCE}`;
+const WHOLE_DATE_PATTERN = new RegExp(`^${DATE_SOURCE}$`, 'i');
+
 /** Matches each date inside a longer text. */
-export const DATE_PATTERN = new RegExp(
-  `\\b${WEEKDAY_SOURCE}(?:${FORMATS.map(({ source }) => source).join('|')})${TIME_SOURCE}\\b`,
-  'gi',
-);
+export const DATE_PATTERN = new RegExp(`\\b${DATE_SOURCE}\\b`, 'gi');
 
 /** Returns whether text has the form of a date, even of one that does not exist. */
 export function isDateText(text) {
-  return FORMATS.some(({ pattern }) => pattern.test(text));
+  return WHOLE_DATE_PATTERN.test(text);
 }
 
 export function isNumericDateText(text) {

@@ -1,5 +1,4 @@
 import { assertSize, ImportError } from './limits';
-import { parseTrips } from './parseTrips';
 import { readXlsxSheets } from './xlsxSheets';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
@@ -24,14 +23,15 @@ export function readTripFile(bytes) {
 }
 
 /**
- * Parses each sheet into its `result`, and drops the empty ones.
+ * Drops the empty sheets.
  *
+ * @param {object[]} parsedSheets Sheets of readTripFile, each with the `result` of parseTrips.
  * @returns sheet is the one to show first: the first that has a trip, if any has.
  */
-export function createImportSource(name, textSheets) {
-  const sheets = textSheets
-    .map((sheet) => ({ ...sheet, result: parseTrips(sheet.text) }))
-    .filter(({ result }) => result.trips.length + result.errors.length > 0);
-  if (sheets.length === 0) throw new ImportError('import_empty', 'textSheets hold no rows');
+export function createImportSource(name, parsedSheets) {
+  const sheets = parsedSheets.filter(
+    ({ result }) => result.trips.length + result.errors.length > 0,
+  );
+  if (sheets.length === 0) throw new ImportError('import_empty', 'parsedSheets hold no rows');
   return { name, sheets, sheet: sheets.find(({ result }) => result.trips.length > 0) ?? sheets[0] };
 }

@@ -19,6 +19,7 @@ const getDatesKey = ({ exitDate, returnDate }) => `${exitDate}/${returnDate}`;
  */
 export function reviewImport({ rows, loggedTrips, excludedRowNumbers, today }) {
   const loggedKeys = new Set(loggedTrips.map(getDatesKey));
+  const isLogOverlapping = createOverlapCheck(loggedTrips);
   // Rows are visited by date, so only the last accepted row can conflict with the next.
   let previousRow = null;
 
@@ -31,7 +32,7 @@ export function reviewImport({ rows, loggedTrips, excludedRowNumbers, today }) {
       return { status: 'duplicate', message: `Same dates as row ${previousRow.rowNumber}` };
     }
     const message =
-      findOpenTripError(row, today) ?? findOverlapError(row, previousRow, loggedTrips);
+      findOpenTripError(row, today) ?? findOverlapError(row, previousRow, isLogOverlapping);
     if (message) return { status: 'invalid', message };
     previousRow = row;
     return { status: 'ready' };
@@ -43,8 +44,18 @@ export function reviewImport({ rows, loggedTrips, excludedRowNumbers, today }) {
   ].sort((left, right) => left.rowNumber - right.rowNumber);
 }
 
-function findOverlapError(row, previousRow, loggedTrips) {
-  if (loggedTrips.some((trip) => isTripOverlapping(row, trip))) return OVERLAP_MESSAGE;
+/** Returns a function that checks a row against loggedTrips. Rows must come in exitDate order. */
+function createOverlapCheck(loggedTrips) {
+  const trips = sortTrips(loggedTrips);
+  let index = 0;
+  return function isLogOverlapping(row) {
+    while (trips[index]?.returnDate && trips[index].returnDate <= row.exitDate) index++;
+    return index < trips.length && isTripOverlapping(row, trips[index]);
+  };
+}
+
+function findOverlapError(row, previousRow, isLogOverlapping) {
+  if (isLogOverlapping(row)) return OVERLAP_MESSAGE;
   if (previousRow && isTripOverlapping(row, previousRow)) {
     return `Overlaps row ${previousRow.rowNumber}`;
   }

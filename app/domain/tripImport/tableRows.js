@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 import { normalizeCell } from './cellText';
 import { isDateText, isSerialDateText } from './dateText';
 import { findColumns } from './tableColumns';
-import { readTextLine } from './textLines';
+import { isTitleLine, readTextLine } from './textLines';
 import { PERMITTED_REASON_LABELS } from '../absences/trips';
 
 const DELIMITERS = ['\t', ';', '|', ','];
@@ -20,10 +20,22 @@ export function readTableRows(text) {
   if (!columns) return null;
 
   const headerText = rows[columns.headerIndex]?.join();
+  const firstDataIndex = columns.headerIndex >= 0 ? columns.headerIndex + 1 : countTitleRows(rows);
   return rows.flatMap((cells, index) => {
-    const isData = index > columns.headerIndex && cells.join() !== headerText && hasTripData(cells);
+    const isData = index >= firstDataIndex && cells.join() !== headerText && hasTripData(cells);
     return isData ? [{ rowNumber: index + 1, ...readCells(cells, columns) }] : [];
   });
+}
+
+/** Counts the titles and blank rows at the top of a table that has no header. */
+function countTitleRows(rows) {
+  const firstDatedIndex = rows.findIndex((cells) => cells.some(isDateCell));
+  const lines = rows.slice(0, firstDatedIndex).map((cells) => cells.filter(Boolean).join(', '));
+  const lastBlankIndex = lines.lastIndexOf('');
+  const firstTripIndex = lines.findIndex(
+    (line, index) => line && !isTitleLine(line, index < lastBlankIndex),
+  );
+  return firstTripIndex < 0 ? firstDatedIndex : firstTripIndex;
 }
 
 /** Splits on the delimiter that isolates the most dates, which a title row cannot mislead. */

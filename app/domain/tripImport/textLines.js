@@ -16,6 +16,9 @@ const MONTH_FIRST_RANGE = new RegExp(
   `\\b${MONTH_SOURCE} ${DAY_SOURCE}${RANGE_SOURCE}(?:${MONTH_SOURCE} )?${DAY_SOURCE},? (\\d{4})\\b`,
   'i',
 );
+const YEAR_HEADING = /^(19|20)\d{2}:?$/;
+const TITLE_WORD = /trip|travel|absence|date|countr|depart|where/i;
+const METADATA_PREFIX = /^(#+ \D|sep=|exported|generated|printed|(last )?updated)/i;
 const LIST_MARKER = /^(\d{1,4}[.)]|[•*–-]) /;
 const DAY_COUNT = /\b\d{1,4} (days?|nights?)\b/gi;
 const FRAGMENT_SEPARATOR = /[\n,;:|()"–—→]|(?:^| )-+>?(?: |$)/m;
@@ -28,20 +31,22 @@ export function readTextLines(text) {
     .split('\n')
     .map((line, index) => ({ line: normalizeCell(line), rowNumber: index + 1 }))
     .filter(({ line }) => /[^\s,;|=_-]/.test(line));
+  const hasTitle = rows.length > 1 && isTitleLine(rows[0].line);
   return rows
-    .map(({ line, rowNumber }) => ({ line, row: { rowNumber, ...readTextLine(line) } }))
-    .filter(({ line, row }, index) => !isHeading(line, row, index === 0 && rows.length > 1))
-    .map(({ row }) => row);
+    .slice(hasTitle ? 1 : 0)
+    .filter(({ line }) => !YEAR_HEADING.test(line))
+    .map(({ line, rowNumber }) => ({ rowNumber, ...readTextLine(line) }));
 }
 
-function isHeading(line, { exitText, country }, isFirstLine) {
-  if (/^(19|20)\d{2}:?$/.test(line)) return true;
-  return (
-    isFirstLine &&
-    !exitText &&
-    !country &&
-    /trip|travel|absence|date|countr|depart|where/i.test(line)
-  );
+/**
+ * Returns whether a line above the first trip is a title, and not a trip that lacks its dates.
+ *
+ * @param {boolean} [isSeparated] A blank row lies between line and the first trip.
+ */
+export function isTitleLine(line, isSeparated = false) {
+  const { exitText, returnText, country } = readTextLine(line);
+  if (country || returnText) return false;
+  return METADATA_PREFIX.test(line) || (!exitText && (isSeparated || TITLE_WORD.test(line)));
 }
 
 export function readTextLine(line) {

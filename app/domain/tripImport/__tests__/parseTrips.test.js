@@ -54,6 +54,9 @@ test('starts a range over New Year in the previous year', () => {
 
 test.each([
   ['no header', APRIL_ROW],
+  ['a title and no header', `My travel history,,\n${APRIL_ROW}`],
+  ['titles above a blank row and no header', `Priya Sharma,,\nILR evidence,,\n,,\n${APRIL_ROW}`],
+  ['metadata and no header', `sep=,\nExported on 06/07/2026\n# Source: diary\n${APRIL_ROW}`],
   ['a Markdown fence', ['```csv', HEADER, APRIL_ROW, '```'].join('\n')],
   ['a header in another language', `País,Salida,Regreso\n${APRIL_ROW}`],
   ['the return column first', 'Back in UK,Left UK\n20/04/2025,11/04/2025'],
@@ -89,6 +92,15 @@ test.each([
     errors: [{ rowNumber: 1, country: 'France', message }],
   });
 });
+
+test.each(['Paris,,', 'France,,\n,,', 'Trip on 3 May 2025,,\n,,'])(
+  'does not take the incomplete trip %j for a title',
+  (rows) => {
+    expect(parseTrips(`My trips,,\n${rows}\n${APRIL_ROW}`).errors).toMatchObject([
+      { rowNumber: 2 },
+    ]);
+  },
+);
 
 test('reports a row whose three dates have no headings', () => {
   expect(parseTrips('01/02/2025,11/04/2025,20/04/2025').errors).toMatchObject([

@@ -1,10 +1,15 @@
 import { zipSync } from 'fflate';
 
 import { FIXTURE_TRIPS, readTripFixture } from '../../../../test/trip-fixtures';
+import { parseTrips } from '../parseTrips';
 import { createImportSource, readTripFile } from '../readTripFile';
 
-const loadSource = (fileName) =>
-  createImportSource(fileName, readTripFile(readTripFixture(fileName)));
+function parseSource(bytes) {
+  const sheets = readTripFile(bytes).map((sheet) => ({ ...sheet, result: parseTrips(sheet.text) }));
+  return createImportSource('file', sheets);
+}
+
+const loadSource = (fileName) => parseSource(readTripFixture(fileName));
 
 test('opens a workbook on its first sheet with trips, and keeps its row numbers', () => {
   expect(loadSource('several-sheets.xlsx').sheet.result).toMatchObject({
@@ -47,7 +52,5 @@ test.each([
   ['text that is not UTF-8', 'import_unreadable', () => Buffer.from('Türkiye', 'latin1')],
   ['an empty file', 'import_empty', () => new Uint8Array()],
 ])('refuses %s with %s', (description, code, createBytes) => {
-  expect(() => createImportSource('file', readTripFile(createBytes()))).toThrow(
-    expect.objectContaining({ code }),
-  );
+  expect(() => parseSource(createBytes())).toThrow(expect.objectContaining({ code }));
 });

@@ -36,3 +36,18 @@ test.each([
 test('accepts a row once the row that it overlaps is excluded', () => {
   expect(reviewLines(['1 – 30 May 2025', '3 – 4 May 2025'], [1])).toEqual(['excluded', 'ready']);
 });
+
+test('checks each row against every logged trip', () => {
+  const parseLines = (...lines) => parseTrips(lines.join('\n')).trips;
+  const loggedTrips = parseLines('1 Dec 2025, still abroad', '1 – 9 Mar 2025', '1 – 9 Jul 2025');
+  const rows = parseLines('2 – 3 Jan 2026', '9 – 12 Jul 2025', '2 – 3 Jul 2025', '4 – 5 Jul 2025');
+
+  const reviewedRows = reviewImport({ rows, loggedTrips, excludedRowNumbers: [], today: TODAY });
+
+  expect(reviewedRows.map(({ status }) => status)).toEqual([
+    'invalid',
+    'ready',
+    'invalid',
+    'invalid',
+  ]);
+});

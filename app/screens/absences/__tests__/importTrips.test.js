@@ -59,3 +59,15 @@ test('names the limit for an oversized file', async () => {
 
   expect(await screen.findByText(/The limit is 2 MB/)).toBeOnTheScreen();
 });
+
+test('shows progress, and no preview after Cancel', async () => {
+  const { promise, resolve: finishRead } = Promise.withResolvers();
+  jest.spyOn(adapters.files, 'readBytes').mockReturnValue(promise);
+  await chooseFile('several-sheets.xlsx');
+  await screen.findByRole('progressbar', { name: 'Opening your trips' });
+
+  await pressButton('Cancel');
+  finishRead(readTripFixture('several-sheets.xlsx'));
+
+  expect(await screen.findByRole('button', { name: 'Preview trips' })).toBeOnTheScreen();
+});

@@ -1,6 +1,8 @@
 import { FileUp } from '@tamagui/lucide-icons/icons/FileUp';
 import { useWatch } from 'react-hook-form';
 
+import { ImportProgress } from './ImportProgress';
+import { useImportTask } from './useImportTask';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ErrorNotice } from '../../../components/ErrorNotice';
@@ -9,33 +11,36 @@ import { TextField } from '../../../components/forms/TextField';
 import { Screen } from '../../../components/Screen';
 import { Heading, Text } from '../../../components/Text';
 import { assertSize } from '../../../domain/tripImport/limits';
-import { createImportSource, readTripFile } from '../../../domain/tripImport/readTripFile';
+import { readTripFile } from '../../../domain/tripImport/readTripFile';
 import { useAdapters } from '../../../hooks/useAdapters';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 
 export function ImportSourceForm({ control, onLoad }) {
   const { files, pickers } = useAdapters();
   const pastedText = useWatch({ control, name: 'pastedText' });
 
-  const fileImport = useAsyncAction(async () => {
+  const fileImport = useImportTask(async (loadSource) => {
     // Android's providers report CSV under many types, so the picker allows every type.
     const [file] = await pickers.pickDocuments();
     if (!file) return;
     try {
       assertSize(file.sizeBytes);
-      onLoad(createImportSource(file.fileName, readTripFile(await files.readBytes(file.uri))));
+      await loadSource(file.fileName, async () => readTripFile(await files.readBytes(file.uri)));
     } finally {
       await files.deleteFile(file.uri);
     }
-  });
-  const textImport = useAsyncAction(() =>
-    onLoad(createImportSource('Pasted text', [{ name: '', text: pastedText }])),
+  }, onLoad);
+  const textImport = useImportTask(
+    (loadSource) => loadSource('Pasted text', () => [{ name: '', text: pastedText }]),
+    onLoad,
   );
+  const runningImport = [fileImport, textImport].find(({ progress }) => progress);
 
-  const footer = (
+  const footer = runningImport ? (
+    <ImportProgress task={runningImport} />
+  ) : (
     <>
       <ErrorNotice error={textImport.error} />
-      <Button label="Preview trips" disabled={!pastedText.trim()} onPress={textImport.runAction} />
+      <Button label="Preview trips" disabled={!pastedText.trim()} onPress={textImport.startTask} />
     </>
   );
   return (
@@ -50,8 +55,9 @@ export function ImportSourceForm({ control, onLoad }) {
           variant="soft"
           icon={FileUp}
           label="Choose a file"
+          disabled={textImport.isRunning}
           isBusy={fileImport.isRunning}
-          onPress={fileImport.runAction}
+          onPress={fileImport.startTask}
         />
         <Text variant="caption" textAlign="center">
           Excel (.xlsx) or CSV, up to 2 MB

@@ -1,4 +1,4 @@
-import { buildAbsence, buildApplication } from '../../../test/builders';
+import { buildAbsence, buildApplication, buildRecord } from '../../../test/builders';
 import { createEnvironment, createSignedInStore, waitUntilIdle } from '../../../test/environment';
 import { createStore } from '../createStore';
 import { queueReplaced } from '../records/queueSlice';
@@ -126,4 +126,26 @@ test('finishes an interrupted erasure at the next start', async () => {
   await restartStore();
 
   expect([...files.contents, ...adapters.secureStore.items]).toEqual([]);
+});
+
+test('writes as much for a tick with 5,000 records as with 50', async () => {
+  async function countTickBytes(recordCount) {
+    const { id, ...fields } = selectRecords(store.getState(), 'requirement')[0];
+    const requirements = Array.from({ length: recordCount }, () =>
+      buildRecord('requirement', { ...fields, key: null }),
+    );
+    server.writeChanges(requirements);
+    store.dispatch(syncRequested());
+    await waitUntilIdle(store);
+
+    const multiSet = jest.spyOn(adapters.storage, 'multiSet').mockClear();
+    store.dispatch(saveRecord({ ...requirements[0], done: true }));
+    await waitUntilIdle(store);
+    return multiSet.mock.calls.flat(Infinity).join('').length;
+  }
+
+  const expectedByteCount = await countTickBytes(50);
+
+  expect(expectedByteCount).toBeGreaterThan(0);
+  expect(await countTickBytes(5000)).toBe(expectedByteCount);
 });

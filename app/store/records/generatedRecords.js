@@ -29,5 +29,7 @@ export function startGeneratingRecords(startListening) {
 }
 
 function hasDifferentFields(expected, stored) {
-  return Object.keys(expected).some((field) => expected[field] !== stored[field]);
+  return (
+    expected !== stored && Object.keys(expected).some((field) => expected[field] !== stored[field])
+  );
 }

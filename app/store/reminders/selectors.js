@@ -1,4 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { selectLocalTime } from './slice';
 import { addDays, compareDates } from '../../domain/dates';
@@ -18,9 +19,22 @@ export function selectReminderSettings(state) {
   return selectRecord(state, type, id) ?? DEFAULT_REMINDER_SETTINGS;
 }
 
+function areItemsEqual(left, right) {
+  return (
+    left.length === right.length && left.every((item, index) => shallowEqual(item, right[index]))
+  );
+}
+
+/** Omits the checklists, so that a tick replans reminders only if it changes a step's status. */
+const selectStepDates = createSelector(
+  [selectRoadmap],
+  ({ steps }) => steps.map(({ requirements, readiness, ...step }) => step),
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: areItemsEqual } },
+);
+
 const selectFamilyRoute = createSelector(
-  [selectPlan, selectDependantPlans, selectRoadmap],
-  (plan, dependantPlans, { steps }) => (plan ? { plans: [plan, ...dependantPlans], steps } : null),
+  [selectPlan, selectDependantPlans, selectStepDates],
+  (plan, dependantPlans, steps) => (plan ? { plans: [plan, ...dependantPlans], steps } : null),
 );
 
 export const selectKeyDates = createSelector([selectFamilyRoute], (route) =>

@@ -1,6 +1,6 @@
 /** What a user does to their route and family. Each function takes a Device. */
 
-export async function selectOption(device, label, title) {
+async function selectOption(device, label, title) {
   await device.page.getByRole('button', { name: `${label}:` }).click();
   await device.chooseOption(title);
 }

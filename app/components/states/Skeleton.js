@@ -7,7 +7,7 @@ const Placeholder = styled(YStack, { borderRadius: '$field', backgroundColor: '$
 /** The outline of cards that are still loading. */
 export function Skeleton({ cardCount = 3, hasHero = false }) {
   return (
-    <YStack role="progressbar" aria-label="Loading" gap="$md">
+    <YStack accessible role="progressbar" aria-label="Loading" gap="$md">
       {hasHero && <Placeholder height={172} borderRadius="$hero" backgroundColor="$border" />}
       {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index}>

@@ -3,7 +3,7 @@
 import { compareDates } from '../dates';
 import { formatCount, formatDate } from '../format';
 
-export const MAX_COUNTRY_LENGTH = 200;
+const MAX_COUNTRY_LENGTH = 200;
 export const MAX_REASON_LENGTH = 500;
 export const OVERLAP_MESSAGE = 'Overlaps an existing trip';
 

@@ -19,21 +19,19 @@ import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { EmptyState } from '../../components/states/EmptyState';
 import { SyncBanner } from '../../components/sync/SyncBanner';
+import { usePremiumGuard } from '../../hooks/usePremiumGuard';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
-import { selectIsPremium } from '../../store/session/slice';
 
 export function TripLog({ traveller, onSelectPerson }) {
   const { id: personId, plan, trips } = traveller;
   const navigation = useNavigation();
   const refresh = useSyncRefresh();
-  const isPremium = useSelector(selectIsPremium);
+  const requirePremium = usePremiumGuard();
 
-  function openPremiumScreen(name, params) {
-    if (isPremium) navigation.navigate(name, { personId, ...params });
-    else navigation.navigate('Paywall');
-  }
-  const addTrip = () => openPremiumScreen('Trip');
-  const importTrips = () => openPremiumScreen('ImportTrips');
+  const createLink = (name, params) =>
+    requirePremium(() => navigation.navigate(name, { personId, ...params }));
+  const addTrip = createLink('Trip');
+  const importTrips = createLink('ImportTrips');
 
   const header = (
     <>
@@ -50,7 +48,7 @@ export function TripLog({ traveller, onSelectPerson }) {
             icon={CalendarSearch}
             title="Plan a trip"
             subtitle="See how long you can be away"
-            onPress={() => openPremiumScreen('Trip', { isPlanning: true })}
+            onPress={createLink('Trip', { isPlanning: true })}
           />
         </ListCard>
       )}

@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { FormProvider, useForm } from 'react-hook-form';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import { DependantVisaFields } from './DependantVisaFields';
 import { IdentityFields } from './IdentityFields';
@@ -14,8 +13,8 @@ import { SwitchField } from '../../components/forms/SwitchField';
 import { Screen } from '../../components/Screen';
 import { NEW_DEPENDANT, toDependant } from '../../domain/family/dependantForm';
 import { useEditedRecord } from '../../hooks/useEditedRecord';
+import { usePremiumGuard } from '../../hooks/usePremiumGuard';
 import { deleteDependant, saveDependant } from '../../store/family/thunks';
-import { selectIsPremium } from '../../store/session/slice';
 
 /** Edits the dependant dependantId, or adds one. */
 export function DependantScreen({ route, plan }) {
@@ -26,8 +25,7 @@ export function DependantScreen({ route, plan }) {
 function DependantForm({ dependant, mainPlan }) {
   const { application, today } = mainPlan;
   const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const isPremium = useSelector(selectIsPremium);
+  const requirePremium = usePremiumGuard();
   const form = useForm({
     defaultValues: {
       ...dependant,
@@ -38,10 +36,9 @@ function DependantForm({ dependant, mainPlan }) {
   const submitForm = form.handleSubmit(({ isIncluded, ...values }) => {
     dispatch(saveDependant(toDependant(values), { isIncluded }));
   }, showInvalidFormToast);
-  const openPaywall = () => navigation.navigate('Paywall');
 
   return (
-    <Screen footer={<Button label="Save" onPress={isPremium ? submitForm : openPaywall} />}>
+    <Screen footer={<Button label="Save" onPress={requirePremium(submitForm)} />}>
       <FormProvider {...form}>
         <IdentityFields today={today} />
         <DependantVisaFields goal={application.goal} today={today} />

@@ -16,9 +16,9 @@ import { RecordSyncStatus } from '../../components/sync/RecordSyncStatus';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { Text } from '../../components/Text';
 import { JOB_STATE_LABELS } from '../../domain/directory/jobs';
+import { usePremiumGuard } from '../../hooks/usePremiumGuard';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectTrackedJobs } from '../../store/directory/selectors';
-import { selectIsPremium } from '../../store/session/slice';
 
 const STATE_STYLES = {
   saved: { icon: Bookmark, tone: 'neutral' },
@@ -30,7 +30,7 @@ const STATE_STYLES = {
 
 export function TrackedList({ header, onSearchJobs }) {
   const navigation = useNavigation();
-  const isPremium = useSelector(selectIsPremium);
+  const requirePremium = usePremiumGuard();
   return (
     <ListScreen
       variant="rows"
@@ -58,7 +58,7 @@ export function TrackedList({ header, onSearchJobs }) {
           variant="soft"
           icon={Plus}
           label="Track a job found elsewhere"
-          onPress={() => navigation.navigate(isPremium ? 'TrackedJob' : 'Paywall')}
+          onPress={requirePremium(() => navigation.navigate('TrackedJob'))}
         />
       }
     />

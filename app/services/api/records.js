@@ -5,8 +5,6 @@
  *   | (import('./schema').SchemaRecordVersion & { deleted: true })} Change
  */
 
-export const MAX_BATCH_RECORDS = 5000;
-
 /** @returns {Promise<import('./schema').SchemaSyncPage>} */
 export function fetchSyncPage(api, cursor, revisionId) {
   return api.fetchJson({

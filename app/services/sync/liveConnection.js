@@ -17,7 +17,7 @@ export function openLiveConnection({ openSocket, apiUrl, token, onChange }) {
   let timeoutId;
   let failureCount = 0;
 
-  function connect() {
+  function openSocket() {
     // The token is a subprotocol, because proxies log URLs.
     socket = openSocket(`${apiUrl}/live`.replace(/^http/, 'ws'), ['stayward', `bearer.${token}`]);
     socket.onmessage = ({ data }) => handleEvent(JSON.parse(data));
@@ -33,10 +33,10 @@ export function openLiveConnection({ openSocket, apiUrl, token, onChange }) {
   }
 
   function scheduleReconnection(closeCode) {
-    disconnect();
+    closeSocket();
     failureCount++;
     // The jitter spreads the reconnections that follow a server restart.
-    restartTimer(connect, getRetryDelayMs(failureCount) * (1 - Math.random() / 2));
+    restartTimer(openSocket, getRetryDelayMs(failureCount) * (1 - Math.random() / 2));
     if (closeCode === SESSION_ENDED_CLOSE_CODE || failureCount > 1) onChange();
   }
 
@@ -45,13 +45,13 @@ export function openLiveConnection({ openSocket, apiUrl, token, onChange }) {
     timeoutId = setTimeout(callback, delayMs);
   }
 
-  function disconnect() {
+  function closeSocket() {
     clearTimeout(timeoutId);
     socket.onmessage = null;
     socket.onclose = null;
     socket.close();
   }
 
-  connect();
-  return disconnect;
+  openSocket();
+  return closeSocket;
 }

@@ -107,7 +107,7 @@ describe('a clock that jumped ahead', () => {
     await dispatchAndSync(saveRecord({ ...TRIP, reason }));
   }
 
-  async function reconnect() {
+  async function restoreConnection() {
     server.isReachable = true;
     server.failOnce(PUT_RECORD, 422, 'clock_skew');
     await dispatchAndSync(syncRequested());
@@ -119,7 +119,7 @@ describe('a clock that jumped ahead', () => {
     server.writeChanges([{ ...TRIP, reason: 'later', updatedAt: laterTime }]);
     jest.setSystemTime(Date.now() + 2 * HOUR_MS);
 
-    await reconnect();
+    await restoreConnection();
 
     expect(listServerReasons()).toEqual(['later']);
   });
@@ -129,7 +129,7 @@ describe('a clock that jumped ahead', () => {
     await editOffline('after', HOUR_MS);
     adapters.clock = createClockFake(24 * HOUR_MS);
 
-    await reconnect();
+    await restoreConnection();
 
     expect(listServerReasons()).toEqual(['after']);
   });

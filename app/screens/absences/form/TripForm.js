@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import { CountryField } from './CountryField';
 import { TravellersField } from './TravellersField';
@@ -18,8 +17,8 @@ import { RouteNotices } from '../../../components/RouteNotices';
 import { Screen } from '../../../components/Screen';
 import { findWithdrawalNotice } from '../../../domain/absences/tripNotices';
 import { MAX_REASON_LENGTH, PERMITTED_REASON_LABELS } from '../../../domain/absences/trips';
+import { usePremiumGuard } from '../../../hooks/usePremiumGuard';
 import { deleteRecord } from '../../../store/records/thunks';
-import { selectIsPremium } from '../../../store/session/slice';
 
 const COUNTRY_RULES = { required: 'Choose a country.' };
 const REASON_RULES = limitLength(MAX_REASON_LENGTH);
@@ -27,8 +26,7 @@ const TRAVELLER_RULES = { validate: (personIds) => personIds.length > 0 || 'Choo
 
 export function TripForm({ trip }) {
   const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const isPremium = useSelector(selectIsPremium);
+  const requirePremium = usePremiumGuard();
   const { control, travellers, draft, hasReturn, dateError, submitForm } = useTripForm(trip);
   const withdrawalNotice = travellers
     .map(({ plan }) => findWithdrawalNotice(plan, draft?.exitDate))
@@ -37,10 +35,7 @@ export function TripForm({ trip }) {
   const footer = (
     <>
       {dateError && <Notice role="alert" tone="danger" title={dateError} />}
-      <Button
-        label="Save trip"
-        onPress={isPremium ? submitForm : () => navigation.navigate('Paywall')}
-      />
+      <Button label="Save trip" onPress={requirePremium(submitForm)} />
     </>
   );
   return (

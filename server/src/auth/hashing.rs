@@ -4,11 +4,21 @@ use argon2::{
 };
 use tokio::{sync::Semaphore, task::spawn_blocking};
 
-/// Bounds memory: each full-cost hash allocates 19 MiB.
-static CODE_HASH_PERMITS: Semaphore = Semaphore::const_new(4);
+/// glibc returns an allocation over 32 MiB to the system. It retains the default cost's 19 MiB blocks.
+const CODE_HASH_KIBIBYTES: u32 = 46 * 1024;
+const CODE_HASH_PASS_COUNT: u32 = 1;
+
+/// Bounds the memory of simultaneous sign-ins.
+static CODE_HASH_PERMITS: Semaphore = Semaphore::const_new(2);
 
 pub async fn hash_code(code: String) -> anyhow::Result<String> {
-    let hash = run_blocking(move || Argon2::default().hash_password(code.as_bytes())).await??;
+    let params = Params::new(
+        CODE_HASH_KIBIBYTES,
+        CODE_HASH_PASS_COUNT,
+        Params::DEFAULT_P_COST,
+        None,
+    )?;
+    let hash = run_blocking(move || Argon2::from(params).hash_password(code.as_bytes())).await??;
     Ok(hash.to_string())
 }
 

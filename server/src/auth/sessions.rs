@@ -26,6 +26,8 @@ pub struct Session {
     pub profile: Profile,
     /// The account's revision when the request was authenticated.
     pub revision: i64,
+    /// The id of `revision`. `None` before the account's first write.
+    pub revision_id: Option<Uuid>,
     wrapped_key: Vec<u8>,
 }
 
@@ -37,7 +39,8 @@ impl Session {
         let (id, secret) = parse_token(token).ok_or(ApiError::Unauthorized)?;
         let row = sqlx::query!(
             r#"SELECT secret_hash, last_used_at, accounts.id, email, country AS "country: Country",
-                   premium_tier AS "premium_tier: PremiumTier", premium_until, created_at, revision, wrapped_key
+                   premium_tier AS "premium_tier: PremiumTier", premium_until, created_at, revision, wrapped_key,
+                   (SELECT id FROM account_revisions WHERE account_id = accounts.id AND revision = accounts.revision) AS revision_id
                FROM sessions JOIN accounts ON accounts.id = account_id
                WHERE sessions.id = $1"#,
             id,
@@ -70,6 +73,7 @@ impl Session {
             id,
             profile,
             revision: row.revision,
+            revision_id: row.revision_id,
             wrapped_key: row.wrapped_key,
         })
     }

@@ -66,13 +66,25 @@ impl ImportedRow for SponsorRow {
         rows: RowBatch<'_, Self>,
         _source: &str,
     ) -> sqlx::Result<Vec<bool>> {
+        // ON CONFLICT would run the costly `index_name` trigger for unchanged rows too.
         sqlx::query_scalar!(
-            r#"INSERT INTO sponsors AS stored (import_key, name, town, licences)
-               SELECT key, value->>'name', value->>'town', value->'licences' FROM jsonb_each($1)
-               ON CONFLICT (import_key) DO UPDATE
-               SET name = excluded.name, town = excluded.town, licences = excluded.licences
-               WHERE (stored.name, stored.town, stored.licences) <> (excluded.name, excluded.town, excluded.licences)
-               RETURNING xmax = 0 AS "is_new!""#,
+            r#"WITH changes AS (
+                   SELECT stored.id, key, incoming.*
+                   FROM jsonb_each($1)
+                   CROSS JOIN LATERAL (
+                       SELECT value->>'name' AS name, value->>'town' AS town, value->'licences' AS licences
+                   ) AS incoming
+                   LEFT JOIN LATERAL (SELECT * FROM sponsors WHERE import_key = key LIMIT 1) AS stored ON true
+                   WHERE (stored.name, stored.town, stored.licences)
+                       IS DISTINCT FROM (incoming.name, incoming.town, incoming.licences)
+               ), updated AS (
+                   UPDATE sponsors SET name = changes.name, town = changes.town, licences = changes.licences
+                   FROM changes WHERE sponsors.id = changes.id AND changes.id IS NOT NULL
+               ), inserted AS (
+                   INSERT INTO sponsors (import_key, name, town, licences)
+                   SELECT key, name, town, licences FROM changes WHERE id IS NULL
+               )
+               SELECT id IS NULL AS "is_new!" FROM changes"#,
             rows as _,
         )
         .fetch_all(connection)

@@ -65,6 +65,14 @@ macro_rules! declare_record_types {
                 sqlx::query(sql).bind(scope.account_id).bind(id).execute(&mut *scope.transaction).await?;
                 Ok(())
             }
+
+            pub async fn delete_all_rows(self, scope: &mut AccountScope) -> ApiResult<()> {
+                let sql = match self {
+                    $(Self::$name => concat!("DELETE FROM ", $table, " WHERE account_id = $1"),)+
+                };
+                sqlx::query(sql).bind(scope.account_id).execute(&mut *scope.transaction).await?;
+                Ok(())
+            }
         }
 
         impl Record {

@@ -147,13 +147,9 @@ async fn write_changes(
     }
     records.sort_by_key(|versioned| versioned.record.record_type());
 
-    let mut writer = RecordWriter::begin(state, session).await?;
-    for tombstone in tombstones {
-        writer.delete_record(tombstone).await?;
-    }
-    for record in &records {
-        writer.put_record(record).await?;
-    }
+    let mut writer = RecordWriter::begin(state, session, records.len()).await?;
+    writer.delete_records(tombstones).await?;
+    writer.put_records(&records).await?;
     Ok(Json(WriteResponse {
         revision: writer.commit().await?,
     }))

@@ -96,6 +96,9 @@ async fn fetch_latest_revision_id(
     session: &Session,
     query: &SyncQuery,
 ) -> ApiResult<Option<Uuid>> {
+    if query.since == session.revision && query.revision_id == session.revision_id {
+        return Ok(session.revision_id);
+    }
     let history = sqlx::query!(
         r#"SELECT
                (SELECT id FROM account_revisions WHERE account_id = $1 ORDER BY revision DESC LIMIT 1) AS latest_id,

@@ -1,9 +1,14 @@
-use time::{Duration, OffsetDateTime};
+use std::collections::BTreeMap;
 
-use super::{AccountScope, RecordVersion, VersionedRecord};
+use sqlx::PgPool;
+use time::{Duration, OffsetDateTime};
+use uuid::Uuid;
+
+use super::{AccountScope, RecordType, RecordVersion, VersionedRecord};
 use crate::{
     auth::Session,
     error::{ApiError, ApiResult},
+    live::{LiveEvent, publish_event},
     state::AppState,
 };
 
@@ -13,103 +18,153 @@ const MAX_CLOCK_SKEW: Duration = Duration::minutes(5);
 /// One write transaction. It holds the account's row lock, so writes commit in revision order.
 pub struct RecordWriter {
     pub scope: AccountScope,
+    pool: PgPool,
     revision: i64,
-    has_created_record: bool,
+    may_exceed_record_limit: bool,
 }
 
 impl RecordWriter {
-    pub async fn begin(state: &AppState, session: &Session) -> ApiResult<Self> {
-        let mut scope = AccountScope::new(state.pool.begin().await?, state, session)?;
-        let revision = sqlx::query_scalar!(
-            "UPDATE accounts SET revision = revision + 1 WHERE id = $1 RETURNING revision",
+    /// The transaction must create at most `record_count` records.
+    pub async fn begin(
+        state: &AppState,
+        session: &Session,
+        record_count: usize,
+    ) -> ApiResult<Self> {
+        let transaction = state
+            .pool
+            .begin_with("BEGIN; SET LOCAL stayward.notifies_after_commit = on")
+            .await?;
+        let mut scope = AccountScope::new(transaction, state, session)?;
+        let account = sqlx::query!(
+            "UPDATE accounts SET revision = revision + 1, record_allowance = record_allowance - $2
+             WHERE id = $1 RETURNING revision, record_allowance",
             scope.account_id,
+            record_count as i64,
         )
         .fetch_optional(&mut *scope.transaction)
         .await?
         .ok_or(ApiError::AccountDeleted)?;
         Ok(Self {
             scope,
-            revision,
-            has_created_record: false,
+            pool: state.pool.clone(),
+            revision: account.revision,
+            may_exceed_record_limit: account.record_allowance < 0,
         })
     }
 
-    /// Writes the record unless its stored version or tombstone is at least as recent.
-    pub async fn put_record(&mut self, versioned: &VersionedRecord) -> ApiResult<()> {
-        let VersionedRecord { record, updated_at } = versioned;
-        validate_updated_at(*updated_at)?;
-        // The subquery in RETURNING sees the table as it was before this statement.
-        let accepted_version = sqlx::query!(
-            r#"INSERT INTO record_versions AS versions (account_id, record_type, id, revision, updated_at)
-               VALUES ($1, $2, $3, $4, $5)
-               ON CONFLICT (account_id, record_type, id) DO UPDATE
-               SET revision = $4, updated_at = $5, deleted = false WHERE versions.updated_at < $5
-               RETURNING NOT EXISTS (
-                   SELECT FROM record_versions
-                   WHERE account_id = $1 AND record_type = $2 AND id = $3 AND NOT deleted
-               ) AS "is_created!""#,
-            self.scope.account_id,
-            record.record_type() as _,
-            record.id(),
-            self.revision,
-            updated_at,
-        )
-        .fetch_optional(&mut *self.scope.transaction)
-        .await?;
-
-        if let Some(version) = accepted_version {
-            self.has_created_record |= version.is_created;
-            record.upsert_row(&mut self.scope).await?;
+    /// Writes each record, in order, unless its stored version or tombstone is at least as recent.
+    pub async fn put_records(&mut self, records: &[VersionedRecord]) -> ApiResult<()> {
+        let versions: Vec<_> = records
+            .iter()
+            .map(|versioned| RecordVersion {
+                record_type: versioned.record.record_type(),
+                id: versioned.record.id(),
+                updated_at: versioned.updated_at,
+            })
+            .collect();
+        for index in self.upsert_versions(&versions, false).await? {
+            records[index].record.upsert_row(&mut self.scope).await?;
         }
         Ok(())
     }
 
-    /// Deletes the record and its children unless its stored version is at least as recent.
-    pub async fn delete_record(&mut self, tombstone: &RecordVersion) -> ApiResult<()> {
-        validate_updated_at(tombstone.updated_at)?;
-        let result = sqlx::query!(
-            "INSERT INTO record_versions AS versions (account_id, record_type, id, revision, updated_at, deleted)
-             VALUES ($1, $2, $3, $4, $5, true)
-             ON CONFLICT (account_id, record_type, id) DO UPDATE
-             SET revision = $4, updated_at = $5, deleted = true WHERE versions.updated_at < $5",
-            self.scope.account_id,
-            tombstone.record_type as _,
-            tombstone.id,
-            self.revision,
-            tombstone.updated_at,
-        )
-        .execute(&mut *self.scope.transaction)
-        .await?;
-
-        if result.rows_affected() > 0 {
+    /// Deletes each record and its children unless its stored version is at least as recent.
+    pub async fn delete_records(&mut self, tombstones: &[RecordVersion]) -> ApiResult<()> {
+        for index in self.upsert_versions(tombstones, true).await? {
+            let RecordVersion {
+                record_type, id, ..
+            } = tombstones[index];
             // The `tombstone` triggers mark the children's versions as deleted.
-            tombstone
-                .record_type
-                .delete_row(&mut self.scope, tombstone.id)
-                .await?;
+            record_type.delete_row(&mut self.scope, id).await?;
         }
         Ok(())
     }
 
     /// Returns the account's new revision.
     pub async fn commit(mut self) -> ApiResult<i64> {
-        if self.has_created_record {
+        if self.may_exceed_record_limit {
             self.enforce_record_limit().await?;
         }
         self.scope.transaction.commit().await?;
+        // Transactions that notify commit one at a time, each with its own disk flush. If this step
+        // fails, the client repeats its request, which notifies again.
+        let event = LiveEvent::Changed {
+            revision: self.revision,
+        };
+        publish_event(&self.pool, self.scope.account_id, event).await?;
         Ok(self.revision)
     }
 
+    /// Returns the indexes of the `versions` that were stored, in ascending order.
+    async fn upsert_versions(
+        &mut self,
+        versions: &[RecordVersion],
+        deleted: bool,
+    ) -> ApiResult<Vec<usize>> {
+        if versions.is_empty() {
+            return Ok(Vec::new());
+        }
+        for version in versions {
+            validate_updated_at(version.updated_at)?;
+        }
+        let latest_indexes = find_latest_indexes(versions);
+        let (record_types, ids, edit_times): (Vec<_>, Vec<_>, Vec<_>) = latest_indexes
+            .iter()
+            .map(|(&(record_type, id), &index)| (record_type, id, versions[index].updated_at))
+            .collect();
+        let stored_rows = sqlx::query!(
+            r#"INSERT INTO record_versions AS versions (account_id, revision, deleted, record_type, id, updated_at)
+               SELECT $1, $2, $3, * FROM unnest($4::text[], $5::uuid[], $6::timestamptz[])
+               ON CONFLICT (account_id, record_type, id) DO UPDATE
+               SET revision = $2, deleted = $3, updated_at = excluded.updated_at
+               WHERE versions.updated_at < excluded.updated_at
+               RETURNING record_type AS "record_type: RecordType", id"#,
+            self.scope.account_id,
+            self.revision,
+            deleted,
+            record_types as _,
+            &ids,
+            &edit_times,
+        )
+        .fetch_all(&mut *self.scope.transaction)
+        .await?;
+
+        let mut stored_indexes: Vec<_> = stored_rows
+            .iter()
+            .map(|row| latest_indexes[&(row.record_type, row.id)])
+            .collect();
+        stored_indexes.sort_unstable();
+        Ok(stored_indexes)
+    }
+
+    /// Counting reads every record of the account, so `record_allowance` postpones the next count.
     async fn enforce_record_limit(&mut self) -> ApiResult<()> {
         let record_count = sqlx::query_scalar!(
-            r#"SELECT count(*) AS "count!" FROM record_versions WHERE account_id = $1 AND NOT deleted"#,
+            r#"UPDATE accounts SET record_allowance = $2 - stored.count
+               FROM (SELECT count(*) FROM record_versions WHERE account_id = $1 AND NOT deleted) AS stored
+               WHERE id = $1 RETURNING stored.count AS "count!""#,
             self.scope.account_id,
+            MAX_RECORDS_PER_ACCOUNT as i64,
         )
         .fetch_one(&mut *self.scope.transaction)
         .await?
         .unsigned_abs();
         validate_record_count(record_count)
     }
+}
+
+/// Maps each record to the index of its latest version. The first of equally recent versions wins.
+fn find_latest_indexes(versions: &[RecordVersion]) -> BTreeMap<(RecordType, Uuid), usize> {
+    let mut latest_indexes = BTreeMap::new();
+    for (index, version) in versions.iter().enumerate() {
+        let latest_index = latest_indexes
+            .entry((version.record_type, version.id))
+            .or_insert(index);
+        if version.updated_at > versions[*latest_index].updated_at {
+            *latest_index = index;
+        }
+    }
+    latest_indexes
 }
 
 pub fn validate_record_count(record_count: u64) -> ApiResult<()> {

@@ -1,4 +1,4 @@
-use std::cmp::Reverse;
+use std::collections::BTreeSet;
 
 use time::OffsetDateTime;
 use uuid::Uuid;
@@ -52,22 +52,20 @@ async fn delete_all_records(
     scope: &mut AccountScope,
     restored_at: OffsetDateTime,
 ) -> ApiResult<()> {
-    let mut versions = sqlx::query!(
+    let record_types = sqlx::query_scalar!(
         r#"UPDATE record_versions
            SET revision = (SELECT revision FROM accounts WHERE id = $1),
                updated_at = greatest($2, updated_at + interval '1 millisecond')
            WHERE account_id = $1
-           RETURNING record_type AS "record_type: RecordType", id, deleted"#,
+           RETURNING record_type AS "record_type: RecordType""#,
         scope.account_id,
         restored_at,
     )
     .fetch_all(&mut *scope.transaction)
     .await?;
 
-    versions.retain(|version| !version.deleted);
-    versions.sort_by_key(|version| Reverse(version.record_type));
-    for version in versions {
-        version.record_type.delete_row(scope, version.id).await?;
+    for record_type in BTreeSet::from_iter(record_types).into_iter().rev() {
+        record_type.delete_all_rows(scope).await?;
     }
     Ok(())
 }

@@ -109,15 +109,22 @@ async fn batch_over_5000_records_is_refused(pool: PgPool) {
     );
 }
 
+async fn insert_record_versions(app: &TestApp, record_count: i32) {
+    sqlx::query(
+        "INSERT INTO record_versions (account_id, record_type, id, revision, updated_at)
+         SELECT id, 'visa', gen_random_uuid(), 0, now() FROM accounts, generate_series(1, $1)",
+    )
+    .bind(record_count)
+    .execute(&app.state.pool)
+    .await
+    .unwrap();
+}
+
 #[sqlx::test]
 async fn record_over_the_account_limit_is_refused(pool: PgPool) {
     let app = TestApp::new(pool);
     let user = app.create_user().await;
-    app.execute_sql(
-        "INSERT INTO record_versions (account_id, record_type, id, revision, updated_at)
-         SELECT id, 'visa', gen_random_uuid(), 0, now() FROM accounts, generate_series(1, 50000)",
-    )
-    .await;
+    insert_record_versions(&app, 50_000).await;
 
     let response = user.put_record(&build_visa()).await;
 
@@ -126,4 +133,22 @@ async fn record_over_the_account_limit_is_refused(pool: PgPool) {
         StatusCode::PAYLOAD_TOO_LARGE,
         "record_limit_exceeded",
     );
+}
+
+#[sqlx::test]
+async fn account_limit_counts_neither_edits_nor_deleted_records(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+    insert_record_versions(&app, 49_998).await;
+    let [first, second, third] = [build_visa(), build_visa(), build_visa()];
+    let edit = merge_fields(&second, json!({ "updatedAt": LATER_TIME }));
+
+    for record in [&first, &second, &edit] {
+        user.put_record(record).await.assert_status_ok();
+    }
+    user.put_record(&third)
+        .await
+        .assert_status(StatusCode::PAYLOAD_TOO_LARGE);
+    user.delete_record(&first).await.assert_status_ok();
+    user.put_record(&third).await.assert_status_ok();
 }

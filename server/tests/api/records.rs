@@ -156,3 +156,19 @@ async fn batch_with_an_invalid_record_writes_nothing(pool: PgPool) {
 
     assert!(user.fetch_records().await.is_empty());
 }
+
+#[sqlx::test]
+async fn latest_edit_of_a_record_in_one_batch_wins(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+    let visa = build_visa();
+    let edit = merge_fields(
+        &visa,
+        json!({ "visaType": "graduate", "updatedAt": LATER_TIME }),
+    );
+    let tied_edit = merge_fields(&visa, json!({ "updatedAt": LATER_TIME }));
+
+    user.put_batch(&[&visa, &edit, &tied_edit, &visa]).await;
+
+    assert_eq!(user.fetch_records().await, [edit]);
+}

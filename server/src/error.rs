@@ -12,6 +12,9 @@ use utoipa::ToSchema;
 
 const SQLSTATE_CHARACTER_NOT_IN_REPERTOIRE: &str = "22021";
 const SQLSTATE_DATETIME_FIELD_OVERFLOW: &str = "22008";
+const SQLSTATE_UNTRANSLATABLE_CHARACTER: &str = "22P05";
+/// Connection failures, a read-only standby, deadlocks, exhausted resources, lock timeouts, shutdowns and I/O errors.
+const TRANSIENT_SQLSTATE_PREFIXES: [&str; 7] = ["08", "25006", "40", "53", "55P03", "57", "58"];
 
 pub type ApiResult<T> = Result<T, ApiError>;
 
@@ -129,22 +132,33 @@ impl From<sqlx::Error> for ApiError {
         if let Some(client_error) = error.as_database_error().and_then(map_client_error) {
             return client_error;
         }
-        match error {
-            sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => {
-                Self::Unavailable {
-                    code: "database_unavailable",
-                    cause: error.into(),
-                }
-            }
-            _ => Self::Internal(error.into()),
+        if is_transient_error(&error) {
+            return Self::Unavailable {
+                code: "database_unavailable",
+                cause: error.into(),
+            };
         }
+        Self::Internal(error.into())
+    }
+}
+
+fn is_transient_error(error: &sqlx::Error) -> bool {
+    use sqlx::Error::{Database, Io, PoolClosed, PoolTimedOut, Tls};
+    match error {
+        Io(_) | Tls(_) | PoolTimedOut | PoolClosed => true,
+        Database(error) => error.code().is_some_and(|code| {
+            TRANSIENT_SQLSTATE_PREFIXES
+                .iter()
+                .any(|prefix| code.starts_with(prefix))
+        }),
+        _ => false,
     }
 }
 
 /// Maps database errors that the request's values caused. A constraint named `column__rule` becomes a field error.
 fn map_client_error(error: &dyn DatabaseError) -> Option<ApiError> {
     let (code, message) = match error.code()?.as_ref() {
-        SQLSTATE_CHARACTER_NOT_IN_REPERTOIRE => {
+        SQLSTATE_CHARACTER_NOT_IN_REPERTOIRE | SQLSTATE_UNTRANSLATABLE_CHARACTER => {
             ("invalid_text", "text must not contain NUL characters")
         }
         SQLSTATE_DATETIME_FIELD_OVERFLOW => ("validation_failed", "date is out of range"),

@@ -41,26 +41,23 @@ async fn store_field(field: Field<'_>, target: &StoredFile) -> ApiResult<Receive
     };
     let mut hasher = Sha256::new_with_prefix(target.account_id);
     let mut chunk = reader.read_chunk().await?;
-    let mime_type = detect_mime_type(&chunk);
+    let mime_type = detect_mime_type(&chunk)?;
     let (mut index, mut size_bytes) = (0, 0);
 
-    // A refused file is read to its end, because a client that is still sending misses the response.
     while !chunk.is_empty() {
         size_bytes += chunk.len() as u64;
-        if mime_type.is_ok() && size_bytes <= MAX_ATTACHMENT_BYTES {
-            hasher.update(&chunk);
-            target
-                .write_chunk(index, chunk)
-                .await
-                .map_err(map_storage_error)?;
-        }
+        enforce_limit("attachment_too_large", size_bytes, MAX_ATTACHMENT_BYTES)?;
+        hasher.update(&chunk);
+        target
+            .write_chunk(index, chunk)
+            .await
+            .map_err(map_storage_error)?;
         index += 1;
         chunk = reader.read_chunk().await?;
     }
 
-    enforce_limit("attachment_too_large", size_bytes, MAX_ATTACHMENT_BYTES)?;
     Ok(ReceivedFile {
-        mime_type: mime_type?,
+        mime_type,
         size_bytes,
         digest: hasher.finalize().to_vec(),
     })

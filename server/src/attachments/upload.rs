@@ -1,6 +1,9 @@
+use std::time::Duration;
+
 use axum::extract::{DefaultBodyLimit, Multipart, State, multipart::MultipartRejection};
 use serde::{Deserialize, Serialize};
 use sqlx::PgPool;
+use tokio::time::timeout;
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
@@ -19,8 +22,10 @@ use crate::{
     storage::StoredFile,
 };
 
-/// A refusal names the file's size up to this limit. A longer body is not read to its end.
+/// Bounds the parts of a body other than its file.
 const MAX_BODY_BYTES: usize = 2 * MAX_ATTACHMENT_BYTES as usize;
+/// Keeps a storage outage from delaying the error past the app's timeout.
+const CLEANUP_TIMEOUT: Duration = Duration::from_secs(5);
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -82,7 +87,8 @@ async fn upload_attachment(
         Err(error) => Err(error),
     };
     // A refused or duplicate file is still incomplete. The collector repeats a failed deletion.
-    if let Err(error) = delete_incomplete_upload(&state, &target).await {
+    let cleanup = timeout(CLEANUP_TIMEOUT, delete_incomplete_upload(&state, &target));
+    if let Err(error) = cleanup.await.map_err(anyhow::Error::from).flatten() {
         tracing::warn!(storage_key = %target.storage_key, "{error:#}");
     }
     outcome.map(Json)

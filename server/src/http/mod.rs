@@ -1,5 +1,6 @@
 //! HTTP plumbing shared by every feature.
 
+mod drain;
 pub mod extract;
 mod openapi;
 mod router;

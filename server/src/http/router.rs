@@ -11,7 +11,10 @@ use tracing::Span;
 use utoipa::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 
-use super::openapi::{BaseDocument, add_error_responses};
+use super::{
+    drain::drain_request_body,
+    openapi::{BaseDocument, add_error_responses},
+};
 use crate::{error::ApiError, state::AppState};
 
 fn collect_routes() -> OpenApiRouter<AppState> {
@@ -43,6 +46,7 @@ pub fn build_router(state: AppState) -> Router {
             message: "method is not allowed on this route".to_owned(),
         })
         .layer(state.client_ip_source.clone().into_extension())
+        .layer(axum::middleware::from_fn(drain_request_body))
         .layer(CatchPanicLayer::custom(|_| {
             ApiError::Internal(anyhow!("handler panicked")).into_response()
         }))

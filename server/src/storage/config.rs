@@ -3,13 +3,14 @@ use std::{fs, sync::Arc, time::Duration};
 use anyhow::{Context, anyhow, bail};
 use clap::Args;
 use object_store::{
-    ObjectStore, RetryConfig, aws::AmazonS3Builder, local::LocalFileSystem, path::Path,
-    prefix::PrefixStore,
+    ClientOptions, ObjectStore, RetryConfig, aws::AmazonS3Builder, local::LocalFileSystem,
+    path::Path, prefix::PrefixStore,
 };
 use url::Url;
 
-/// Shorter than the app's stall timeout, so that the app learns the cause of a failure.
-const S3_RETRY_TIMEOUT: Duration = Duration::from_secs(10);
+/// Limits one request, and the period in which retries start. Their sum is shorter than the app's
+/// stall timeout, so that the app learns the cause of a failure.
+const S3_TIMEOUT: Duration = Duration::from_secs(10);
 
 #[derive(Args)]
 pub struct StorageConfig {
@@ -55,6 +56,7 @@ impl StorageConfig {
             bail!("S3_ENDPOINT, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY must all be set");
         };
         let bucket = AmazonS3Builder::new()
+            .with_client_options(ClientOptions::new().with_timeout(S3_TIMEOUT))
             .with_bucket_name(url.host_str().context("the bucket name is missing")?)
             .with_endpoint(endpoint.as_str().trim_end_matches('/'))
             .with_allow_http(endpoint.scheme() == "http")
@@ -62,7 +64,7 @@ impl StorageConfig {
             .with_access_key_id(access_key_id)
             .with_secret_access_key(secret_access_key)
             .with_retry(RetryConfig {
-                retry_timeout: S3_RETRY_TIMEOUT,
+                retry_timeout: S3_TIMEOUT,
                 ..RetryConfig::default()
             })
             .build()?;

@@ -4,6 +4,7 @@ use axum::{
         DefaultBodyLimit, Multipart, State,
         multipart::{MultipartError, MultipartRejection},
     },
+    http::StatusCode,
 };
 use time::Duration;
 use utoipa::ToSchema;
@@ -61,15 +62,30 @@ async fn extract_cv_text(
 }
 
 async fn read_upload(multipart: Result<Multipart, MultipartRejection>) -> ApiResult<CvUpload> {
-    let map_error = |error: MultipartError| ApiError::Rejected {
-        status: error.status(),
-        message: error.body_text(),
-    };
     let mut multipart =
         multipart.map_err(|rejection| ApiError::invalid_field("file", rejection))?;
-    let field = multipart.next_field().await.map_err(map_error)?;
+    let field = multipart.next_field().await.map_err(map_multipart_error)?;
     let field = field.ok_or_else(|| ApiError::invalid_field("file", "is required"))?;
-    Ok(CvUpload {
-        file: field.bytes().await.map_err(map_error)?,
-    })
+    let file = field.bytes().await.map_err(map_multipart_error)?;
+    if file.len() > MAX_FILE_BYTES {
+        return Err(create_size_error());
+    }
+    Ok(CvUpload { file })
+}
+
+fn map_multipart_error(error: MultipartError) -> ApiError {
+    match error.status() {
+        StatusCode::PAYLOAD_TOO_LARGE => create_size_error(),
+        status => ApiError::Rejected {
+            status,
+            message: error.body_text(),
+        },
+    }
+}
+
+fn create_size_error() -> ApiError {
+    ApiError::Rejected {
+        status: StatusCode::PAYLOAD_TOO_LARGE,
+        message: format!("file exceeds the limit of {MAX_FILE_BYTES} bytes"),
+    }
 }

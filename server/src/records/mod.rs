@@ -1,19 +1,22 @@
 //! Users' records: one table for each type, written with last-write-wins and read by revision.
 
+mod list;
 mod registry;
 mod routes;
 mod scope;
 mod sync;
+mod timestamp;
 pub mod types;
 mod version;
 mod writer;
 
 use utoipa_axum::router::OpenApiRouter;
 
+pub use list::RecordList;
 pub use registry::{Record, RecordType, StoredRecord};
 pub use scope::AccountScope;
 pub use version::{RecordVersion, VersionedRecord};
-pub use writer::{RecordWriter, validate_record_count};
+pub use writer::RecordWriter;
 
 use crate::state::AppState;
 

@@ -1,5 +1,4 @@
 use serde::{Deserialize, Serialize};
-use serde_json::Value;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -43,7 +42,7 @@ macro_rules! declare_record_types {
                 }
             }
 
-            pub fn parse_record(self, json: &Value) -> ApiResult<Record> {
+            pub fn parse_record(self, json: &str) -> ApiResult<Record> {
                 match self {
                     $(Self::$name => parse_fields(json).map(Record::$name),)+
                 }

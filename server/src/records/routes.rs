@@ -1,12 +1,15 @@
+use std::collections::BTreeMap;
+
+use anyhow::Context;
 use axum::extract::{DefaultBodyLimit, State};
 use serde::{Deserialize, Serialize};
-use serde_json::{Map, Value, json};
+use serde_json::value::{RawValue, to_raw_value};
 use time::OffsetDateTime;
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-use super::{RecordType, RecordVersion, RecordWriter, VersionedRecord};
+use super::{RecordList, RecordType, RecordVersion, RecordWriter, VersionedRecord};
 use crate::{
     auth::Session,
     error::{ApiError, ApiResult},
@@ -31,6 +34,8 @@ struct RecordPath {
     id: Uuid,
 }
 
+type RawFields = BTreeMap<String, Box<RawValue>>;
+
 #[derive(Serialize, ToSchema)]
 struct WriteResponse {
     /// A sync that reaches this revision includes the outcome of the write.
@@ -51,12 +56,17 @@ async fn put_record(
     State(state): State<AppState>,
     session: Session,
     Path(path): Path<RecordPath>,
-    Json(mut body): Json<Map<String, Value>>,
+    Json(fields): Json<RawFields>,
 ) -> ApiResult<Json<WriteResponse>> {
-    body.insert("type".to_owned(), json!(path.record_type));
-    body.insert("id".to_owned(), json!(path.id));
-    let record = VersionedRecord::from_json(&body.into())?;
+    let json = merge_path(fields, &path).context("cannot serialize the record")?;
+    let record = VersionedRecord::from_json(&json)?;
     write_changes(&state, &session, vec![record], &[]).await
+}
+
+fn merge_path(mut fields: RawFields, path: &RecordPath) -> serde_json::Result<String> {
+    fields.insert("type".to_owned(), to_raw_value(&path.record_type)?);
+    fields.insert("id".to_owned(), to_raw_value(&path.id)?);
+    serde_json::to_string(&fields)
 }
 
 #[derive(Deserialize, IntoParams)]
@@ -103,7 +113,7 @@ async fn delete_record(
 struct BatchRequest {
     #[serde(default)]
     #[schema(value_type = Vec<VersionedRecord>)]
-    records: Vec<Value>,
+    records: RecordList,
     /// Applied before `records`. A tombstone for an unknown record is stored too.
     #[serde(default)]
     tombstones: Vec<RecordVersion>,
@@ -116,7 +126,7 @@ async fn write_batch(
     session: Session,
     Json(batch): Json<BatchRequest>,
 ) -> ApiResult<Json<WriteResponse>> {
-    let record_count = (batch.records.len() + batch.tombstones.len()) as u64;
+    let record_count = batch.records.item_count + batch.tombstones.len() as u64;
     if record_count > MAX_BATCH_RECORDS {
         return Err(ApiError::LimitExceeded {
             code: "batch_limit_exceeded",
@@ -125,11 +135,7 @@ async fn write_batch(
             limit: MAX_BATCH_RECORDS,
         });
     }
-    let records = batch
-        .records
-        .iter()
-        .map(VersionedRecord::from_json)
-        .collect::<ApiResult<_>>()?;
+    let records = batch.records.parse_records()?;
     write_changes(&state, &session, records, &batch.tombstones).await
 }
 

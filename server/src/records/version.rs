@@ -1,5 +1,5 @@
 use serde::{Deserialize, Serialize, de::DeserializeOwned};
-use serde_json::Value;
+use serde_json::Deserializer;
 use time::OffsetDateTime;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -30,7 +30,7 @@ pub struct VersionedRecord {
 
 impl VersionedRecord {
     /// Reads `type` first, because serde's tagged enums lose the name of an invalid field.
-    pub fn from_json(json: &Value) -> ApiResult<Self> {
+    pub fn from_json(json: &str) -> ApiResult<Self> {
         let version: RecordVersion = parse_fields(json)?;
         Ok(Self {
             record: version.record_type.parse_record(json)?,
@@ -39,8 +39,12 @@ impl VersionedRecord {
     }
 }
 
-pub fn parse_fields<T: DeserializeOwned>(json: &Value) -> ApiResult<T> {
-    serde_path_to_error::deserialize(json).map_err(|error| match error.path().iter().next() {
+pub fn parse_fields<T: DeserializeOwned>(json: &str) -> ApiResult<T> {
+    serde_path_to_error::deserialize(&mut Deserializer::from_str(json)).map_err(|error| match error
+        .path()
+        .iter()
+        .next()
+    {
         Some(field) => ApiError::invalid_field(field, error.inner()),
         None => ApiError::Unprocessable {
             code: "validation_failed",

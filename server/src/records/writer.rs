@@ -12,7 +12,7 @@ use crate::{
     state::AppState,
 };
 
-const MAX_RECORDS_PER_ACCOUNT: u64 = 50_000;
+pub const MAX_RECORDS_PER_ACCOUNT: u64 = 50_000;
 const MAX_CLOCK_SKEW: Duration = Duration::minutes(5);
 
 /// One write transaction. It holds the account's row lock, so writes commit in revision order.

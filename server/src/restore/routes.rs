@@ -5,7 +5,6 @@ use axum::{
     http::StatusCode,
 };
 use serde::Deserialize;
-use serde_json::Value;
 use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
@@ -14,7 +13,7 @@ use crate::{
     auth::Session,
     error::{ApiError, ApiResult},
     http::extract::Json,
-    records::{Record, RecordWriter, VersionedRecord, validate_record_count},
+    records::{Record, RecordList, RecordWriter, VersionedRecord},
     state::AppState,
 };
 
@@ -32,7 +31,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 struct RestoreRequest {
     /// Each `updatedAt` is replaced. Each attachment needs a `storageKey` of this account.
     #[schema(value_type = Vec<VersionedRecord>)]
-    records: Vec<Value>,
+    records: RecordList,
 }
 
 /// Replace all records in one transaction
@@ -60,13 +59,11 @@ async fn restore_records(
     Ok(StatusCode::NO_CONTENT)
 }
 
-fn parse_records(values: Vec<Value>) -> ApiResult<Vec<Record>> {
-    validate_record_count(values.len() as u64)?;
+fn parse_records(list: RecordList) -> ApiResult<Vec<Record>> {
     let mut keys = BTreeSet::new();
-    values
+    list.parse_records()?
         .into_iter()
-        .map(|value| {
-            let record = VersionedRecord::from_json(&value)?.record;
+        .map(|VersionedRecord { record, .. }| {
             if !keys.insert((record.record_type(), record.id())) {
                 let reason = format!("must not repeat id {}", record.id());
                 return Err(ApiError::invalid_field("records", reason));

@@ -25,7 +25,10 @@ pub struct Attachment {
     #[serde(default)]
     #[schema(read_only)]
     pub size_bytes: i64,
-    #[serde(default = "OffsetDateTime::now_utc", with = "time::serde::rfc3339")]
+    #[serde(
+        default = "OffsetDateTime::now_utc",
+        with = "crate::records::timestamp"
+    )]
     pub uploaded_at: OffsetDateTime,
 }
 

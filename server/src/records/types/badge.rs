@@ -25,7 +25,7 @@ pub enum BadgeKind {
 pub struct Badge {
     pub id: Uuid,
     pub kind: BadgeKind,
-    #[serde(with = "time::serde::rfc3339")]
+    #[serde(with = "crate::records::timestamp")]
     pub earned_at: OffsetDateTime,
 }
 

@@ -27,7 +27,7 @@ pub struct Reminder {
     pub id: Uuid,
     pub kind: ReminderKind,
     /// 09:00 on `fireDate`, in the time zone of the phone that wrote the record last.
-    #[serde(with = "time::serde::rfc3339")]
+    #[serde(with = "crate::records::timestamp")]
     pub fire_at: OffsetDateTime,
     /// The local day on which every phone notifies. Defaults to the date of `fireAt`.
     pub fire_date: Option<Date>,

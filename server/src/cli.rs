@@ -9,7 +9,7 @@ use clap::Parser;
 use tracing_subscriber::EnvFilter;
 
 use crate::{
-    accounts::PremiumTier,
+    accounts::{PremiumTier, verify_master_key},
     auth::EmailAddress,
     config::{DatabaseConfig, ServerConfig},
     cv::extraction::print_extracted_text,
@@ -91,6 +91,7 @@ async fn run_server(config: &ServerConfig, smtp: SmtpConfig) -> anyhow::Result<(
     let pool = database::connect_pool(&config.database).await?;
     database::run_migrations(&pool).await?;
     let state = AppState::new(config, pool, adapters)?;
+    verify_master_key(&state.pool, &state.master_cipher).await?;
     http::serve_router(
         config.bind_address,
         http::build_router(state.clone()),

@@ -27,7 +27,10 @@ async fn delete_account(State(state): State<AppState>, session: Session) -> ApiR
         let mut transaction = state.pool.begin().await?;
         delete_account_rows(&mut transaction, &session.profile).await?;
         enqueue_erasure_tasks(&mut transaction, session.profile.id).await?;
-        transaction.commit().await
+        transaction.commit().await?;
+        // An operator who restores a backup needs these ids, to delete the accounts again.
+        tracing::info!(account_id = %session.profile.id, "account deleted");
+        Ok::<_, sqlx::Error>(())
     });
     deletion.await.context("account deletion panicked")??;
     Ok(StatusCode::NO_CONTENT)

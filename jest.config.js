@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const ROOTS = ['<rootDir>/app', '<rootDir>/test'];
+const OPENAPI_SETUP_FILE = '<rootDir>/test/openapi/setup.js';
 
 function createPlatformProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
@@ -24,7 +25,7 @@ function createPlatformProject(platform) {
     testPathIgnorePatterns: ['/app/(domain|services|store)/'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
-    setupFilesAfterEnv: ['<rootDir>/test/setupUi.js'],
+    setupFilesAfterEnv: [OPENAPI_SETUP_FILE, '<rootDir>/test/setupUi.js'],
   };
 }
 
@@ -36,6 +37,7 @@ module.exports = {
       displayName: 'logic',
       testMatch: ['<rootDir>/app/(domain|services|store)/**/*.test.js'],
       transformIgnorePatterns: ['/node_modules/(?!fast-check|pure-rand|uuid)'],
+      setupFilesAfterEnv: [OPENAPI_SETUP_FILE],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { NIL, v5 as createUuidV5 } from 'uuid';
 
 import { createHttpError } from './server-fake';
 
@@ -10,7 +10,7 @@ export function addAttachmentRoutes(server) {
   const contents = new Map();
 
   server.setHandler('POST /attachments', ({ body }) => {
-    const storageKey = createHash('sha256').update(body).digest('hex');
+    const storageKey = createUuidV5(body, NIL);
     contents.set(storageKey, body);
     return { storageKey };
   });

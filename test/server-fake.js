@@ -4,6 +4,8 @@ import { AxiosError } from 'axios';
 
 import { buildProfile } from './builders';
 import defaultContent from './fixtures/content.json';
+import { matchTemplate } from './openapi/operations';
+import { requestLog } from './openapi/requestLog';
 
 /**
  * An in-memory API behind axios's transport interface. A handler takes { body, params, pathParams }
@@ -52,10 +54,11 @@ export function createServerFake({
 
     async httpAdapter(config) {
       if (!server.isReachable) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
-      const line = `${config.method.toUpperCase()} ${config.url}`;
+      const method = config.method.toUpperCase();
       const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
-      const request = { line, body, params: config.params };
+      const request = { line: `${method} ${config.url}`, body, params: config.params };
       server.requests.push(request);
+      requestLog.push({ method, path: config.url, query: config.params, body });
       const responseBody = await handleRequest(request);
       const status = responseBody === null ? 204 : 200;
       return { status, headers: {}, data: JSON.stringify(responseBody) };
@@ -64,8 +67,8 @@ export function createServerFake({
 
   function handleRequest(request) {
     for (const [route, handler] of handlers) {
-      const match = request.line.match(`^${route.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`);
-      if (match) return handler({ ...request, pathParams: match.groups });
+      const pathParams = matchTemplate(route, request.line);
+      if (pathParams) return handler({ ...request, pathParams });
     }
     throw createHttpError(404, 'not_found');
   }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { addAttachmentRoutes, PDF_FILE } from '../../../test/attachments';
 import { buildApplication, buildProfile } from '../../../test/builders';
 import { createEnvironment, createSignedInStore } from '../../../test/environment';
@@ -29,7 +31,7 @@ function holdUpload() {
   let resolveUpload;
   server.setHandler('POST /attachments', () => new Promise((resolve) => (resolveUpload = resolve)));
   return async () => {
-    resolveUpload({ storageKey: 'key' });
+    resolveUpload({ storageKey: randomUUID() });
     await advanceTime();
   };
 }
@@ -170,7 +172,7 @@ test('deletes the local file of an attachment that another device deleted', asyn
 });
 
 test('lists a file whose requirement no longer exists', async () => {
-  const { id } = await attachPdf({ id: 'deleted-requirement' });
+  const { id } = await attachPdf({ id: randomUUID() });
 
   expect(selectDocuments(store.getState())).toMatchObject([{ attachment: { id }, step: null }]);
 });

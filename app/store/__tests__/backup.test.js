@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { addAttachmentRoutes, PDF_FILE } from '../../../test/attachments';
 import { buildAbsence, buildRecord } from '../../../test/builders';
 import { decryptBackup } from '../../../test/decryptBackup';
@@ -125,16 +127,15 @@ describe('restoreBackup', () => {
   });
 
   test('gives an attachment the storage key of the account that it is restored into', async () => {
-    otherPhone.server.setHandler('POST /attachments', () => ({ storageKey: 'other-key' }));
+    const storageKey = randomUUID();
+    otherPhone.server.setHandler('POST /attachments', () => ({ storageKey }));
 
     await restoreBytes(otherPhone, backup);
 
     expect(listRequests(otherPhone, 'POST /attachments')).toMatchObject([
       { body: PDF_FILE.content, params: { restore: 'true' } },
     ]);
-    expect(selectRecords(otherPhone.getState(), 'attachment')).toMatchObject([
-      { storageKey: 'other-key' },
-    ]);
+    expect(selectRecords(otherPhone.getState(), 'attachment')).toMatchObject([{ storageKey }]);
   });
 
   test('does not upload a file that the account still has', async () => {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   buildAbsence,
   buildApplication,
@@ -26,7 +28,12 @@ async function exportSummary({
 }
 
 function buildAttachment(requirementId, fileName) {
-  return buildRecord('attachment', { requirementId, fileName, uploadedAt: '2027-01-01T09:00:00Z' });
+  return buildRecord('attachment', {
+    requirementId,
+    fileName,
+    storageKey: randomUUID(),
+    uploadedAt: '2027-01-01T09:00:00Z',
+  });
 }
 
 test.each(content.templates)(

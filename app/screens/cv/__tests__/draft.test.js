@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildApplication } from '../../../../test/builders';
@@ -6,7 +8,7 @@ import { fillField, openTab, pressButton, renderApp } from '../../../../test/ren
 const CLEARED_TITLE = 'Names, numbers, dates and skills checked';
 const CV_DOC = {
   type: 'cv_doc',
-  id: 'cv-doc',
+  id: randomUUID(),
   updatedAt: '2027-01-01T00:00:00.000Z',
   jobTitle: 'Staff Nurse',
   employer: 'Example Health',

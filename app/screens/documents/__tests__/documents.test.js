@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { addAttachmentRoutes, PDF_FILE } from '../../../../test/attachments';
@@ -10,14 +12,16 @@ import {
   renderApp,
 } from '../../../../test/renderApp';
 
+const STORAGE_KEY = randomUUID();
+
 let server, adapters;
 
 /** An attachment from another device, whose requirement was deleted. */
 const buildAttachment = (fileName) =>
   buildRecord('attachment', {
-    requirementId: 'deleted-requirement',
+    requirementId: randomUUID(),
     fileName,
-    storageKey: 'key',
+    storageKey: STORAGE_KEY,
     mimeType: 'application/pdf',
     sizeBytes: PDF_FILE.content.length,
     uploadedAt: '2027-01-01T12:00:00Z',
@@ -28,7 +32,7 @@ const listServerNames = () => server.listRecords('attachment').map(({ fileName }
 beforeEach(async () => {
   const records = [buildApplication(), buildAttachment('Passport.pdf'), buildAttachment('P60.pdf')];
   ({ server, adapters } = await renderApp({ records }));
-  addAttachmentRoutes(server).set('key', PDF_FILE.content);
+  addAttachmentRoutes(server).set(STORAGE_KEY, PDF_FILE.content);
   await openTab('More');
   await pressButton(/^Documents/);
 });

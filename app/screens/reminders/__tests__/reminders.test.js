@@ -14,6 +14,7 @@ const BANNER_TEXT = 'Notifications are off, so you may miss a deadline.';
 const DUE_REMINDER = buildRecord('reminder', {
   kind: 'deadline',
   title: 'Last day to apply',
+  fireAt: '2027-01-07T09:00:00Z',
   fireDate: '2027-01-07',
   eventDate: '2027-01-14',
   personId: 'self',

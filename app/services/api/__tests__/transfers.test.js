@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { createEnvironment } from '../../../../test/environment';
 import { createApiClient } from '../client';
 import { downloadFile, uploadFile } from '../transfers';
 
-const REQUEST = { url: '/file', fileUri: 'accounts/1/file', sizeBytes: 4 };
+const REQUEST = { url: `/attachments/${randomUUID()}`, fileUri: 'accounts/1/file', sizeBytes: 4 };
 
 let server, adapters, services;
 
@@ -14,7 +16,9 @@ async function startUpload(options) {
       upload.transfer = transfer;
       transfer.signal.addEventListener('abort', () => reject(new Error('signal was aborted')));
     });
-  uploadFile(services, { ...REQUEST, ...options }).catch((error) => (upload.error = error));
+  uploadFile(services, { ...REQUEST, url: '/attachments', ...options }).catch(
+    (error) => (upload.error = error),
+  );
   await jest.advanceTimersByTimeAsync(0);
   return upload;
 }
@@ -30,7 +34,7 @@ beforeEach(() => {
 test('gives the adapter the whole address and the token, and no content type', async () => {
   const { transfer } = await startUpload({ params: { restore: true } });
 
-  expect(transfer.url).toBe('https://api.example/file?restore=true');
+  expect(transfer.url).toBe('https://api.example/attachments?restore=true');
   expect(transfer.headers).toEqual({ Accept: expect.any(String), Authorization: 'Bearer secret' });
 });
 
@@ -68,7 +72,9 @@ test('rejects a refused download with the code of the response', async () => {
 });
 
 test('keeps nothing of a download that has the wrong size', async () => {
-  server.setHandler('GET /file', () => Buffer.from('<html>Sign in to the Wi-Fi</html>'));
+  server.setHandler('GET /attachments/{id}', () =>
+    Buffer.from('<html>Sign in to the Wi-Fi</html>'),
+  );
 
   await expect(downloadFile(services, REQUEST)).rejects.toThrow('differs from sizeBytes 4');
 

@@ -1,14 +1,12 @@
-import { execFileSync } from 'node:child_process';
-
 import { getDatabaseUrl } from '../../scripts/database-url';
+import { runSql } from '../../scripts/run-sql';
 
 // The process id lets several ranges of seeds run at once.
 export const DATABASE_NAME = `stayward_simulation_${process.pid}`;
 const BACKUP_NAME = `${DATABASE_NAME}_backup`;
 
 export function executeSql(sql, databaseName = DATABASE_NAME) {
-  const options = ['--no-psqlrc', '--set=ON_ERROR_STOP=1', getDatabaseUrl(databaseName)];
-  execFileSync('psql', options, { input: sql, stdio: 'pipe' });
+  runSql(getDatabaseUrl(databaseName), sql);
 }
 
 export function backUpDatabase() {

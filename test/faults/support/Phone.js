@@ -3,7 +3,6 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { buildForm } from './files';
 import { buildJobApplication } from './records';
 import { waitUntil } from './waitUntil';
-import { createAdaptersFake } from '../../adapters-fake';
 import { selectUploads } from '../../../app/store/attachments/selectors';
 import { attachFiles } from '../../../app/store/attachments/thunks';
 import { createStore } from '../../../app/store/createStore';
@@ -13,6 +12,7 @@ import { saveRecord } from '../../../app/store/records/thunks';
 import { signIn, signOut } from '../../../app/store/session/thunks';
 import { startLiveUpdates } from '../../../app/store/sync/live';
 import { selectIsSyncing, selectSyncError } from '../../../app/store/sync/slice';
+import { createAdaptersFake } from '../../adapters-fake';
 import { buildRecord } from '../../builders';
 
 const EDIT_INTERVAL_MS = 40;

@@ -3,7 +3,6 @@ import { CalendarSearch } from '@tamagui/lucide-icons/icons/CalendarSearch';
 import { FileUp } from '@tamagui/lucide-icons/icons/FileUp';
 import { PlaneTakeoff } from '@tamagui/lucide-icons/icons/PlaneTakeoff';
 import { Plus } from '@tamagui/lucide-icons/icons/Plus';
-import { useSelector } from 'react-redux';
 
 import { ExportTripsButton } from './ExportTripsButton';
 import { RuleCards } from './RuleCards';

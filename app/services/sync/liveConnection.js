@@ -17,7 +17,7 @@ export function openLiveConnection({ openSocket, apiUrl, token, onChange }) {
   let timeoutId;
   let failureCount = 0;
 
-  function openSocket() {
+  function startConnection() {
     // The token is a subprotocol, because proxies log URLs.
     socket = openSocket(`${apiUrl}/live`.replace(/^http/, 'ws'), ['stayward', `bearer.${token}`]);
     socket.onmessage = ({ data }) => handleEvent(JSON.parse(data));
@@ -36,7 +36,7 @@ export function openLiveConnection({ openSocket, apiUrl, token, onChange }) {
     closeSocket();
     failureCount++;
     // The jitter spreads the reconnections that follow a server restart.
-    restartTimer(openSocket, getRetryDelayMs(failureCount) * (1 - Math.random() / 2));
+    restartTimer(startConnection, getRetryDelayMs(failureCount) * (1 - Math.random() / 2));
     if (closeCode === SESSION_ENDED_CLOSE_CODE || failureCount > 1) onChange();
   }
 
@@ -52,6 +52,6 @@ export function openLiveConnection({ openSocket, apiUrl, token, onChange }) {
     socket.close();
   }
 
-  openSocket();
+  startConnection();
   return closeSocket;
 }

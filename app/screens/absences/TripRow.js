@@ -39,7 +39,7 @@ export function TripSummaryRow({ trip, today, ...props }) {
   return (
     <ListRow
       title={trip.country || 'Outside the UK'}
-      trailing={<Text variant="strong">{formatCount(countAbsentDays(trip, today), 'day')}</Text>}
+      value={formatCount(countAbsentDays(trip, today), 'day')}
       {...props}
     >
       <Text variant="caption" numberOfLines={4}>

@@ -1,6 +1,7 @@
 import { CloudUpload } from '@tamagui/lucide-icons/icons/CloudUpload';
 import { Paperclip } from '@tamagui/lucide-icons/icons/Paperclip';
 import { Plus } from '@tamagui/lucide-icons/icons/Plus';
+import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Chip } from '../../components/Chip';
@@ -8,6 +9,9 @@ import { Touchable } from '../../components/Touchable';
 import { formatCount } from '../../domain/format';
 import { selectRequirementAttachments } from '../../store/attachments/selectors';
 import { SIZE, SPACE } from '../../theme/metrics';
+
+// On a narrower screen, the word Attach leaves the row's text one or two words a line.
+const MIN_LABELLED_SCREEN_WIDTH = 360;
 
 const BUTTON_STYLE = {
   minWidth: SIZE.touch,
@@ -19,6 +23,7 @@ const BUTTON_STYLE = {
 /** Shows a requirement's attachment count, or Attach while it has none. */
 export function EvidenceButton({ requirementId, requirementLabel, onAttach, onOpenFiles }) {
   const attachments = useSelector((state) => selectRequirementAttachments(state, requirementId));
+  const hasLabel = useWindowDimensions().width >= MIN_LABELLED_SCREEN_WIDTH;
 
   if (attachments.length === 0) {
     return (
@@ -27,7 +32,7 @@ export function EvidenceButton({ requirementId, requirementLabel, onAttach, onOp
         style={BUTTON_STYLE}
         onPress={onAttach}
       >
-        <Chip icon={Plus} label="Attach" />
+        {hasLabel ? <Chip icon={Plus} label="Attach" /> : <Chip icon={Paperclip} label="+" />}
       </Touchable>
     );
   }

@@ -60,11 +60,11 @@ export function DocumentsScreen({ navigation }) {
       emptyState={
         <EmptyState
           icon={SearchX}
-          tone="neutral"
+          tone="info"
           title="No documents match"
           text="Try a file name, a checklist item or a person."
         >
-          <Button variant="soft" label="Show all documents" onPress={() => setQuery('')} />
+          <Button label="Show all documents" onPress={() => setQuery('')} />
         </EmptyState>
       }
     />

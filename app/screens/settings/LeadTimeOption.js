@@ -1,4 +1,5 @@
 import { Check } from '@tamagui/lucide-icons/icons/Check';
+import { useWindowDimensions } from 'react-native';
 import { XStack } from 'tamagui';
 
 import { Text } from '../../components/Text';
@@ -6,12 +7,14 @@ import { Touchable } from '../../components/Touchable';
 import { formatCount } from '../../domain/format';
 import { TONES } from '../../theme/colors';
 
-const CELL_STYLE = { flexGrow: 1, flexBasis: 100 };
+const MIN_CELL_WIDTH = 100;
 
 export function LeadTimeOption({ dayCount, isChecked, onPress }) {
   const { color, background } = TONES[isChecked ? 'primary' : 'neutral'];
+  const { fontScale } = useWindowDimensions();
+  const cellStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_CELL_WIDTH * fontScale };
   return (
-    <Touchable role="checkbox" aria-checked={isChecked} style={CELL_STYLE} onPress={onPress}>
+    <Touchable role="checkbox" aria-checked={isChecked} style={cellStyle} onPress={onPress}>
       <XStack
         minHeight="$touch"
         paddingHorizontal="$sm"

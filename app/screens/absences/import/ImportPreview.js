@@ -53,7 +53,7 @@ export function ImportPreview({ form, source, onChangeSource }) {
         header={header}
         items={[...rows.filter((row) => !row.message), ...rows.filter((row) => row.message)]}
         keyExtractor={({ rowNumber }) => String(rowNumber)}
-        getSectionTitle={({ message }) => (message ? 'Needs a look' : 'Ready to add')}
+        getSectionTitle={({ message }) => (message ? 'Check these rows' : 'Ready to add')}
         renderItem={(row) => <ImportRow row={row} onToggle={toggleRow} onFix={setEditedRow} />}
         footer={footer}
       />

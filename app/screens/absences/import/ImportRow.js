@@ -43,6 +43,7 @@ export function ImportRow({ row, onToggle, onFix }) {
       trip={row}
       today={today}
       leading={<CheckMark isChecked={status === 'ready'} />}
+      trailing={false}
       onPress={() => onToggle(row)}
     />
   );

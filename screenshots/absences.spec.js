@@ -1,6 +1,6 @@
+import { seedBareAccount, test } from './support/fixtures';
 import { seedPremiumAccount } from '../dev/demo/premiumAccount';
 import { addTrip } from '../e2e/support/trips';
-import { seedBareAccount, test } from './support/fixtures';
 
 test('the trip log and form', async ({ device, openAccount, captureScreen }) => {
   await openAccount(seedPremiumAccount);

@@ -1,7 +1,7 @@
-import { seedPremiumAccount } from '../dev/demo/premiumAccount';
-import { FIXTURE_PATH, openBackupFile, PASSWORD } from '../e2e/support/backups';
 import { stallRequests } from './support/faults';
 import { test } from './support/fixtures';
+import { seedPremiumAccount } from '../dev/demo/premiumAccount';
+import { FIXTURE_PATH, openBackupFile, PASSWORD } from '../e2e/support/backups';
 
 test('creating a backup', async ({ device, openAccount, captureScreen }) => {
   await openAccount(seedPremiumAccount);

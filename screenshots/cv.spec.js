@@ -1,7 +1,7 @@
-import { buildCvText } from '../dev/demo/cvText';
-import { seedPremiumAccount } from '../dev/demo/premiumAccount';
 import { failRequests, stallRequests } from './support/faults';
 import { seedBareAccount, test } from './support/fixtures';
+import { buildCvText } from '../dev/demo/cvText';
+import { seedPremiumAccount } from '../dev/demo/premiumAccount';
 
 test('an analysed CV', async ({ device, openAccount, captureScreen }) => {
   await openAccount(seedPremiumAccount);
@@ -18,7 +18,7 @@ test('an analysed CV', async ({ device, openAccount, captureScreen }) => {
 
   await device.goBack();
   await device.tapButton('Open tailored CV');
-  await captureScreen('draft', 'Numbers, dates and skills checked');
+  await captureScreen('draft', 'Names, numbers, dates and skills checked');
 
   await device.tapButton('Edit draft');
   await captureScreen('draft-edit', 'Save');

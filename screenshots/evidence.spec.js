@@ -1,7 +1,7 @@
-import { seedPremiumAccount } from '../dev/demo/premiumAccount';
-import { attachFiles, buildPdfFile } from '../e2e/support/attachments';
 import { failAdapter, failRequests, stallRequests } from './support/faults';
 import { seedBareAccount, test } from './support/fixtures';
+import { seedPremiumAccount } from '../dev/demo/premiumAccount';
+import { attachFiles, buildPdfFile } from '../e2e/support/attachments';
 
 test('checklists', async ({ device, openAccount, captureScreen }) => {
   await openAccount(seedPremiumAccount);

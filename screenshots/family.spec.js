@@ -1,5 +1,5 @@
-import { seedPremiumAccount } from '../dev/demo/premiumAccount';
 import { seedBareAccount, test } from './support/fixtures';
+import { seedPremiumAccount } from '../dev/demo/premiumAccount';
 
 test('a family', async ({ device, openAccount, captureScreen }) => {
   await openAccount(seedPremiumAccount);

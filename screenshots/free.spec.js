@@ -1,6 +1,6 @@
-import { seedFreeAccount } from '../dev/demo/freeAccount';
 import { failAdapter } from './support/faults';
 import { test } from './support/fixtures';
+import { seedFreeAccount } from '../dev/demo/freeAccount';
 
 test('locked features', async ({ device, openAccount, captureScreen }) => {
   await openAccount(seedFreeAccount);

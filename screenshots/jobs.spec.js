@@ -1,6 +1,6 @@
-import { seedPremiumAccount } from '../dev/demo/premiumAccount';
 import { failRequests, stallRequests } from './support/faults';
 import { seedBareAccount, test } from './support/fixtures';
+import { seedPremiumAccount } from '../dev/demo/premiumAccount';
 
 test('the job board', async ({ device, openAccount, captureScreen }) => {
   await openAccount(seedPremiumAccount);

@@ -1,6 +1,6 @@
+import { test } from './support/fixtures';
 import { seedFreeAccount } from '../dev/demo/freeAccount';
 import { seedPremiumAccount } from '../dev/demo/premiumAccount';
-import { test } from './support/fixtures';
 
 test('links, guides and solicitors', async ({ device, openAccount, captureScreen }) => {
   await openAccount(seedPremiumAccount);

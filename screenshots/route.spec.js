@@ -1,5 +1,5 @@
-import { seedPremiumAccount } from '../dev/demo/premiumAccount';
 import { seedBareAccount, test } from './support/fixtures';
+import { seedPremiumAccount } from '../dev/demo/premiumAccount';
 
 test('a route in progress', async ({ device, openAccount, captureScreen }) => {
   await openAccount(seedPremiumAccount);
@@ -68,6 +68,11 @@ test('a visa that expires soon, offline and without notifications', async ({
   await device.tapButton('Turn on reminders');
   await device.setOffline(true);
   await captureScreen('home-expiring', 'Expires soon');
+});
+
+test('a visa in its last 30 days', async ({ openAccount, captureScreen }) => {
+  await openAccount(seedBareAccount({ elapsedDays: 1800 }));
+  await captureScreen('home-urgent', 'Act now');
 });
 
 test('an expired visa', async ({ openAccount, captureScreen }) => {

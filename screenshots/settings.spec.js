@@ -1,6 +1,6 @@
-import { seedPremiumAccount } from '../dev/demo/premiumAccount';
 import { failRequests } from './support/faults';
 import { seedBareAccount, test } from './support/fixtures';
+import { seedPremiumAccount } from '../dev/demo/premiumAccount';
 
 test('settings and app lock', async ({ device, openAccount, captureScreen }) => {
   await openAccount(seedPremiumAccount);

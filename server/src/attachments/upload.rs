@@ -19,7 +19,7 @@ use crate::{
     error::{ApiError, ApiResult},
     http::extract::{Json, Query},
     state::AppState,
-    storage::StoredFile,
+    storage::{StoredFile, map_storage_error},
 };
 
 /// Bounds the parts of a body other than its file.
@@ -82,10 +82,7 @@ async fn upload_attachment(
         message: rejection.body_text(),
     })?;
     let target = begin_upload(&state, &session).await?;
-    let outcome = match receive_file(form, &target).await {
-        Ok(file) => complete_upload(&state.pool, &target, &file, &query).await,
-        Err(error) => Err(error),
-    };
+    let outcome = store_upload(&state.pool, &target, form, &query).await;
     // A refused or duplicate file is still incomplete. The collector repeats a failed deletion.
     let cleanup = timeout(CLEANUP_TIMEOUT, delete_incomplete_upload(&state, &target));
     if let Err(error) = cleanup.await.map_err(anyhow::Error::from).flatten() {
@@ -99,6 +96,24 @@ async fn begin_upload(state: &AppState, session: &Session) -> ApiResult<StoredFi
     upload_rows::insert_incomplete(&state.pool, account_id, storage_key).await?;
     let cipher = session.unwrap_account_key(state)?;
     Ok(state.storage.open_file(account_id, storage_key, cipher))
+}
+
+async fn store_upload(
+    pool: &PgPool,
+    target: &StoredFile,
+    form: Multipart,
+    query: &UploadQuery,
+) -> ApiResult<Upload> {
+    let file = receive_file(form, target).await?;
+    let upload = complete_upload(pool, target, &file, query).await?;
+    // `target` is about to be deleted as a duplicate, and may be the only intact copy.
+    if upload.storage_key != target.storage_key {
+        target
+            .repair_duplicate(upload.storage_key, upload.size_bytes)
+            .await
+            .map_err(map_storage_error)?;
+    }
+    Ok(upload)
 }
 
 /// Returns the account's earlier upload of the same content, or else marks `target` as complete.

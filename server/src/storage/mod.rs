@@ -76,8 +76,23 @@ impl StoredFile {
 
     /// Yields the plaintext, and an error at a chunk that is missing, altered or out of position.
     pub fn read_chunks(self, size_bytes: u64) -> impl Stream<Item = anyhow::Result<Vec<u8>>> {
-        let chunk_count = size_bytes.div_ceil(CHUNK_BYTES as u64);
-        stream::iter(0..chunk_count).then(move |index| self.clone().read_chunk(index))
+        stream::iter(0..count_chunks(size_bytes)).then(move |index| self.clone().read_chunk(index))
+    }
+
+    /// Rewrites each unreadable chunk of the file at `storage_key`, which has this file's content.
+    pub async fn repair_duplicate(&self, storage_key: Uuid, size_bytes: u64) -> anyhow::Result<()> {
+        let duplicate = Self {
+            storage_key,
+            ..self.clone()
+        };
+        for index in 0..count_chunks(size_bytes) {
+            if let Err(error) = duplicate.clone().read_chunk(index).await {
+                tracing::warn!(%storage_key, index, "rewriting unreadable chunk: {error:#}");
+                let plaintext = self.clone().read_chunk(index).await?;
+                duplicate.write_chunk(index, plaintext).await?;
+            }
+        }
+        Ok(())
     }
 
     async fn read_chunk(self, index: u64) -> anyhow::Result<Vec<u8>> {
@@ -98,6 +113,10 @@ impl StoredFile {
     fn derive_chunk_id(&self, index: u64) -> Uuid {
         Uuid::from_u128(self.storage_key.as_u128() ^ u128::from(index))
     }
+}
+
+fn count_chunks(size_bytes: u64) -> u64 {
+    size_bytes.div_ceil(CHUNK_BYTES as u64)
 }
 
 pub fn map_storage_error(cause: anyhow::Error) -> ApiError {

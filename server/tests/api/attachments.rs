@@ -161,6 +161,17 @@ async fn storage_key_of_another_account_is_refused(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn download_works_after_premium_lapses(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_premium_user().await;
+    let attachment = user.attach_file(PDF).await;
+
+    app.expire_premium_plans().await;
+
+    assert_eq!(user.download_file(&attachment).await.as_bytes(), PDF);
+}
+
+#[sqlx::test]
 async fn attachment_outlives_its_requirement(pool: PgPool) {
     let app = TestApp::new(pool);
     let user = app.create_user().await;

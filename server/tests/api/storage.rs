@@ -1,6 +1,7 @@
 use std::fs;
 
 use axum::http::StatusCode;
+use futures_util::future::join_all;
 use sqlx::PgPool;
 use stayward_server::{attachments::collect_unreferenced_uploads, storage::CHUNK_BYTES};
 
@@ -52,6 +53,33 @@ async fn chunk_at_another_index_is_not_served(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn repeated_upload_repairs_missing_chunks(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+    let content = build_pdf(CHUNK_BYTES + 1);
+    let attachment = user.attach_file(&content).await;
+    for chunk_path in user.list_stored_chunks().await {
+        fs::remove_file(chunk_path).unwrap();
+    }
+
+    user.upload_file(&content).await;
+
+    assert!(user.download_file(&attachment).await.as_bytes() == &content);
+}
+
+#[sqlx::test]
+async fn repeated_upload_repairs_an_altered_chunk(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+    let attachment = user.attach_file(PDF).await;
+    fs::write(&user.list_stored_chunks().await[0], [0; 64]).unwrap();
+
+    user.upload_file(PDF).await;
+
+    assert_eq!(user.download_file(&attachment).await.as_bytes(), PDF);
+}
+
+#[sqlx::test]
 async fn unreferenced_upload_is_kept_for_24_hours(pool: PgPool) {
     let app = TestApp::new(pool);
     let user = app.create_user().await;
@@ -80,6 +108,28 @@ async fn record_of_a_collected_upload_is_refused(pool: PgPool) {
         StatusCode::UNPROCESSABLE_ENTITY,
         "upload_not_found",
     );
+}
+
+#[sqlx::test]
+async fn record_that_races_the_collector_is_refused_or_keeps_its_file(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+    let mut attachments = Vec::new();
+    for size_bytes in 100..120 {
+        let upload = user.upload_file(&build_pdf(size_bytes)).await;
+        attachments.push(build_attachment(upload.json()));
+    }
+
+    let writes = join_all(attachments.iter().map(|record| user.put_record(record)));
+    let (responses, ()) = tokio::join!(writes, collect_after_25_hours(&app));
+
+    for (attachment, response) in attachments.iter().zip(responses) {
+        let download = user.download_file(attachment).await;
+        assert_eq!(
+            download.status_code().is_success(),
+            response.status_code().is_success()
+        );
+    }
 }
 
 #[sqlx::test]

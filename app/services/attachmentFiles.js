@@ -27,7 +27,6 @@ export async function readMimeType(files, uri) {
   }
 }
 
-/** @returns {Promise<import('./api/schema').SchemaUpload>} */
 export async function uploadAttachment(services, { accountId, attachment, ...transfer }) {
   const { files } = services.adapters;
   const fileUri = getAttachmentUri(files, accountId, attachment);
@@ -37,11 +36,18 @@ export async function uploadAttachment(services, { accountId, attachment, ...tra
       `file of attachment ${attachment.id} is missing or truncated`,
     );
   }
+  return uploadContent(services, { fileUri, ...transfer });
+}
+
+/**
+ * @param {Omit<import('./api/transfers').TransferRequest, 'url'>} request
+ * @returns {Promise<import('./api/schema').SchemaUpload>}
+ */
+export function uploadContent(services, request) {
   return uploadFile(services, {
     url: '/attachments',
-    fileUri,
     isExpectedResponse: ({ data }) => Boolean(data?.storageKey),
-    ...transfer,
+    ...request,
   });
 }
 

@@ -35,6 +35,7 @@ const MESSAGES = {
   database_unavailable: 'Stayward is not available right now. Try again in a few minutes.',
   file_copy_failed: 'We could not save this file. Check that your phone has free storage.',
   file_missing: 'This file is no longer on this phone. Delete it here and attach it again.',
+  files_added: 'New files have arrived from another device. Check what restoring deletes.',
   import_empty: 'We found no rows. Each trip needs the day you left and the day you came back.',
   import_too_large: 'That is too much to import at once. The limit is 2 MB.',
   import_too_many_rows: 'That is too much to import at once. The limit is 5,000 rows.',

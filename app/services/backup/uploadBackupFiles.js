@@ -1,19 +1,18 @@
 import { readBackup } from './backupFile';
-import { uploadFile } from '../api/transfers';
+import { uploadContent } from '../attachmentFiles';
 
 /**
- * Uploads a backup's attachments, which changes none of the account's records.
+ * Uploads a backup's attachments, which changes none of the account's records. That includes those
+ * that the account already has, because an upload repairs the server's copy.
  *
- * @param {import('./backupFile').FileOptions & { storedKeys: Set<string> }} options storedKeys
- *   holds the storageKey of each file that the account already has.
+ * @param {import('./backupFile').FileOptions} options
  * @returns A promise of the backup's records, with storage keys of this account.
  */
-export async function uploadBackupFiles(services, { storedKeys, ...options }) {
+export async function uploadBackupFiles(services, options) {
   const uploadedKeys = new Map();
 
   async function onAttachment(attachment, content) {
-    if (storedKeys.has(attachment.storageKey)) return;
-    const { storageKey } = await uploadContent(services, content, options.signal);
+    const { storageKey } = await uploadFrame(services, content, options.signal);
     uploadedKeys.set(attachment, storageKey);
   }
 
@@ -23,17 +22,12 @@ export async function uploadBackupFiles(services, { storedKeys, ...options }) {
   );
 }
 
-async function uploadContent(services, content, signal) {
+async function uploadFrame(services, content, signal) {
   const { files } = services.adapters;
   const fileUri = files.createTemporaryUri('upload');
   try {
     await files.writeFile(fileUri, content);
-    return await uploadFile(services, {
-      url: '/attachments',
-      params: { restore: true },
-      fileUri,
-      signal,
-    });
+    return await uploadContent(services, { params: { restore: true }, fileUri, signal });
   } finally {
     await files.deleteFile(fileUri);
   }

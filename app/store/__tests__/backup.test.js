@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { addAttachmentRoutes, PDF_FILE } from '../../../test/attachments';
-import { buildAbsence, buildRecord } from '../../../test/builders';
+import { buildAbsence, buildProfile, buildRecord } from '../../../test/builders';
 import { decryptBackup } from '../../../test/decryptBackup';
 import { createEnvironment, createSignedInStore } from '../../../test/environment';
 import { attachFiles } from '../attachments/thunks';
@@ -9,6 +9,7 @@ import { selectLastBackupDate } from '../backup/slice';
 import { createBackup, restoreBackup, saveBackup } from '../backup/thunks';
 import { selectRecords } from '../records/selectors';
 import { deleteRecord, saveRecord } from '../records/thunks';
+import { signIn, signOut } from '../session/thunks';
 
 const PASSWORD = 'correcthorse1';
 let phone;
@@ -138,10 +139,43 @@ describe('restoreBackup', () => {
     expect(selectRecords(otherPhone.getState(), 'attachment')).toMatchObject([{ storageKey }]);
   });
 
-  test('does not upload a file that the account still has', async () => {
+  test('uploads a file that the account still lists, which repairs its stored copy', async () => {
     await restoreBytes(phone, backup);
 
-    expect(listRequests(phone, 'POST /attachments')).toHaveLength(1);
+    expect(listRequests(phone, 'POST /attachments')).toHaveLength(2);
+  });
+
+  test('replaces nothing if another device adds a file after the preview', async () => {
+    otherPhone.server.setHandler('POST /attachments', () => {
+      const attachment = { ...phone.server.listRecords('attachment')[0], id: randomUUID() };
+      otherPhone.server.writeChanges([attachment]);
+      return { storageKey: attachment.storageKey };
+    });
+
+    await expect(restoreBytes(otherPhone, backup)).rejects.toMatchObject({ code: 'files_added' });
+    expect(listRequests(otherPhone, 'POST /restore')).toEqual([]);
+  });
+
+  test('replaces a file that the preview counted', async () => {
+    await attachPdf(otherPhone);
+
+    await restoreBytes(otherPhone, backup);
+
+    expect(listRequests(otherPhone, 'POST /restore')).toHaveLength(1);
+  });
+
+  test('sends nothing to an account that signs in while it runs', async () => {
+    const { server, adapters, dispatch } = otherPhone;
+    const { openReader } = adapters.files;
+    adapters.files.openReader = async (uri) => {
+      await dispatch(signOut());
+      server.profile = buildProfile({ premiumTier: 'lifetime' });
+      await dispatch(signIn({ email: 'other@example.com', code: '123456' }));
+      return openReader(uri);
+    };
+
+    await expect(restoreBytes(otherPhone, backup)).rejects.toMatchObject({ name: 'AbortError' });
+    expect(listRequests(otherPhone, 'POST /attachments')).toEqual([]);
   });
 
   test('leaves no decrypted file on the phone', async () => {

@@ -29,6 +29,7 @@ export function syncAccount(signal) {
 function waitForState(isExpectedState, signal) {
   return (dispatch) =>
     new Promise((resolve, reject) => {
+      signal?.throwIfAborted();
       signal?.addEventListener('abort', () => reject(signal.reason));
       dispatch(
         addListener({

@@ -1,30 +1,27 @@
-/**
- * @typedef {object} Progress
- * @property {'syncing' | 'encrypting' | 'checking' | 'uploading' | 'replacing'} stage
- * @property {number} [doneCount]
- * @property {number} [totalCount]
- *
- * @typedef {{ signal?: AbortSignal, onProgress?: (progress: Progress) => void }} Task
- */
+/** @typedef {import('./task').Task} Task */
 
 import { selectConfirmedRecords } from './selectors';
 import { backupExported } from './slice';
 import { syncAccount } from './syncAccount';
+import { bindTaskToAccount, startStage } from './task';
+import { countRemovedFiles } from '../../domain/backup';
 import { replaceRecords } from '../../services/api/restore';
+import { AppError } from '../../services/AppError';
 import { readBackup } from '../../services/backup/backupFile';
 import { createBackupFile } from '../../services/backup/createBackupFile';
 import { uploadBackupFiles } from '../../services/backup/uploadBackupFiles';
+import { selectAttachments } from '../attachments/selectors';
 import { selectToday } from '../device/slice';
-import { selectRecords } from '../records/selectors';
 import { selectProfile } from '../session/slice';
 
 /**
  * Resolves to the result of createBackupFile.
  *
- * @param {Task} task
+ * @param {Task} unboundTask
  */
-export function createBackup(password, task = {}) {
+export function createBackup(password, unboundTask = {}) {
   return async (dispatch, getState, services) => {
+    const task = dispatch(bindTaskToAccount(unboundTask));
     await dispatch(syncAccount(startStage(task, 'syncing').signal));
 
     const { id: accountId, email } = selectProfile(getState());
@@ -67,35 +64,36 @@ export function inspectBackup({ uri, password }, task = {}) {
 
 /**
  * Replaces the account's data. No data changes before the stage 'replacing', which ignores
- * task.signal. isSynced is false if the restored records have yet to reach this phone.
+ * the signal. isSynced is false if the restored records have yet to reach this phone.
  *
- * @param {Task} task
+ * @param {Task} unboundTask
  * @returns {Promise<{ isSynced: boolean }>}
  */
-export function restoreBackup({ uri, password }, task = {}) {
+export function restoreBackup({ uri, password }, unboundTask = {}) {
   return async (dispatch, getState, services) => {
+    const task = dispatch(bindTaskToAccount(unboundTask));
+    const previewedFiles = selectAttachments(getState());
     // A change or file that was still queued would be added to the restored data.
     await dispatch(syncAccount(startStage(task, 'syncing').signal));
-
-    const storedKeys = new Set(
-      selectRecords(getState(), 'attachment').map(({ storageKey }) => storageKey),
-    );
     const records = await uploadBackupFiles(services, {
       uri,
       password,
-      storedKeys,
       ...startStage(task, 'uploading'),
     });
+
+    // The user agreed to delete only the files that the preview counted.
+    await dispatch(syncAccount(task.signal));
+    const addedCount = countRemovedFiles(
+      [...records, ...previewedFiles],
+      selectAttachments(getState()),
+    );
+    if (addedCount > 0) {
+      throw new AppError('files_added', `${addedCount} attachments were added after the preview`);
+    }
 
     startStage(task, 'replacing');
     await replaceRecords(services.api, records);
     const [sync] = await Promise.allSettled([dispatch(syncAccount())]);
     return { isSynced: sync.status === 'fulfilled' };
   };
-}
-
-/** Reports the stage, and returns the task with that stage added to each of its progress reports. */
-function startStage({ signal, onProgress }, stage) {
-  onProgress?.({ stage });
-  return { signal, onProgress: (counts) => onProgress?.({ stage, ...counts }) };
 }

@@ -105,6 +105,24 @@ test('uploads again if the server collected the file before its record arrived',
   expect(selectQueue(store.getState())).toEqual([]);
 });
 
+test('uploads a collected file again if a restart syncs before it has found the file', async () => {
+  const finishUpload = holdUpload();
+  await attachPdf();
+  addAttachmentRoutes(server);
+  server.failOnce('PUT /records/{type}/{id}', 503, 'database_unavailable');
+  await finishUpload();
+  jest.clearAllTimers();
+  server.failOnce('PUT /records/{type}/{id}', 422, 'upload_not_found');
+  const { listAccountFileNames } = adapters.files;
+  adapters.files.listAccountFileNames = (accountId) =>
+    new Promise((resolve) => setTimeout(resolve, 100, listAccountFileNames(accountId)));
+
+  await createSignedInStore(adapters);
+  await advanceTime(100);
+
+  expect(server.listRecords('attachment')).toHaveLength(1);
+});
+
 test('keeps a name that was changed during the upload', async () => {
   const finishUpload = holdUpload();
   store.dispatch(updateAttachment((await attachPdf()).id, { fileName: 'Renamed.pdf' }));

@@ -5,6 +5,7 @@ import {
   flushFinished,
   flushRequested,
   flushStarted,
+  localFilesFound,
   selectHasLocalFile,
   selectIsFlushDue,
   selectUpload,
@@ -42,7 +43,8 @@ export function startUploading(startListening) {
   });
 
   startListening({
-    actionCreator: mutationRefused,
+    // After a restart, the refusal can precede the scan that finds the file.
+    matcher: isAnyOf(mutationRefused, localFilesFound),
     effect: (action, { dispatch }) => dispatch(requeueCollectedUploads()),
   });
 }

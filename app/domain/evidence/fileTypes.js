@@ -1,7 +1,7 @@
 /** The accepted types by MIME type. The first extension is the one that new names get. */
 export const FILE_TYPES = {
-  // PDF readers accept the marker anywhere in the header.
-  'application/pdf': { label: 'PDF', extensions: ['.pdf'], signature: /%PDF-/ },
+  // PDF readers accept the marker anywhere in the header. In a ZIP archive it is an entry's.
+  'application/pdf': { label: 'PDF', extensions: ['.pdf'], signature: /^(?!PK).*%PDF-/s },
   'image/jpeg': { label: 'JPG', extensions: ['.jpg', '.jpeg'], signature: /^\xff\xd8\xff/ },
   'image/png': { label: 'PNG', extensions: ['.png'], signature: /^\x89PNG/ },
   'image/heic': {

@@ -15,6 +15,7 @@ test.each([
   ['\0\0\0\x18ftypmif1\0\0\0\0mif1heic', 'image/heic'],
   ['\0\0\0\x18ftypavif\0\0\0\0mif1avif', null],
   ['GIF89a', null],
+  ['PK\x03\x04 payslip.pdf%PDF-1.7', null],
 ])('detects the header %j as %s', (header, expected) => {
   expect(detectMimeType(Buffer.from(header, 'latin1'))).toBe(expected);
 });

@@ -1,5 +1,7 @@
 import english from 'i18n-iso-countries/langs/en.json';
 
+import { toSearchKey } from './searchKeys';
+
 const FLAG_CODE_POINT_OFFSET = 0x1f1e6 - 'A'.codePointAt(0);
 
 /** The usual name, where the first name in ISO 3166 is a formal one. */
@@ -50,14 +52,6 @@ export function searchCountries(query) {
       ...listMatches((key) => key.includes(queryKey)),
     ]),
   ];
-}
-
-function toSearchKey(name) {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’.]/g, '')
-    .trim()
-    .toLowerCase();
 }
 
 function toFlag(code) {

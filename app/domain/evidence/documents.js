@@ -1,5 +1,6 @@
 import { groupBy } from '../collections';
 import { SELF_ID } from '../ids';
+import { toSearchKey } from '../searchKeys';
 
 /**
  * An attachment and its position in the roadmap. step and requirement are null if the requirement
@@ -47,7 +48,7 @@ export function listDocuments(attachments, checklistItems) {
 
 /** Keeps the documents whose name, requirement, notes, person or step hold every word of query. */
 export function searchDocuments(documents, query) {
-  const words = normalizeText(query).split(/\s+/);
+  const words = toSearchKey(query).split(/\s+/);
   return documents.filter(({ attachment, step, requirement, personName }) => {
     const fields = [
       attachment.fileName,
@@ -56,15 +57,7 @@ export function searchDocuments(documents, query) {
       personName,
       step?.title,
     ];
-    const text = normalizeText(fields.join(' '));
+    const text = toSearchKey(fields.join(' '));
     return words.every((word) => text.includes(word));
   });
-}
-
-/** Removes the differences of case, accents and typographic apostrophes. */
-function normalizeText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
 }

@@ -104,6 +104,7 @@ function createPickersFake(files) {
     pickDocuments: jest.fn(takeSelection),
     pickPhotos: jest.fn(takeSelection),
     takePhoto: jest.fn(takeSelection),
+    recoverPhotos: jest.fn(async () => []),
   };
 }
 

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -43,15 +44,18 @@ export const pickers = {
       () => null,
     );
   },
+
+  /** Resolves to the photos that were taken or chosen after Android had ended the app. */
+  recoverPhotos: () => toPickedFiles(getPendingResultAsync(), () => null),
 };
 
 async function toPickedFiles(pendingResult, getFileName) {
-  const { canceled, assets } = await pendingResult.catch((cause) => {
+  const result = await pendingResult.catch((cause) => {
     throw new AppError('picker_failed', cause.message, { cause });
   });
-  if (canceled) return [];
+  if (!result?.assets) return [];
   return Promise.all(
-    assets.map(async (asset) => ({
+    result.assets.map(async (asset) => ({
       uri: asset.uri,
       fileName: getFileName(asset),
       // The size that a picker reports is optional.

@@ -8,6 +8,7 @@ export const pickers = {
     const photos = await pickFiles({ accept: 'image/*', capture: 'environment' });
     return photos.map((photo) => ({ ...photo, fileName: null }));
   },
+  recoverPhotos: async () => [],
 };
 
 async function pickFiles(attributes) {

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -30,6 +31,21 @@ test.each([
 
   expect(await pickers[name]()).toEqual([]);
 });
+
+test('recovers a photo that was taken after Android had ended the app', async () => {
+  getPendingResultAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///1.jpg' }] });
+
+  expect(await pickers.recoverPhotos()).toMatchObject([{ uri: 'file:///1.jpg' }]);
+});
+
+test.each([null, { code: 'ERR_FAILED_TO_PICK_MEDIA' }])(
+  'recovers no photo from the pending result %j',
+  async (result) => {
+    getPendingResultAsync.mockResolvedValue(result);
+
+    expect(await pickers.recoverPhotos()).toEqual([]);
+  },
+);
 
 test('rejects with camera_denied without the permission', async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: false, status: 'denied' });

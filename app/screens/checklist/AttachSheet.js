@@ -19,6 +19,7 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { getErrorMessage } from '../../services/errorMessages';
 import { selectPersonName } from '../../store/attachments/documentSelectors';
+import { pickRecoverablePhotos } from '../../store/attachments/photoRecovery';
 import { attachFiles } from '../../store/attachments/thunks';
 
 /** Stays open behind the picker, because iOS cannot present one while a modal is closing. */
@@ -38,6 +39,10 @@ export function AttachSheet({ requirement, onClose }) {
 
   const pickDocuments = () =>
     runAction(() => pickers.pickDocuments({ mimeTypes: PICKER_MIME_TYPES, allowsMultiple: true }));
+  const takePhoto = () =>
+    runAction(() => dispatch(pickRecoverablePhotos(requirement, pickers.takePhoto)));
+  const pickPhotos = () =>
+    runAction(() => dispatch(pickRecoverablePhotos(requirement, pickers.pickPhotos)));
 
   if (error?.code === 'camera_denied') {
     return (
@@ -62,13 +67,9 @@ export function AttachSheet({ requirement, onClose }) {
         />
       ))}
       <YStack>
-        <ListRow icon={Camera} title="Take a photo" onPress={() => runAction(pickers.takePhoto)} />
+        <ListRow icon={Camera} title="Take a photo" onPress={takePhoto} />
         <Divider />
-        <ListRow
-          icon={Images}
-          title="Choose photos"
-          onPress={() => runAction(pickers.pickPhotos)}
-        />
+        <ListRow icon={Images} title="Choose photos" onPress={pickPhotos} />
         <Divider />
         <ListRow icon={FolderOpen} title="Choose files" onPress={pickDocuments} />
       </YStack>

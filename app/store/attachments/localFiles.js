@@ -1,4 +1,5 @@
-import { localFileDeleted, localFilesFound } from './slice';
+import { attachRecoveredPhotos } from './photoRecovery';
+import { localFileDeleted, localFilesFound, selectPhotoRequirement } from './slice';
 import { listLocalFiles } from '../../services/attachmentFiles';
 import { accountOpened, pageReceived } from '../actions';
 import { selectLatestVersion } from '../records/selectors';
@@ -10,13 +11,17 @@ const isAttachmentTombstone = (change) => change.type === 'attachment' && change
 export function startTrackingLocalFiles(startListening) {
   startListening({
     actionCreator: accountOpened,
-    effect: (action, { dispatch, extra }) =>
-      Promise.all([dispatch(scanLocalFiles()), extra.adapters.files.eraseTemporaryFiles()]),
+    async effect(action, { dispatch, getState, extra }) {
+      // A photo that awaits recovery is among the temporary files.
+      if (selectPhotoRequirement(getState())) await dispatch(attachRecoveredPhotos());
+      else await extra.adapters.files.eraseTemporaryFiles();
+    },
   });
 
   startListening({
     predicate: (action) =>
-      pageReceived.match(action) && action.payload.changes.some(isAttachmentTombstone),
+      accountOpened.match(action) ||
+      (pageReceived.match(action) && action.payload.changes.some(isAttachmentTombstone)),
     effect: (action, { dispatch }) => dispatch(scanLocalFiles()),
   });
 }

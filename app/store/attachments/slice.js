@@ -22,6 +22,8 @@ const initialState = {
   failureCount: 0,
   /** The attachments whose content is on this phone. */
   localIds: {},
+  /** The persisted { id, title } of the requirement that an open camera or photo picker is for. */
+  photoRequirement: null,
 };
 
 export const attachmentsSlice = createSlice({
@@ -63,12 +65,19 @@ export const attachmentsSlice = createSlice({
     localFileDeleted(state, { payload: id }) {
       delete state.localIds[id];
     },
+    photoPickerOpened(state, { payload: requirement }) {
+      state.photoRequirement = requirement;
+    },
+    photoPickerClosed(state) {
+      state.photoRequirement = null;
+    },
   },
   extraReducers(builder) {
     builder
       .addCase(accountOpened, (state, { payload }) => ({
         ...initialState,
         uploads: payload.upload ?? {},
+        photoRequirement: payload.picker?.requirement ?? null,
         isFlushRequested: true,
       }))
       .addCase(accountClosed, () => initialState)
@@ -87,6 +96,7 @@ export const attachmentsSlice = createSlice({
     selectIsFlushDue: (state) => state.isFlushRequested && !state.isFlushing,
     selectUploadFailureCount: (state) => state.failureCount,
     selectHasLocalFile: (state, id) => id in state.localIds,
+    selectPhotoRequirement: (state) => state.photoRequirement,
   },
 });
 
@@ -101,6 +111,8 @@ export const {
   flushFinished,
   localFilesFound,
   localFileDeleted,
+  photoPickerOpened,
+  photoPickerClosed,
 } = attachmentsSlice.actions;
 export const {
   selectUploadsById,
@@ -109,4 +121,5 @@ export const {
   selectIsFlushDue,
   selectUploadFailureCount,
   selectHasLocalFile,
+  selectPhotoRequirement,
 } = attachmentsSlice.selectors;

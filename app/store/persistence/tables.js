@@ -25,6 +25,7 @@ export function selectPersistedTables({
     ),
     phone: { isAppLockEnabled: appLock.isEnabled, rationaleStatus: reminders.rationaleStatus },
     upload: attachments.uploads,
+    picker: { requirement: attachments.photoRequirement },
     account: {
       profile: session.profile,
       clockOffsetMs: session.clockOffsetMs,

@@ -1,5 +1,7 @@
 /** The edit time of generated changes, which makes them lose to any edit by the user. */
 export const GENERATED_TIME_MS = 0;
+/** The server refuses an updatedAt that is further ahead, with the code clock_skew. */
+const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 
 export function getRecordKey({ type, id }) {
   return `${type}/${id}`;
@@ -16,25 +18,33 @@ export function stampChange(change, previousVersion, editTimeMs) {
   return { ...change, updatedAt: new Date(Math.max(editTimeMs, earliestMs)).toISOString() };
 }
 
-/** Stamps again, with a corrected clock, every unsent change that is ahead of the server's time. */
+/**
+ * Stamps again, with a corrected clock, every queued change that is too far ahead for the server.
+ * Any other change keeps its updatedAt, because the server or another device may hold a copy of it.
+ */
 export function restampQueue({ queue, confirmedTables, nowMs, clockOffsetMs }) {
   const serverNowMs = nowMs + clockOffsetMs;
+  const isAcceptable = (updatedAt) => Date.parse(updatedAt) <= serverNowMs + MAX_CLOCK_SKEW_MS;
   const latestVersions = new Map();
 
-  function restampChange(change, { editedAtMs, status }) {
-    const previousVersion =
-      latestVersions.get(getRecordKey(change)) ?? confirmedTables[change.type]?.[change.id];
+  function getEditTimeMs({ editedAtMs, baseTimes }, key) {
     const editTimeMs =
       editedAtMs === null ? GENERATED_TIME_MS : Math.min(editedAtMs + clockOffsetMs, serverNowMs);
-    const isAhead = status !== 'sent' && Date.parse(change.updatedAt) > serverNowMs;
-    const version = isAhead ? stampChange(change, previousVersion, editTimeMs) : change;
-    // A correction never moves a change forward, which would revive one that has already lost.
-    const corrected = isLaterVersion(version, change) ? change : version;
+    // The version that the author saw may have left the queue without being confirmed.
+    const baseTime = baseTimes?.[key];
+    return baseTime && isAcceptable(baseTime)
+      ? Math.max(editTimeMs, Date.parse(baseTime) + 1)
+      : editTimeMs;
+  }
 
-    if (isLaterVersion(corrected, previousVersion)) {
-      latestVersions.set(getRecordKey(change), corrected);
-    }
-    return corrected;
+  function restampChange(change, mutation) {
+    const key = getRecordKey(change);
+    const previousVersion = latestVersions.get(key) ?? confirmedTables[change.type]?.[change.id];
+    const version = isAcceptable(change.updatedAt)
+      ? change
+      : stampChange(change, previousVersion, getEditTimeMs(mutation, key));
+    if (isLaterVersion(version, previousVersion)) latestVersions.set(key, version);
+    return version;
   }
 
   return queue.map((mutation) => ({

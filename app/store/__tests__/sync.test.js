@@ -124,6 +124,28 @@ describe('a clock that jumped ahead', () => {
     expect(listServerReasons()).toEqual(['later']);
   });
 
+  test('keeps an edit later than the refused one that it replaced', async () => {
+    adapters.clock = createClockFake(60_000);
+    server.failOnce(PUT_RECORD, 409, 'absence_overlap');
+    const refusedEdit = await dispatchAndSync(saveRecord({ ...TRIP, reason: 'refused' }));
+    await editOffline('replacement', HOUR_MS);
+    await reconnect();
+
+    // A delayed copy of the refused request succeeds.
+    server.writeChanges([refusedEdit]);
+
+    expect(listServerReasons()).toEqual(['replacement']);
+  });
+
+  test('does not change an updatedAt that the server may have accepted', async () => {
+    await editOffline('slightly ahead', 60_000);
+    const expectedTrips = listShownTrips();
+
+    await reconnect();
+
+    expect(server.listRecords('absence')).toEqual(expectedTrips);
+  });
+
   test('keeps the order of the edits before and after the jump', async () => {
     await editOffline('before', 0);
     await editOffline('after', HOUR_MS);

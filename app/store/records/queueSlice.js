@@ -10,6 +10,7 @@ import { createMutations, isHeld, prependLostChanges, supersedeHeldChanges } fro
  * @property {number} id Increases in queue order.
  * @property {import('../../services/api/records').Change[]} changes
  * @property {number | null} editedAtMs By the phone's clock. Null if the app generated the changes.
+ * @property {Record<string, string>} [baseTimes] The updatedAt that the user saw, by record key.
  * @property {'pending' | 'sent' | 'blocked' | 'refused'} status A sent mutation stays visible
  *   until a sync brings its outcome. A blocked one waits for premium, a refused one for the user.
  * @property {string | null} errorCode

@@ -7,13 +7,12 @@ export function isHeld(mutation) {
   return mutation.status === 'blocked' || mutation.status === 'refused';
 }
 
-/** Returns drafts, each { changes, editedAtMs }, as pending mutations whose ids follow queue's. */
+/** Returns drafts as pending mutations whose ids follow queue's. */
 export function createMutations(queue, drafts) {
   const firstId = (queue.at(-1)?.id ?? 0) + 1;
-  return drafts.map(({ changes, editedAtMs }, index) => ({
+  return drafts.map((draft, index) => ({
+    ...draft,
     id: firstId + index,
-    changes,
-    editedAtMs,
     status: 'pending',
     errorCode: null,
   }));

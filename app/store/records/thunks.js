@@ -21,7 +21,13 @@ export function saveRecords(changes) {
     // Two changes of one record would have equal updatedAt, and the first would win.
     const lastChanges = new Map(stampedChanges.map((change) => [getRecordKey(change), change]));
     if (lastChanges.size > 0) {
-      dispatch(mutationQueued({ changes: [...lastChanges.values()], editedAtMs }));
+      const baseTimes = Object.fromEntries(
+        [...lastChanges].map(([key, change]) => [
+          key,
+          selectLatestVersion(state, change)?.updatedAt,
+        ]),
+      );
+      dispatch(mutationQueued({ changes: [...lastChanges.values()], editedAtMs, baseTimes }));
     }
     return stampedChanges;
   };

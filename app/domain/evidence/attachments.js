@@ -12,7 +12,7 @@ export const MAX_BASE_NAME_LENGTH = 200;
 const TYPE_NAMES = 'PDF, JPG, PNG or HEIC';
 export const ACCEPTED_FILES_TEXT = `${TYPE_NAMES}, up to ${formatFileSize(MAX_ATTACHMENT_BYTES)} each.`;
 
-export function sumSizeBytes(attachments) {
+function sumSizeBytes(attachments) {
   return attachments.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
 }
 

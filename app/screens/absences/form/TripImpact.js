@@ -79,8 +79,8 @@ function LimitUsage({ check, color }) {
   const label = `${getRuleTitle(check)}, in ${window}`;
   return (
     <YStack gap="$xs">
-      <XStack gap="$sm" alignItems="flex-end">
-        <Text variant="caption" color={color} flex={1}>
+      <XStack flexWrap="wrap" columnGap="$sm" alignItems="flex-end" justifyContent="space-between">
+        <Text variant="caption" color={color} flexShrink={1}>
           {label}
         </Text>
         <Text variant="strong" color={color}>

@@ -74,7 +74,7 @@ function listStageDates(plan, stageName) {
   if (!stage || stage.planned.submittedDate) return [];
   const personId = getPersonId(plan);
   const prefix = plan.dependant ? `${plan.dependant.name}: ` : '';
-  const outcomes = [...stage.outcomes, stage.closing].filter(Boolean);
+  const outcomes = [...new Set([...stage.outcomes, stage.closing])].filter(Boolean);
 
   return outcomes.flatMap((outcome, index) => {
     const createKeyDate = (kind, eventDate, label) => ({

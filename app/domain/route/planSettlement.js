@@ -29,7 +29,13 @@ export function planSettlement(route) {
   const closing = outcomes.filter(
     (outcome) => isClosing(outcome.pathway) && canMeetClosingDate(outcome),
   );
-  const picked = chosen ? [chosen] : selectable;
+  const openClosing = closing.find(
+    (outcome) => !outcome.submittedDate && outcome.deadlineDate >= route.today,
+  );
+  // A user who has not chosen can rely on no later deadline than the closing pathway's.
+  const picked = chosen
+    ? [chosen]
+    : outcomes.filter((outcome) => outcome === openClosing || selectable.includes(outcome));
   const submitted = [...closing, ...picked].filter((outcome) => outcome.submittedDate);
   const candidates = submitted.length > 0 ? submitted : picked;
   const possible = candidates.filter((outcome) => !outcome.isMissed);
@@ -39,9 +45,7 @@ export function planSettlement(route) {
     choices: pathways.filter((pathway) => !isClosing(pathway)),
     pathwayOutcomes: Object.fromEntries(outcomes.map((outcome) => [outcome.pathway.key, outcome])),
     isPathwayChosen: Boolean(chosen),
-    closing:
-      closing.find((outcome) => !outcome.submittedDate && outcome.deadlineDate >= route.today) ??
-      null,
+    closing: openClosing ?? null,
     missed: candidates.find((outcome) => outcome.isMissed) ?? null,
     switchVisa,
     permissionEndDate: visas.at(-1).expiryDate,

@@ -67,6 +67,12 @@ describe('pathways', () => {
     });
   });
 
+  test('plans for the deadline of a closing pathway while none is chosen', () => {
+    const { settlement } = buildPlan({ visaStart: '2022-02-03', visaExpiry: '2027-02-03' });
+
+    expect(settlement.planned.deadlineDate).toBe('2027-01-26');
+  });
+
   test('omits a closing pathway that opens a day too late', () => {
     const { settlement } = buildPlan({
       pathwayKey: STANDARD,

@@ -129,7 +129,7 @@ describe('a clock that jumped ahead', () => {
     server.failOnce(PUT_RECORD, 409, 'absence_overlap');
     const refusedEdit = await dispatchAndSync(saveRecord({ ...TRIP, reason: 'refused' }));
     await editOffline('replacement', HOUR_MS);
-    await reconnect();
+    await restoreConnection();
 
     // A delayed copy of the refused request succeeds.
     server.writeChanges([refusedEdit]);
@@ -141,7 +141,7 @@ describe('a clock that jumped ahead', () => {
     await editOffline('slightly ahead', 60_000);
     const expectedTrips = listShownTrips();
 
-    await reconnect();
+    await restoreConnection();
 
     expect(server.listRecords('absence')).toEqual(expectedTrips);
   });

@@ -1,3 +1,5 @@
+import './browser/preview.css';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { DatePicker } from './browser/DatePicker';

@@ -60,3 +60,16 @@ test('days over the limit', async ({ device, openAccount, captureScreen }) => {
   await device.tapButton(/^Eligibility/);
   await captureScreen('over-eligibility', 'How we worked it out');
 });
+
+test('the trip planner', async ({ device, openAccount, captureScreen }) => {
+  await openAccount(seedBareAccount());
+  await device.openTab('Absences');
+  await addTrip(device, '2026-08-01', '2026-11-20');
+  await device.tapButton(/^Plan a trip/);
+  await device.pickDate('Leave the UK', '2027-02-01');
+  await device.pickDate('Return', '2027-03-25');
+  await captureScreen('planner', /be back in the UK by/);
+
+  await device.pickDate('Return', '2027-06-01');
+  await captureScreen('planner-over', /229 of 180/);
+});

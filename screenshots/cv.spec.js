@@ -48,3 +48,17 @@ test('a first analysis', async ({ device, openAccount, captureScreen }) => {
   await device.setOffline(true);
   await captureScreen('offline', 'Needs connection');
 });
+
+test('a draft with facts that the CV lacks', async ({ device, openAccount, captureScreen }) => {
+  await openAccount(seedPremiumAccount);
+  await device.openTab('Jobs');
+  await device.tapButton('CV Studio');
+  await device.tapButton(/^Your drafts/);
+  await device.tapButton(/Senior Data Engineer/);
+  await device.tapButton('Open tailored CV');
+  await device.tapButton('Edit draft');
+  const editor = device.page.getByRole('textbox');
+  await editor.fill(`${await editor.inputValue()}\n- Cut costs by 73% with Kubernetes`);
+  await device.tapButton('Save');
+  await captureScreen('new-facts', /not in your CV/);
+});

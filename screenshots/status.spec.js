@@ -1,0 +1,75 @@
+import { stallRequests } from './support/faults';
+import { seedBareAccount, test } from './support/fixtures';
+import { seedPremiumAccount } from '../dev/demo/premiumAccount';
+import { attachFiles, buildPdfFile } from '../e2e/support/attachments';
+import { getDatabaseUrl } from '../scripts/database-url';
+import { runSql } from '../scripts/run-sql';
+
+test('a lapsed plan', async ({ device, openAccount, captureScreen }) => {
+  const email = await openAccount(seedPremiumAccount);
+  await device.getText('Readiness').waitFor();
+  runSql(
+    getDatabaseUrl('stayward_e2e'),
+    `UPDATE accounts SET premium_tier = 'yearly', premium_until = '2026-12-31' WHERE email = '${email}'`,
+  );
+  await device.setOffline(true);
+  await device.setOffline(false);
+  await device.openTab('More');
+  await captureScreen('lapsed-more', 'Premium ended 31 Dec 2026');
+
+  await device.openTab('Absences');
+  await captureScreen('lapsed-absences', 'Spain');
+});
+
+test('a citizenship route', async ({ device, captureScreen }) => {
+  await device.signIn();
+  await device.completeOnboarding({
+    visa: 'Indefinite leave to remain',
+    startDate: '2026-03-10',
+    goal: 'Citizenship',
+    residenceStartDate: '2021-03-10',
+  });
+  await captureScreen('citizenship-home', 'No expiry');
+
+  await device.tapButton(/^Eligible on/);
+  await captureScreen('citizenship-eligibility', 'How we worked it out');
+});
+
+test('a pending application', async ({ device, openAccount, captureScreen }) => {
+  await openAccount(seedBareAccount({ elapsedDays: 1815 }));
+  await device.tapButton(/^Your application/);
+  await device.chooseOption('Submitted');
+  await device.pickDate('Date submitted', '2027-01-05');
+  await device.tapButton('Save');
+  await captureScreen('pending-home', 'Readiness');
+});
+
+test('an upload in progress', async ({ device, openAccount, captureScreen }) => {
+  await openAccount(seedBareAccount());
+  await device.tapButton(/^Next: /);
+  await stallRequests(device, '/attachments*');
+  await attachFiles(device, 'Current passport', [buildPdfFile('passport.pdf')]);
+  await device.tapButton(/^Current passport/);
+  await captureScreen('uploading', /Uploading/);
+});
+
+test('a build without billing', async ({ device, captureScreen }) => {
+  await device.signIn();
+  await device.completeOnboarding();
+  await device.page.evaluate(() => delete globalThis.devAdapters.billing);
+  await device.openTab('More');
+  await device.tapButton(/Free plan/);
+  await captureScreen('purchases-unavailable', 'Purchases are unavailable');
+});
+
+test('an unread reminder', async ({ device, openAccount, captureScreen }) => {
+  const email = await openAccount(seedBareAccount());
+  await device.getText('Readiness').waitFor();
+  runSql(
+    getDatabaseUrl('stayward_e2e'),
+    `UPDATE reminders SET fire_at = now() FROM accounts
+     WHERE accounts.id = account_id AND email = '${email}' AND kind = 'step_due'`,
+  );
+  await device.tapButton(/^Reminders, \d+ new/);
+  await captureScreen('unread-reminders', 'Mark all as read');
+});

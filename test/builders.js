@@ -85,6 +85,18 @@ export function buildFamilyPlans(dependants, answers) {
   return { plan, dependantPlans: planFamily({ mainPlan: plan, dependants, absences: [] }) };
 }
 
+export function buildAttachment(fields) {
+  return buildRecord('attachment', {
+    requirementId: randomUUID(),
+    fileName: 'Passport.pdf',
+    storageKey: randomUUID(),
+    mimeType: 'application/pdf',
+    sizeBytes: 9,
+    uploadedAt: '2027-01-01T12:00:00Z',
+    ...fields,
+  });
+}
+
 export function buildPlan({ visas = [], absences = [], today = TODAY, ...answers } = {}) {
   return planRoute({ application: buildApplication(answers), visas, absences, content, today });
 }

@@ -1,10 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   buildAbsence,
   buildApplication,
+  buildAttachment,
   buildDependant,
-  buildRecord,
   buildVisa,
 } from '../../../test/builders';
 import { createEnvironment, createSignedInStore } from '../../../test/environment';
@@ -27,15 +25,6 @@ async function exportSummary({
   return { html, text: html.replace(/<[^>]+>/g, ' ').replace(/\s+/g, ' ') };
 }
 
-function buildAttachment(requirementId, fileName) {
-  return buildRecord('attachment', {
-    requirementId,
-    fileName,
-    storageKey: randomUUID(),
-    uploadedAt: '2027-01-01T09:00:00Z',
-  });
-}
-
 test.each(content.templates)(
   'prints no missing value for the route $id',
   async ({ visaType, goal }) => {
@@ -53,7 +42,7 @@ test('lists a requirement with its notes, status and files', async () => {
   const { text } = await exportSummary({
     listEdits: (passport) => [
       { ...passport, done: true, notes: 'Renewed' },
-      buildAttachment(passport.id, 'Page 1.jpg'),
+      buildAttachment({ requirementId: passport.id, fileName: 'Page 1.jpg' }),
     ],
   });
 
@@ -69,7 +58,7 @@ test('lists a done requirement as missing only until it has a file', async () =>
   const withFile = await exportSummary({
     listEdits: (passport) => [
       { ...passport, done: true },
-      buildAttachment(passport.id, 'Page 1.jpg'),
+      buildAttachment({ requirementId: passport.id, fileName: 'Page 1.jpg' }),
     ],
   });
 
@@ -78,7 +67,9 @@ test('lists a done requirement as missing only until it has a file', async () =>
 });
 
 test('lists a file whose requirement was deleted', async () => {
-  const { text } = await exportSummary({ records: [buildAttachment('deleted', 'TB test.pdf')] });
+  const { text } = await exportSummary({
+    records: [buildAttachment({ requirementId: 'deleted', fileName: 'TB test.pdf' })],
+  });
 
   expect(text).toContain('Other files TB test.pdf');
 });
@@ -140,7 +131,7 @@ test('escapes every text that a user can enter', async () => {
     ],
     listEdits: (passport) => [
       { ...passport, title: markup, notes: markup },
-      buildAttachment(passport.id, markup),
+      buildAttachment({ requirementId: passport.id, fileName: markup }),
     ],
   });
 

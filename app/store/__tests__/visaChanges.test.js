@@ -1,4 +1,9 @@
-import { buildApplication, buildDependant, buildRecord, buildVisa } from '../../../test/builders';
+import {
+  buildApplication,
+  buildAttachment,
+  buildDependant,
+  buildVisa,
+} from '../../../test/builders';
 import { createEnvironment, createSignedInStore, waitUntilIdle } from '../../../test/environment';
 import { toRouteAnswers } from '../../domain/route/application';
 import { selectRequirementAttachments } from '../attachments/selectors';
@@ -54,9 +59,7 @@ test.each([EXTENSION, SWITCH, SETTLEMENT])(
   async (grant) => {
     await createRouteStore();
     const [{ id, stepId }] = findStep('extension').requirements;
-    store.dispatch(
-      saveRecord(buildRecord('attachment', { requirementId: id, fileName: 'Passport.pdf' })),
-    );
+    store.dispatch(saveRecord(buildAttachment({ requirementId: id, fileName: 'Passport.pdf' })));
 
     store.dispatch(recordGrant(grant));
 

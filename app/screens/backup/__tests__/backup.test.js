@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { addAttachmentRoutes } from '../../../../test/attachments';
-import { buildApplication, buildRecord } from '../../../../test/builders';
+import { buildApplication, buildAttachment } from '../../../../test/builders';
 import { fillField, openTab, pressButton, renderApp } from '../../../../test/renderApp';
 
 const FIXTURE = readFileSync('test/fixtures/backup-v1.stayward');
@@ -98,12 +98,7 @@ test('says "Cannot decrypt" for a wrong password', async () => {
 });
 
 test('warns of a file that the backup lacks, although the backup has more files', async () => {
-  const attachment = buildRecord('attachment', {
-    fileName: 'P60.pdf',
-    mimeType: 'application/pdf',
-    sizeBytes: 9,
-  });
-  await openBackup({ records: [attachment] });
+  await openBackup({ records: [buildAttachment()] });
 
   await unlockFixture();
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { addAttachmentRoutes, PDF_FILE } from '../../../../test/attachments';
-import { buildApplication, buildRecord } from '../../../../test/builders';
+import { buildApplication, buildAttachment } from '../../../../test/builders';
 import {
   fillField,
   openTab,
@@ -17,20 +17,13 @@ const STORAGE_KEY = randomUUID();
 let server, adapters;
 
 /** An attachment from another device, whose requirement was deleted. */
-const buildAttachment = (fileName) =>
-  buildRecord('attachment', {
-    requirementId: randomUUID(),
-    fileName,
-    storageKey: STORAGE_KEY,
-    mimeType: 'application/pdf',
-    sizeBytes: PDF_FILE.content.length,
-    uploadedAt: '2027-01-01T12:00:00Z',
-  });
+const buildStoredPdf = (fileName) =>
+  buildAttachment({ fileName, storageKey: STORAGE_KEY, sizeBytes: PDF_FILE.content.length });
 
 const listServerNames = () => server.listRecords('attachment').map(({ fileName }) => fileName);
 
 beforeEach(async () => {
-  const records = [buildApplication(), buildAttachment('Passport.pdf'), buildAttachment('P60.pdf')];
+  const records = [buildApplication(), buildStoredPdf('Passport.pdf'), buildStoredPdf('P60.pdf')];
   ({ server, adapters } = await renderApp({ records }));
   addAttachmentRoutes(server).set(STORAGE_KEY, PDF_FILE.content);
   await openTab('More');

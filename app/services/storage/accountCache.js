@@ -1,5 +1,6 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 
+import { readValues, writeValues } from './splitValues';
 import { createCipher, KEY_BYTES } from '../cipher';
 
 /** Part of every storage key. A new format takes a new version and migrates the old keys. */
@@ -34,11 +35,10 @@ export async function openAccountCache(adapters, accountId) {
   return {
     async readEntries() {
       const storageKeys = await listStorageKeys(storage, accountId);
-      if (storageKeys.length === 0) return [];
-      return Promise.all((await storage.multiGet(storageKeys)).map(decryptEntry));
+      return Promise.all((await readValues(adapters, storageKeys)).map(decryptEntry));
     },
     async writeEntries(entries) {
-      if (entries.length > 0) await storage.multiSet(await Promise.all(entries.map(encryptEntry)));
+      await writeValues(adapters, await Promise.all(entries.map(encryptEntry)));
     },
     async removeEntries(keys) {
       if (keys.length > 0) await storage.multiRemove(keys.map((key) => prefix + key));

@@ -62,6 +62,9 @@ export class ObjectStore {
       readyPattern: /Start Seaweed S3 API Server/,
     });
     await waitUntil(() => fetch(this.bucketUrl, { method: 'POST' }).catch(() => false));
+    // After start-up, the master delays new volumes for longer than the server's S3 timeout.
+    const growUrl = `http://${HOST}:${this.ports['master.port']}/vol/grow?collection=${BUCKET}&count=3`;
+    await waitUntil(async () => (await fetch(growUrl)).ok);
   }
 
   async stop() {

@@ -14,7 +14,7 @@ function startProcess(command, commandArguments, { readyPattern, ...options }) {
   const exit = once(child, 'close');
   const logLines = [];
 
-  async function stop(signal = 'SIGTERM') {
+  async function stopProcess(signal = 'SIGTERM') {
     child.kill(signal);
     await exit;
   }
@@ -23,7 +23,7 @@ function startProcess(command, commandArguments, { readyPattern, ...options }) {
     createInterface(child.stderr).on('line', (line) => {
       logLines.push(line);
       const match = line.match(readyPattern);
-      if (match) resolve({ match, pid: child.pid, logLines, stop });
+      if (match) resolve({ match, pid: child.pid, logLines, stop: stopProcess });
     });
     exit.then(() => reject(new Error(`${command} exited:\n${logLines.join('\n')}`)), reject);
   });

@@ -3,6 +3,8 @@ import { countDaysBetween } from './dates';
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const NO_BREAK_SPACE = '\u00a0';
 const MEAN_DAYS_PER_MONTH = 365 / 12;
+// toLocaleString would construct a formatter on every call.
+const COUNT_FORMAT = new Intl.NumberFormat('en-GB');
 
 /** Formats 2029-01-10 as "10 Jan 2029", which never wraps. */
 export function formatDate(date) {
@@ -16,7 +18,7 @@ export function formatDateRange(startDate, endDate) {
 }
 
 export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 export function formatMonths(monthCount) {

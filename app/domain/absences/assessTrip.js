@@ -31,9 +31,10 @@ const OPEN_PERIOD_MONTHS = 24;
  */
 export function assessTrip(plan, trip, { isSponsorTravelling = false } = {}) {
   const planWithoutTrip = trip.id ? removeTrip(plan, trip) : plan;
+  const planWithTrip = addTrip(planWithoutTrip, trip, isSponsorTravelling);
   const checks = evaluateRules(planWithoutTrip)
     .filter(({ totals }) => totals.length > 0)
-    .map((evaluation) => checkTrip(evaluation, planWithoutTrip, trip))
+    .map((evaluation) => checkTrip(evaluation, { trip, planWithoutTrip, planWithTrip }))
     .filter(Boolean);
   const [bindingCheck = null] = checks
     .filter((check) => check.latestReturn)
@@ -45,7 +46,7 @@ export function assessTrip(plan, trip, { isSponsorTravelling = false } = {}) {
     bindingCheck,
     status: summarizeEvaluations(checks).status,
     planWithoutTrip,
-    planWithTrip: addTrip(planWithoutTrip, trip, isSponsorTravelling),
+    planWithTrip,
   };
 }
 
@@ -62,7 +63,7 @@ function addTrip(plan, trip, isSponsorTravelling) {
 }
 
 /** @returns {TripCheck | null} Null if the trip is outside the rule's period. */
-function checkTrip(evaluation, plan, trip) {
+function checkTrip(evaluation, { trip, planWithoutTrip: plan, planWithTrip }) {
   if (evaluation.purpose === 'ilr') return checkContinuousAbsence(evaluation, plan, trip);
 
   const { absences, today } = plan;
@@ -76,7 +77,7 @@ function checkTrip(evaluation, plan, trip) {
   const cause = date === period.periodEndDate ? 'period_end' : getReturnCause(date, plan, trip);
   return {
     ...evaluation,
-    ...evaluateAbsences({ ...input, absences: [...absences, trip] }),
+    ...evaluateAbsences({ ...input, absences: planWithTrip.absences }),
     isAlreadyOver: date === null,
     latestReturn: date && { date, cause },
   };

@@ -1,6 +1,6 @@
 import { addMonthsToDay, toDate, toDay } from '../dates';
 import { formatCount, formatDate } from '../format';
-import { createDayCounter, findLastAbsentDay, listAbsentRanges } from './calendar';
+import { createDayCounter, findLastAbsentDay } from './calendar';
 import { describeWindowLength } from './ruleSummaries';
 import { getLookbackStartDay, getWindowStartDay } from './windows';
 import { getStatusPeriod } from '../route/absenceStatus';
@@ -12,12 +12,11 @@ const FORECAST_MONTHS = 12;
  * history ends and forecast starts on today. Both hold only the points where the slope changes.
  */
 export function buildChartSeries({ outcome, rule, totals: [total] }, plan) {
-  const ranges = listAbsentRanges(plan);
   const todayDay = toDay(plan.today);
   const periodStartDay = toDay(getStatusPeriod(outcome, plan).periodStartDate);
   const startDay = Math.min(periodStartDay, todayDay);
-  const endDay = addMonthsToDay(Math.max(todayDay, findLastAbsentDay(ranges)), FORECAST_MONTHS);
-  const countDays = createDayCounter(ranges, periodStartDay, endDay);
+  const endDay = addMonthsToDay(Math.max(todayDay, findLastAbsentDay(plan)), FORECAST_MONTHS);
+  const countDays = createDayCounter(plan, periodStartDay, endDay);
   const getFirstDay = (day) =>
     total.kind === 'rolling'
       ? getWindowStartDay(day, rule.windowDays)

@@ -1,5 +1,5 @@
 import { toDate, toDay } from '../dates';
-import { createDayCounter, listAbsentRanges } from './calendar';
+import { createDayCounter } from './calendar';
 import { findPeakWindow, getLookbackStartDay, listLookbackLimits } from './windows';
 
 /**
@@ -22,7 +22,7 @@ export function evaluateAbsences(input) {
 export function createPeriod(input) {
   const startDay = toDay(input.periodStartDate);
   const endDay = toDay(input.periodEndDate);
-  const countDays = createDayCounter(listAbsentRanges(input), startDay, endDay);
+  const countDays = createDayCounter(input, startDay, endDay);
   return { startDay, endDay, countDays };
 }
 

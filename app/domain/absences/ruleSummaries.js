@@ -3,7 +3,7 @@
 import { toDay } from '../dates';
 import { describeCondition } from '../explanation/summaries';
 import { formatCount, formatDateRange } from '../format';
-import { createDayCounter, listAbsentRanges } from './calendar';
+import { createDayCounter } from './calendar';
 import { getStatusPeriod } from '../route/absenceStatus';
 
 const PURPOSE_TITLES = { settlement: 'Settlement', citizenship: 'Citizenship', ilr: 'Keeping ILR' };
@@ -37,6 +37,6 @@ export function describeWindow({ kind, dayCount, startDate, endDate }, rule) {
 export function countPeriodDays(outcome, plan, absences = plan.absences) {
   const { periodStartDate, periodEndDate } = getStatusPeriod(outcome, plan);
   const bounds = [toDay(periodStartDate), toDay(periodEndDate)];
-  const countDays = createDayCounter(listAbsentRanges({ absences, today: plan.today }), ...bounds);
+  const countDays = createDayCounter({ absences, today: plan.today }, ...bounds);
   return countDays(...bounds);
 }

@@ -1,4 +1,4 @@
-import { createDayCounter, findLastAbsentDay, listAbsentRanges } from '../absences/calendar';
+import { createDayCounter, findLastAbsentDay } from '../absences/calendar';
 import {
   getFirstExceedableDay,
   getLookbackStartDay,
@@ -11,10 +11,9 @@ import { addMonthsToDay, getLatestDate, toDate, toDay } from '../dates';
  * in the country on the period's first day, and the later ranges in which that stops being true.
  */
 export function applyLookbackRule(input, earliestDate) {
-  const ranges = listAbsentRanges(input);
   const startDay = toDay(input.periodStartDate);
-  const lastAbsentDay = Math.max(startDay, findLastAbsentDay(ranges));
-  const countDays = createDayCounter(ranges, startDay);
+  const lastAbsentDay = Math.max(startDay, findLastAbsentDay(input));
+  const countDays = createDayCounter(input, startDay);
   const limitChecks = listLookbackLimits(input.rule).map((limit) =>
     createLimitCheck(countDays, limit),
   );

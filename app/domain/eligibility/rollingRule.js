@@ -1,13 +1,12 @@
-import { createDayCounter, listAbsentRanges } from '../absences/calendar';
+import { createDayCounter } from '../absences/calendar';
 import { findPeakWindow, getFirstExceedableDay, getWindowStartDay } from '../absences/windows';
 import { addDays, getLatestDate, toDate, toDay } from '../dates';
 
 /** Restarts the period on the return from each trip that takes a rolling window over the limit. */
 export function applyRollingRule(input, getCompletionDate) {
   const { windowDays, maxDaysInWindow } = input.rule;
-  const ranges = listAbsentRanges(input);
   const startDay = toDay(input.periodStartDate);
-  const countDays = createDayCounter(ranges, startDay);
+  const countDays = createDayCounter(input, startDay);
 
   function getLastCheckedDay(periodStartDay) {
     return toDay(getLatestDate(getCompletionDate(toDate(periodStartDay)), input.today));

@@ -67,7 +67,10 @@ function getStepStatus(step, isCurrent) {
   return isStepDone(step) ? 'done' : 'upcoming';
 }
 
-/** Returns the RouteStep and Requirement records that store the steps of trackProgress. */
+/**
+ * Returns the RouteStep record of each step of trackProgress, and its Requirement records that are
+ * not stored yet, which have no updatedAt. A stored Requirement is never rewritten.
+ */
 export function listRoadmapRecords(application, steps) {
   return steps.flatMap(({ id, title, dueDate, status, isLocked, requirements }) => [
     {
@@ -78,6 +81,6 @@ export function listRoadmapRecords(application, steps) {
       dueDate,
       status: isLocked ? 'locked' : status,
     },
-    ...requirements,
+    ...requirements.filter(({ updatedAt }) => !updatedAt),
   ]);
 }

@@ -1,6 +1,7 @@
 import './browser/preview.css';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fromByteArray, toByteArray } from 'base64-js';
 
 import { DatePicker } from './browser/DatePicker';
 import { deviceLock } from './browser/deviceLock';
@@ -24,6 +25,7 @@ startReportingFontScale();
 /** Stand-ins for the phone's capabilities in the browser preview. */
 export const platformAdapters = {
   apiUrl: `http://${window.location.hostname}:${apiPort}`,
+  base64: { fromByteArray, toByteArray },
   clock: { getNow: () => Date.now() },
   crypto: window.crypto,
   DatePicker,

@@ -1,3 +1,4 @@
+import { base64Fake } from './base64-fake';
 import { createBillingFake } from './billing-fake';
 import { TODAY } from './builders';
 import { cryptoFake } from './crypto-fake';
@@ -14,6 +15,7 @@ export function createClockFake(offsetMs = 0) {
 /** One phone's adapters. Passing them to a second store or App simulates a restart. */
 export function createAdaptersFake(overrides) {
   return {
+    base64: base64Fake,
     billing: createBillingFake(),
     clock: createClockFake(),
     crypto: cryptoFake,

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 
 import { crypto } from './crypto';
 import { DatePicker } from './DatePicker';
@@ -37,6 +38,7 @@ import { wakeLock } from './wakeLock';
  */
 
 export const deviceAdapters = {
+  base64: { fromByteArray, toByteArray },
   clock: { getNow: () => Date.now() },
   crypto,
   DatePicker,

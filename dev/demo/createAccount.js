@@ -2,6 +2,7 @@ import { syncAccount } from '../../app/store/backup/syncAccount';
 import { createStore } from '../../app/store/createStore';
 import { requestSignInCode, signIn, signOut } from '../../app/store/session/thunks';
 import { createSecureStoreFake, createStorageFake } from '../../test/adapters-fake';
+import { base64Fake } from '../../test/base64-fake';
 import { createBillingFake } from '../../test/billing-fake';
 import { createFilesFake } from '../../test/files-fake';
 
@@ -35,6 +36,7 @@ function createNodeAdapters() {
   }
 
   return {
+    base64: base64Fake,
     billing: createBillingFake(),
     crypto,
     files: { ...files, uploadFile },

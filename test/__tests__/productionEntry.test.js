@@ -10,6 +10,7 @@ import { createOpenSocketFake } from '../socket-fake';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-crypto', () => require('../crypto-fake').cryptoFake);
+jest.mock('react-native-quick-base64', () => require('../base64-fake').base64Fake);
 jest.mock('react-native-quick-crypto', () => require('../crypto-fake').cryptoFake);
 jest.mock('expo-secure-store', () => {
   const { getItem, setItem, deleteItem } =

@@ -1,5 +1,3 @@
-import { fromByteArray, toByteArray } from 'base64-js';
-
 import { readValues, writeValues } from './splitValues';
 import { createCipher, KEY_BYTES } from '../cipher';
 
@@ -14,7 +12,7 @@ const getSecretName = (accountId) => `cacheKey.${accountId}`;
 
 /** Opens an account's key-value cache, whose values are encrypted under a key in the secure store. */
 export async function openAccountCache(adapters, accountId) {
-  const { storage, crypto } = adapters;
+  const { base64, crypto, storage } = adapters;
   const prefix = getKeyPrefix(accountId);
   const cipher = await createCipher(crypto, await loadOrCreateKey(adapters, accountId));
 
@@ -23,12 +21,13 @@ export async function openAccountCache(adapters, accountId) {
       encoder.encode(JSON.stringify(value)),
       encoder.encode(key),
     );
-    return [prefix + key, fromByteArray(encrypted)];
+    return [prefix + key, base64.fromByteArray(encrypted)];
   }
 
   async function decryptEntry([storageKey, storedValue]) {
     const key = storageKey.slice(prefix.length);
-    const plaintext = await cipher.decryptBytes(toByteArray(storedValue), encoder.encode(key));
+    const encrypted = base64.toByteArray(storedValue);
+    const plaintext = await cipher.decryptBytes(encrypted, encoder.encode(key));
     return [key, JSON.parse(decoder.decode(plaintext))];
   }
 
@@ -58,12 +57,13 @@ async function listStorageKeys(storage, accountId) {
 }
 
 async function loadOrCreateKey(adapters, accountId) {
-  const storedKey = await adapters.secureStore.getItem(getSecretName(accountId));
-  if (storedKey) return toByteArray(storedKey);
+  const { base64, crypto, secureStore } = adapters;
+  const storedKey = await secureStore.getItem(getSecretName(accountId));
+  if (storedKey) return base64.toByteArray(storedKey);
 
   // Entries without their key, as after a move to a new phone, can never be read.
   await eraseAccountCache(adapters, accountId);
-  const key = adapters.crypto.getRandomValues(new Uint8Array(KEY_BYTES));
-  await adapters.secureStore.setItem(getSecretName(accountId), fromByteArray(key));
+  const key = crypto.getRandomValues(new Uint8Array(KEY_BYTES));
+  await secureStore.setItem(getSecretName(accountId), base64.fromByteArray(key));
   return key;
 }

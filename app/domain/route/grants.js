@@ -40,17 +40,19 @@ export function hasGapBefore(visaStart, currentVisa) {
 
 /** Returns the updated application and dependants, and the current visa as a record of the history. */
 export function applyGrant(plan, grant, dependants) {
-  const { application, currentVisa } = plan;
+  const { application, content, currentVisa, template } = plan;
   const grantedVisa = {
     visaType: getGrantedVisaType(grant, currentVisa),
     startDate: grant.visaStart,
     expiryDate: grant.visaExpiry,
     firstEntryDate: grant.firstEntryDate,
   };
+  const grantedTemplate = findTemplate(content, { ...template, visaType: grantedVisa.visaType });
   const hasGap = hasGapBefore(grant.visaStart, currentVisa);
   return {
     application: {
       ...replaceCurrentVisa(plan, grantedVisa),
+      ...pickUnofferedPathway(application, grantedTemplate),
       extensionCount: application.extensionCount + Number(grant.kind === 'extension'),
     },
     earlierVisa: {
@@ -95,6 +97,7 @@ export function revertGrant(plan, visa) {
   const wasExtension = visa.visaType === plan.currentVisa.visaType;
   return {
     ...replaceCurrentVisa(plan, visa),
+    ...pickUnofferedPathway(plan.application, plan.template),
     extensionCount: Math.max(0, plan.application.extensionCount - Number(wasExtension)),
   };
 }
@@ -105,6 +108,11 @@ export function revertDependantGrants(dependants, { dependantVisas = [] }) {
     const dependantVisa = dependantVisas.find(({ id }) => id === dependant.id);
     return dependantVisa ? [{ ...dependant, ...dependantVisa }] : [];
   });
+}
+
+/** A pathwayKey that grantedTemplate lacks has no effect on it, so it is kept for an undo. */
+function pickUnofferedPathway({ pathwayKey }, grantedTemplate) {
+  return grantedTemplate.pathwayKeys.includes(pathwayKey) ? {} : { pathwayKey };
 }
 
 function replaceCurrentVisa({ application, template, content }, visa) {

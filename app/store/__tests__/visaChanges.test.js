@@ -10,7 +10,7 @@ import { selectRequirementAttachments } from '../attachments/selectors';
 import { selectRecords } from '../records/selectors';
 import { saveRecord } from '../records/thunks';
 import { selectPlan, selectRoadmap, selectStep } from '../route/selectors';
-import { saveRoute } from '../route/thunks';
+import { choosePathway, saveRoute } from '../route/thunks';
 import { deleteEarlierVisa, recordGrant, restoreVisa } from '../route/visaThunks';
 
 const EXTENSION = {
@@ -136,6 +136,34 @@ test('a switch clears the pathway', async () => {
   await createRouteStore({ visaType: 'family', pathwayKey: 'family_ten_year' });
 
   store.dispatch(recordGrant(SWITCH));
+
+  expect(getPlan().settlement.isPathwayChosen).toBe(false);
+});
+
+test('undoing a switch restores the pathway', async () => {
+  await createRouteStore();
+  store.dispatch(recordGrant(SWITCH));
+
+  store.dispatch(restoreVisa(getPlan().visaHistory[0]));
+
+  expect(getPlan().settlement.planned.pathway.key).toBe('work_standard');
+});
+
+test('a switch back to an earlier route asks for its pathway again', async () => {
+  await createRouteStore();
+  store.dispatch(recordGrant(SWITCH));
+
+  store.dispatch(recordGrant({ ...SWITCH, visaType: 'skilled_worker', visaStart: '2027-01-05' }));
+
+  expect(getPlan().settlement.isPathwayChosen).toBe(false);
+});
+
+test('undoing a switch drops a pathway that was chosen for the deleted visa', async () => {
+  await createRouteStore({ visaType: 'family', pathwayKey: 'parent_five_year' });
+  store.dispatch(recordGrant(SWITCH));
+  store.dispatch(choosePathway(getPlan(), 'family_ten_year'));
+
+  store.dispatch(restoreVisa(getPlan().visaHistory[0]));
 
   expect(getPlan().settlement.isPathwayChosen).toBe(false);
 });

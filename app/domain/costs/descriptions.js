@@ -1,4 +1,4 @@
-import { describeCondition } from '../explanation/summaries';
+import { describeCondition, UNDATED_STEP_TIMING } from '../explanation/summaries';
 import { getShortName } from '../family/dependants';
 import { formatCount, formatDate, formatPence } from '../format';
 import { findPendingSubmission } from '../route/submission';
@@ -23,6 +23,7 @@ export function describeCostBasis({ payments }, application) {
 }
 
 export function describePaymentDate({ step, date }, today) {
+  if (step.isUndated) return UNDATED_STEP_TIMING;
   if (date === today) return 'Now';
   if (step.stage) return `From ${formatDate(date)}`;
   return `${step.isEstimate ? 'Around' : 'By'} ${formatDate(date)}`;

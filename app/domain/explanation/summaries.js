@@ -5,6 +5,8 @@ import { formatDate, formatDateRange, formatMonths, formatTimeUntil } from '../f
 import { GOAL_LABELS, VISA_TYPE_LABELS } from '../labels';
 import { getPronouns } from './pronouns';
 
+export const UNDATED_STEP_TIMING = 'Before your next visa expires';
+
 /** Names the condition of one of several possible dates: "On a 5-year path". */
 export function describeCondition(outcome) {
   const { qualifyingMonths } = (outcome.settlementOutcome ?? outcome).pathway;
@@ -59,6 +61,7 @@ function describePersonTiming(step, today) {
       .join('\n');
   }
   if (stage) return describeApplicationWindow(stage.planned);
+  if (step.isUndated) return UNDATED_STEP_TIMING;
   if (isEstimate) return `Around ${formatDate(dueDate)}, depending on your next visa`;
   if (anchor === 'citizenship_date' && offsetMonths > 0) {
     return `Around ${formatDate(dueDate)}, depending on the decision`;

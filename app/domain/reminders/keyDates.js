@@ -104,7 +104,7 @@ function describeOutcome(outcome) {
 }
 
 function listStepDates(steps) {
-  const isDateHidden = (step) => step.isLocked && step.kind === 'preparation';
+  const isDateHidden = (step) => step.isUndated || (step.isLocked && step.kind === 'preparation');
   return steps
     .filter((step) => step.status !== 'done' && !step.submittedDate && !isDateHidden(step))
     .map((step) => ({

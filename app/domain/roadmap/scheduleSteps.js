@@ -37,16 +37,21 @@ function isPlannedSwitchSubmitted({ application, settlement }) {
   return application.submittedVisaType === settlement?.switchVisa?.visaType;
 }
 
-/** Returns when the planned switch is due, as { date, isEstimate }, or null without one. */
+/**
+ * Returns when the planned switch is due, as { date, isEstimate, isUndated }, or null without one.
+ * With isUndated, date only orders the steps and must not be shown.
+ */
 function findSwitchAnchor(plan) {
-  const startDate = plan.settlement?.switchVisa?.startDate;
+  const { application, settlement } = plan;
+  const startDate = settlement?.switchVisa?.startDate;
   if (!startDate) return null;
   // An intermediate visa, such as Graduate, is pending, and its expiry is unknown.
   if (isRenewalPending(plan) && !isPlannedSwitchSubmitted(plan)) {
-    return { date: startDate, isEstimate: true };
+    return { date: startDate, isEstimate: true, isUndated: startDate !== application.switchDate };
   }
   // The application is due by the expiry, even if the new visa starts later.
-  return { date: getEarliestDate(startDate, plan.application.visaExpiry), isEstimate: false };
+  const date = getEarliestDate(startDate, application.visaExpiry);
+  return { date, isEstimate: false, isUndated: false };
 }
 
 function listFixedSteps(plan) {
@@ -73,6 +78,7 @@ function listFixedSteps(plan) {
         anchorDate: anchorDates[step.anchor],
         dueDate: getEarliestDate(targetDate, stage?.planned.deadlineDate),
         isEstimate: step.kind === 'switch' && Boolean(switchAnchor?.isEstimate),
+        isUndated: step.anchor === 'switch_date' && switchAnchor.isUndated,
       };
     });
 }

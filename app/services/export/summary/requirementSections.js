@@ -1,7 +1,7 @@
 import { renderDetail, renderSection, renderStatus, renderTable, renderUserText } from './elements';
 import { groupBy } from '../../../domain/collections';
 import { findPersonName } from '../../../domain/evidence/documents';
-import { describeReadiness } from '../../../domain/explanation/summaries';
+import { describeReadiness, UNDATED_STEP_TIMING } from '../../../domain/explanation/summaries';
 import { formatDate } from '../../../domain/format';
 import { html } from '../html';
 
@@ -26,7 +26,7 @@ export function renderRequirementsSection({ roadmap, dependants, documents }) {
   function renderStep(step) {
     const timing = roadmap.retiredSteps.includes(step)
       ? 'No longer part of the route'
-      : `Due ${step.isEstimate ? 'around ' : ''}${formatDate(step.dueDate)}`;
+      : describeDueDate(step);
     const rows = step.requirements.map((requirement) => [
       [renderTitle(requirement, dependants), renderDetail(renderUserText(requirement.notes))],
       renderStatus(requirement.done ? DONE : NOT_DONE),
@@ -59,6 +59,11 @@ export function renderMissingSection({ roadmap, dependants, documents }) {
       ? renderTable(MISSING_COLUMNS, rows)
       : html`<p>Nothing. Every requirement is done and has a file.</p>`;
   return renderSection('What is missing', content);
+}
+
+function describeDueDate({ dueDate, isEstimate, isUndated }) {
+  if (isUndated) return UNDATED_STEP_TIMING;
+  return `Due ${isEstimate ? 'around ' : ''}${formatDate(dueDate)}`;
 }
 
 function renderTitle(requirement, dependants) {

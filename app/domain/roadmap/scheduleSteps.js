@@ -85,7 +85,7 @@ function listFixedSteps(plan) {
 
 /**
  * Returns an extension for each visa that expires before the planned application, and a path
- * confirmation where only a longer pathway, which is still possible, would need one more.
+ * confirmation while several dates are possible and the visa expires before the last of them.
  */
 function listRenewalSteps(plan) {
   const { application, template, settlement } = plan;
@@ -112,7 +112,8 @@ function listRenewalSteps(plan) {
     expiryDate = addMonths(expiryDate, getNextVisaMonths(plan));
     occurrence++;
   }
-  if (expiryDate < settlement.outcomes.at(-1).applyFromDate) {
+  const { outcomes, permissionEndDate } = settlement;
+  if (outcomes.length > 1 && permissionEndDate < outcomes.at(-1).applyFromDate) {
     // The answer is needed before the shorter pathway's date too, which can be a one-off chance.
     addSteps('path_confirmation', getEarliestDate(expiryDate, settlement.planned.eligibilityDate));
   }

@@ -1,4 +1,4 @@
-import { buildPlan } from '../../../../test/builders';
+import { buildPlan, buildVisa } from '../../../../test/builders';
 import content from '../../../../test/fixtures/content.json';
 import { buildRoadmap } from '../buildRoadmap';
 
@@ -65,4 +65,35 @@ test('keeps step ids when the dates change', () => {
 
 test('asks to confirm the path before the shorter pathway’s date on a longer visa', () => {
   expect(listDueDates({ visaExpiry: '2031-01-10' }, 'path_confirmation')).toEqual(['2028-09-10']);
+});
+
+describe('a visa that expires before every possible settlement date', () => {
+  const listRenewalKinds = (answers) =>
+    buildRoadmap(buildPlan(answers))
+      .filter(({ anchor }) => anchor === 'visa_expiry')
+      .map(({ kind }) => kind);
+
+  test('is extended first, and the path is confirmed afterwards', () => {
+    expect(listRenewalKinds({ visaExpiry: '2027-03-15' })).toEqual([
+      'extension',
+      'path_confirmation',
+    ]);
+  });
+
+  test('needs the confirmation also where one extension reaches every date', () => {
+    const answers = {
+      visaType: 'spouse_partner',
+      visaStart: '2025-01-01',
+      visaExpiry: '2027-10-01',
+      visas: [buildVisa({ visaType: 'family', startDate: '2019-06-01', expiryDate: '2025-01-01' })],
+    };
+
+    expect(listRenewalKinds(answers)).toEqual(['extension', 'path_confirmation']);
+  });
+
+  test('needs no confirmation once the path is chosen', () => {
+    const answers = { visaExpiry: '2027-03-15', pathwayKey: 'work_high_salary' };
+
+    expect(listRenewalKinds(answers)).toEqual(['extension']);
+  });
 });

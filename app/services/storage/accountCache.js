@@ -3,11 +3,12 @@ import { createCipher, KEY_BYTES } from '../cipher';
 
 /** Part of every storage key. A new format takes a new version and migrates the old keys. */
 const SCHEMA_VERSION = 1;
+const KEY_NAMESPACE = 'stayward';
 
 const encoder = new TextEncoder();
 const decoder = new TextDecoder();
 
-const getKeyPrefix = (accountId) => `stayward/${accountId}/v${SCHEMA_VERSION}/`;
+const getKeyPrefix = (accountId) => `${KEY_NAMESPACE}/${accountId}/v${SCHEMA_VERSION}/`;
 const getSecretName = (accountId) => `cacheKey.${accountId}`;
 
 /** Opens an account's key-value cache, whose values are encrypted under a key in the secure store. */
@@ -49,6 +50,14 @@ export async function eraseAccountCache({ storage, secureStore }, accountId) {
   await secureStore.deleteItem(getSecretName(accountId));
   const storageKeys = await listStorageKeys(storage, accountId);
   if (storageKeys.length > 0) await storage.multiRemove(storageKeys);
+}
+
+export async function listCachedAccountIds({ storage }) {
+  const accountIds = (await storage.getAllKeys())
+    .map((key) => key.split('/'))
+    .filter(([namespace]) => namespace === KEY_NAMESPACE)
+    .map(([, accountId]) => accountId);
+  return [...new Set(accountIds)];
 }
 
 async function listStorageKeys(storage, accountId) {

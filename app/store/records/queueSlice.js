@@ -96,7 +96,7 @@ function isUnsent(mutation) {
   return mutation.status !== 'sent';
 }
 
-function isUnsentEdit(mutation) {
+export function isUnsentEdit(mutation) {
   return isUnsent(mutation) && mutation.editedAtMs !== null;
 }
 

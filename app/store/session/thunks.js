@@ -10,6 +10,7 @@ import { accountClosed, accountOpened } from '../actions';
 import { selectIsCacheWritable } from '../device/slice';
 import { toTables } from '../persistence/tables';
 import { queryApi } from '../queryApi';
+import { eraseOtherAccounts } from './otherAccounts';
 import { selectProfile, sessionLoadFailed } from './slice';
 import { eraseNotifications } from '../reminders/thunks';
 
@@ -35,6 +36,7 @@ export function signIn({ email, code }) {
   return async (dispatch, getState, { adapters, api }) => {
     const { token, profile } = await verifyCode(api, { email, code });
     const credentials = { token, accountId: profile.id };
+    await dispatch(eraseOtherAccounts(profile));
     await saveCredentials(adapters, credentials);
     await dispatch(openAccount(credentials, profile));
   };

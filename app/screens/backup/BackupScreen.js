@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { LockedState } from '../../components/states/LockedState';
 import { Text } from '../../components/Text';
 import { formatDate } from '../../domain/format';
-import { selectLastBackupDate } from '../../store/backup/slice';
+import { selectIsLastBackupUnconfirmed, selectLastBackupDate } from '../../store/backup/slice';
 import { selectIsPremium } from '../../store/session/slice';
 
 const DESCRIPTION =
@@ -19,6 +19,7 @@ const DESCRIPTION =
 export function BackupScreen({ navigation }) {
   const isPremium = useSelector(selectIsPremium);
   const lastBackupDate = useSelector(selectLastBackupDate);
+  const isUnconfirmed = useSelector(selectIsLastBackupUnconfirmed);
   if (!isPremium) {
     return (
       <Screen>
@@ -30,7 +31,7 @@ export function BackupScreen({ navigation }) {
     <Screen>
       <HeroCard>
         <Text variant="strong" color="$onHero">
-          Last backup on this phone
+          Last backup made on this phone
         </Text>
         <Text variant="title" color="$onHero" maxFontSizeMultiplier={1.3}>
           {lastBackupDate ? formatDate(lastBackupDate) : 'None yet'}
@@ -39,6 +40,12 @@ export function BackupScreen({ navigation }) {
           {DESCRIPTION}
         </Text>
       </HeroCard>
+      {isUnconfirmed && (
+        <Notice
+          tone="warning"
+          text="We cannot tell if you kept that file. If you cannot find it, create a new backup."
+        />
+      )}
       <ListCard>
         <ListRow
           icon={LockKeyhole}

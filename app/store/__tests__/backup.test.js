@@ -5,8 +5,9 @@ import { buildAbsence, buildProfile, buildRecord } from '../../../test/builders'
 import { decryptBackup } from '../../../test/decryptBackup';
 import { createEnvironment, createSignedInStore } from '../../../test/environment';
 import { attachFiles } from '../attachments/thunks';
-import { selectLastBackupDate } from '../backup/slice';
-import { createBackup, restoreBackup, saveBackup } from '../backup/thunks';
+import { selectIsLastBackupUnconfirmed, selectLastBackupDate } from '../backup/slice';
+import { createBackup, restoreBackup, saveBackup, shareBackup } from '../backup/thunks';
+import { todayChanged } from '../device/slice';
 import { selectRecords } from '../records/selectors';
 import { deleteRecord, saveRecord } from '../records/thunks';
 import { signIn, signOut } from '../session/thunks';
@@ -115,6 +116,33 @@ describe('saveBackup', () => {
     await phone.dispatch(saveBackup({ uri: 'backup' }));
 
     expect(selectLastBackupDate(phone.getState())).toBeNull();
+  });
+});
+
+describe('shareBackup', () => {
+  const FILE = { uri: 'backup' };
+
+  test('leaves the backup unconfirmed, because the share sheet may have been dismissed', async () => {
+    await phone.dispatch(shareBackup(FILE));
+
+    expect(selectIsLastBackupUnconfirmed(phone.getState())).toBe(true);
+  });
+
+  test('keeps the confirmation of a save on the same day', async () => {
+    await phone.dispatch(saveBackup(FILE));
+
+    await phone.dispatch(shareBackup(FILE));
+
+    expect(selectIsLastBackupUnconfirmed(phone.getState())).toBe(false);
+  });
+
+  test('is not confirmed by a save on an earlier day', async () => {
+    await phone.dispatch(saveBackup(FILE));
+    phone.dispatch(todayChanged(Date.parse('2027-02-01T12:00')));
+
+    await phone.dispatch(shareBackup(FILE));
+
+    expect(selectIsLastBackupUnconfirmed(phone.getState())).toBe(true);
   });
 });
 

@@ -1,7 +1,7 @@
 /** @typedef {import('./task').Task} Task */
 
 import { selectConfirmedRecords } from './selectors';
-import { backupExported } from './slice';
+import { backupOffered, backupSaved } from './slice';
 import { syncAccount } from './syncAccount';
 import { bindTaskToAccount, startStage } from './task';
 import { countRemovedFiles } from '../../domain/backup';
@@ -39,7 +39,7 @@ export function createBackup(password, unboundTask = {}) {
 export function shareBackup(file) {
   return async (dispatch, getState, { adapters }) => {
     await adapters.share.shareFile(file);
-    dispatch(backupExported(selectToday(getState())));
+    dispatch(backupOffered(selectToday(getState())));
   };
 }
 
@@ -47,7 +47,7 @@ export function shareBackup(file) {
 export function saveBackup(file) {
   return async (dispatch, getState, { adapters }) => {
     const isSaved = await adapters.fileSaver.saveFile(file);
-    if (isSaved) dispatch(backupExported(selectToday(getState())));
+    if (isSaved) dispatch(backupSaved(selectToday(getState())));
     return isSaved;
   };
 }

@@ -10,8 +10,11 @@ import { AppError } from '../services/AppError';
  */
 export const share = {
   /** Opens the share sheet. Resolves also if the user dismisses it. */
-  shareFile: ({ uri, mimeType, title }) =>
-    shareAsync(uri, { mimeType, dialogTitle: title }).catch(throwShareError),
+  shareFile({ uri, mimeType, title }) {
+    // iOS appends the preferred extension of a declared type, as in Passport.jpg.jpeg.
+    const typeOptions = Platform.OS === 'android' ? { mimeType } : {};
+    return shareAsync(uri, { ...typeOptions, dialogTitle: title }).catch(throwShareError);
+  },
 
   /** Opens the system's viewer, or the share sheet if no viewer takes mimeType. */
   async previewFile({ uri, mimeType, title }) {

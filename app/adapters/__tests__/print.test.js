@@ -17,8 +17,13 @@ beforeEach(() => {
   printToFileAsync.mockResolvedValue({ uri: 'file:///cache/Print/1.pdf' });
 });
 
-test('returns the bytes of the PDF and deletes the temporary file', async () => {
+test('returns the bytes of the PDF', async () => {
   expect(await print.renderPdf(HTML)).toBe(PDF_BYTES);
+});
+
+test('deletes the temporary file', async () => {
+  await print.renderPdf(HTML);
+
   expect(printedFile.delete).toHaveBeenCalled();
 });
 

@@ -27,6 +27,15 @@ test('opens the share sheet if no viewer takes the type', async () => {
   expect(shareAsync).toHaveBeenCalledWith(FILE.uri, expect.anything());
 });
 
+test('declares mimeType only on Android, so that iOS keeps the file name', async () => {
+  shareAsync.mockResolvedValue();
+
+  await share.shareFile({ uri: 'file:///Passport.jpg', mimeType: 'image/jpeg' });
+
+  const [, options] = shareAsync.mock.lastCall;
+  expect(options.mimeType).toBe(Platform.select({ android: 'image/jpeg', ios: undefined }));
+});
+
 test('rejects with share_failed if the share sheet fails', async () => {
   shareAsync.mockRejectedValue(new Error('Another share request is being processed now.'));
 

@@ -51,7 +51,9 @@ export const pickers = {
 
 async function toPickedFiles(pendingResult, getFileName) {
   const result = await pendingResult.catch((cause) => {
-    throw new AppError('picker_failed', cause.message, { cause });
+    // Before Android 10, the camera also asks for the storage permission when it launches.
+    const code = cause.code === 'ERR_USER_REJECTED_PERMISSIONS' ? 'camera_denied' : 'picker_failed';
+    throw new AppError(code, cause.message, { cause });
   });
   if (!result?.assets) return [];
   return Promise.all(

@@ -53,6 +53,12 @@ test('rejects with camera_denied without the permission', async () => {
   await expect(pickers.takePhoto()).rejects.toMatchObject({ code: 'camera_denied' });
 });
 
+test('rejects with camera_denied if Android 9 is refused the storage permission', async () => {
+  launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+
+  await expect(pickers.takePhoto()).rejects.toMatchObject({ code: 'camera_denied' });
+});
+
 test('rejects with picker_failed if the system cannot provide the file', async () => {
   getDocumentAsync.mockRejectedValue(new Error('Failed to read the selected document'));
 

@@ -6,6 +6,7 @@ import { ExpiredVisaCard } from './ExpiredVisaCard';
 import { NextStepsCard } from './NextStepsCard';
 import { PossibleDatesCard } from './PossibleDatesCard';
 import { ReadinessTile } from './ReadinessTile';
+import { RefusedPhotoNotices } from './RefusedPhotoNotices';
 import { StatusHero } from './StatusHero';
 import { RouteNotices } from '../../components/RouteNotices';
 import { Screen } from '../../components/Screen';
@@ -33,6 +34,7 @@ export function DashboardScreen() {
         <ReminderBell />
       </ScreenTitle>
       <SyncBanner />
+      <RefusedPhotoNotices />
       {plan ? <RouteOverview plan={plan} /> : <NoRouteState />}
       <NotificationsBanner />
       <PermissionRationaleSheet />

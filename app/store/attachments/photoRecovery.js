@@ -1,7 +1,13 @@
 /** Android can end the app while the camera or the photo picker is open. */
 
-import { photoPickerClosed, photoPickerOpened, selectPhotoRequirement } from './slice';
+import {
+  photoPickerClosed,
+  photoPickerOpened,
+  photosRefused,
+  selectPhotoRequirement,
+} from './slice';
 import { attachFiles } from './thunks';
+import { getErrorMessage } from '../../services/errorMessages';
 
 /** Resolves to the result of pickPhotos, and keeps requirement in the cache while that runs. */
 export function pickRecoverablePhotos({ id, title }, pickPhotos) {
@@ -21,6 +27,11 @@ export function attachRecoveredPhotos() {
   return async (dispatch, getState, { adapters }) => {
     const requirement = selectPhotoRequirement(getState());
     dispatch(photoPickerClosed());
-    await dispatch(attachFiles(requirement, await adapters.pickers.recoverPhotos()));
+    try {
+      const photos = await adapters.pickers.recoverPhotos();
+      dispatch(photosRefused(await dispatch(attachFiles(requirement, photos))));
+    } catch (error) {
+      dispatch(photosRefused([{ fileName: requirement.title, reason: getErrorMessage(error) }]));
+    }
   };
 }

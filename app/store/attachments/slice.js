@@ -24,6 +24,8 @@ const initialState = {
   localIds: {},
   /** The persisted { id, title } of the requirement that an open camera or photo picker is for. */
   photoRequirement: null,
+  /** The { fileName, reason } of each recovered photo that was not attached. */
+  photoRefusals: [],
 };
 
 export const attachmentsSlice = createSlice({
@@ -71,6 +73,12 @@ export const attachmentsSlice = createSlice({
     photoPickerClosed(state) {
       state.photoRequirement = null;
     },
+    photosRefused(state, { payload: refusals }) {
+      state.photoRefusals = refusals;
+    },
+    photoRefusalDismissed(state, { payload: index }) {
+      state.photoRefusals.splice(index, 1);
+    },
   },
   extraReducers(builder) {
     builder
@@ -97,6 +105,7 @@ export const attachmentsSlice = createSlice({
     selectUploadFailureCount: (state) => state.failureCount,
     selectHasLocalFile: (state, id) => id in state.localIds,
     selectPhotoRequirement: (state) => state.photoRequirement,
+    selectPhotoRefusals: (state) => state.photoRefusals,
   },
 });
 
@@ -113,6 +122,8 @@ export const {
   localFileDeleted,
   photoPickerOpened,
   photoPickerClosed,
+  photosRefused,
+  photoRefusalDismissed,
 } = attachmentsSlice.actions;
 export const {
   selectUploadsById,
@@ -122,4 +133,5 @@ export const {
   selectUploadFailureCount,
   selectHasLocalFile,
   selectPhotoRequirement,
+  selectPhotoRefusals,
 } = attachmentsSlice.selectors;

@@ -56,10 +56,9 @@ test('an imported workbook reaches the server, and its export adds nothing', asy
   await importTripFile(device, 'test/fixtures/trips/several-sheets.xlsx');
   await device.tapButton('Add 2 trips');
   await expect.poll(() => device.fetchServerRecords('absence')).toHaveLength(2);
-  const download = device.page.waitForEvent('download');
-  await device.tapButton('Export as CSV');
+  const { path } = await device.shareFile('Export as CSV');
 
-  await importTripFile(device, await (await download).path());
+  await importTripFile(device, path);
 
   await expect(device.getText('Already in your log')).toHaveCount(2);
   await expect(device.getControl('button', 'No trips to add')).toBeDisabled();

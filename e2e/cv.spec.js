@@ -25,9 +25,7 @@ test.beforeEach(async ({ device }) => {
 });
 
 async function uploadPdf(device, buttonName, buffer) {
-  const chooser = device.page.waitForEvent('filechooser');
-  await device.tapButton(buttonName);
-  await (await chooser).setFiles({ name: 'cv.pdf', mimeType: 'application/pdf', buffer });
+  await device.pickFiles(buttonName, { name: 'cv.pdf', mimeType: 'application/pdf', buffer });
   await device.getText('Ready to analyse').waitFor();
 }
 
@@ -49,28 +47,23 @@ async function appendDraftLine(device, line) {
   return text;
 }
 
-async function exportPdf(device) {
-  const download = device.page.waitForEvent('download');
-  await device.tapButton('Export PDF');
-  return download;
-}
-
-test('the built-in matcher tailors a CV whose PDF extracts back in reading order', async ({
-  device,
-  browser,
-}) => {
+test('the built-in matcher scores a CV and quotes its gaps', async ({ device, browser }) => {
   await analyseNurseCv(device, browser);
+
   await expect(device.getText('Strong match')).toBeVisible();
   await expect(device.getText('Made by the built-in keyword matcher.')).toBeVisible();
   await expect(device.getText('“Knowledge of safeguarding”')).toBeVisible();
+});
 
+test('the PDF of a tailored CV extracts back in reading order', async ({ device, browser }) => {
+  await analyseNurseCv(device, browser);
   await device.tapButton('Generate tailored CV');
   const draftText = await appendDraftLine(device, ADDED_LINE);
-  const download = await exportPdf(device);
+  const { path } = await device.shareFile('Export PDF');
 
   await device.goBack();
   await device.tapButton(/^cv.pdf/);
-  await uploadPdf(device, /From your last analysis/, readFileSync(await download.path()));
+  await uploadPdf(device, /From your last analysis/, readFileSync(path));
   await device.tapButton('Analyse');
   await device.tapButton(/^Check the text we read/);
   await expect(device.getControl('textbox', 'The text we read')).toHaveValue(
@@ -117,7 +110,7 @@ test("a model's invented facts block export until each is resolved", async ({
   await device.tapButton('Remove: Oxbridge College');
   await device.tapButton('It is true: 9');
 
-  expect((await exportPdf(device)).suggestedFilename()).toBe('Amara Okafor CV.pdf');
+  expect((await device.shareFile('Export PDF')).fileName).toBe('Amara Okafor CV.pdf');
   const generatedText = `Amara Okafor\n\nEDUCATION\n• Mentored 9 student nurses\n${ADDED_LINE}`;
   await expect.poll(() => device.fetchServerRecords('cv_doc')).toMatchObject([{ generatedText }]);
 });

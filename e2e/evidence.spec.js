@@ -1,8 +1,9 @@
 import { readFile, writeFile } from 'node:fs/promises';
 
 import { API_URL } from './support/addresses';
-import { attachFiles, buildPdfFile, MEBIBYTE } from './support/attachments';
+import { attachFiles, buildPdfFile } from './support/attachments';
 import { expect, test } from './support/fixtures';
+import { buildPdf, MEBIBYTE } from '../test/uploads';
 
 const PASSPORT_FILE = buildPdfFile('Passport.pdf');
 
@@ -33,7 +34,7 @@ test('acceptance 4: attaching a 1 MB PDF and ticking it gives 25% and a badge', 
 test('acceptance 5: a 25 MB file is refused with its size', async ({ device }, testInfo) => {
   // Playwright passes a path to the browser much faster than a buffer of this size.
   const filePath = testInfo.outputPath('Scan.pdf');
-  await writeFile(filePath, buildPdfFile('Scan.pdf', 25 * MEBIBYTE).buffer);
+  await writeFile(filePath, buildPdf(25 * MEBIBYTE));
   await openFirstChecklist(device);
 
   await attachFiles(device, 'Current passport', filePath);
@@ -61,8 +62,7 @@ test('a file attached without the server survives a restart and reaches a second
   await secondDevice.openTab('More');
   await secondDevice.tapButton(/^Documents/);
   await secondDevice.tapButton(/^Passport.pdf/);
-  const download = secondDevice.page.waitForEvent('download');
-  await secondDevice.tapButton('Share');
-  const content = await readFile(await (await download).path());
+  const { path } = await secondDevice.shareFile('Share');
+  const content = await readFile(path);
   expect(content.equals(PASSPORT_FILE.buffer)).toBe(true);
 });

@@ -23,12 +23,10 @@ test('acceptance 9: Export PDF shares a PDF with each requirement, its status an
   await restoreBackup(device, FIXTURE_PATH);
   await device.tapButton(/^Next: /);
 
-  const pendingDownload = device.page.waitForEvent('download');
-  await device.tapButton('Export PDF');
+  const { fileName, path } = await device.shareFile('Export PDF');
 
-  const download = await pendingDownload;
-  const { text, pageSize } = await readPdf(await download.path());
-  expect(download.suggestedFilename()).toBe('Document summary 2027-01-08.pdf');
+  const { text, pageSize } = await readPdf(path);
+  expect(fileName).toBe('Document summary 2027-01-08.pdf');
   expect(pageSize).toEqual(A4_POINTS);
   expect(text).toContain('Current passport Renewed in May <2026> Done Passport.pdf Паспорт.png');
 

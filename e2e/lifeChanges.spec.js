@@ -19,11 +19,11 @@ test.beforeEach(async ({ device }) => {
   await choosePathway(device, 'I work in public service');
   await device.buyPremium();
   await addPartner(device, { startDate: '2024-01-10', expiryDate: '2027-01-20' });
+  await device.getText('Amara Okafor').waitFor();
+  await device.goBack();
 });
 
 test('"Include in application" decides whose fees are counted', async ({ device }) => {
-  await device.getText('Amara Okafor').waitFor();
-  await device.goBack();
   await device.openTab('Roadmap');
   await expect(device.getText('£20,632 for 2 people, by date')).toBeVisible();
 
@@ -37,8 +37,6 @@ test('"Include in application" decides whose fees are counted', async ({ device 
 });
 
 test('an extension goes from submitted to granted for the whole family', async ({ device }) => {
-  await device.getText('Amara Okafor').waitFor();
-  await device.goBack();
   await device.openTab('Home');
   await device.tapButton(/^Your application/);
   await device.chooseOption('Submitted');
@@ -58,8 +56,6 @@ test('an extension goes from submitted to granted for the whole family', async (
 });
 
 test('deleting a shared grant restores the partner’s visa', async ({ device }) => {
-  await device.getText('Amara Okafor').waitFor();
-  await device.goBack();
   await device.tapButton(/^Visa history/);
   await device.tapButton('Record a new visa or status');
   await recordSharedExtension(device);

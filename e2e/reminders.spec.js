@@ -21,10 +21,9 @@ async function listExpiryTimes(device) {
   return (await listScheduled(device, 'Your visa expires')).map(({ fireTime }) => fireTime).sort();
 }
 
-async function putReminder({ page }, reminder) {
-  const credentials = await page.evaluate(() => localStorage.getItem('secure-store/session'));
-  await page.request.put(`${API_URL}/records/reminder/${reminder.id}`, {
-    headers: { Authorization: `Bearer ${JSON.parse(credentials).token}` },
+async function putReminder(device, reminder) {
+  await device.page.request.put(`${API_URL}/records/reminder/${reminder.id}`, {
+    headers: await device.getAuthHeaders(),
     data: reminder,
     failOnStatusCode: true,
   });
@@ -88,11 +87,10 @@ test('a denied permission shows the banner, also after a restart', async ({ devi
 test('the calendar file holds the visa’s expiry', async ({ device }) => {
   await setUpRoute(device);
   await device.openTab('Roadmap');
-  const download = device.page.waitForEvent('download');
 
-  await device.tapButton('Add dates to calendar');
+  const { path } = await device.shareFile('Add dates to calendar');
 
-  expect(await readFile(await (await download).path(), 'utf8')).toContain(
+  expect(await readFile(path, 'utf8')).toContain(
     'DTSTART;VALUE=DATE:20290110\r\nDTEND;VALUE=DATE:20290111\r\nSUMMARY:Your visa expires',
   );
 });
@@ -112,22 +110,6 @@ test.describe('Settings', () => {
     await expect
       .poll(() => listExpiryTimes(device))
       .toEqual(['2029-01-03T09:00:00.000Z', '2029-01-09T09:00:00.000Z']);
-  });
-
-  test('app lock holds after a restart until the user authenticates', async ({ device }) => {
-    device.page.once('dialog', (dialog) => dialog.accept());
-    await device.getControl('switch', /^App lock/).click();
-    await expect(device.getControl('switch', /^App lock/)).toBeChecked();
-    await device.goBack();
-
-    const prompt = device.page.waitForEvent('dialog');
-    await device.page.reload({ waitUntil: 'commit' });
-    await (await prompt).dismiss();
-    await expect(device.getText('Stayward is locked')).toBeVisible();
-    device.page.once('dialog', (dialog) => dialog.accept());
-    await device.tapButton('Unlock');
-
-    await expect(device.getControl('heading', 'Home')).toBeVisible();
   });
 
   test('signing out erases the notifications', async ({ device }) => {

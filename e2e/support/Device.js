@@ -57,6 +57,21 @@ export class Device {
     await this.tapButton('Done');
   }
 
+  /** Taps the button that opens a picker. files are paths, or { name, mimeType, buffer }. */
+  async pickFiles(buttonName, files) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.tapButton(buttonName);
+    await (await fileChooser).setFiles(files);
+  }
+
+  /** Taps the button that opens the share sheet, and resolves to the file's { fileName, path }. */
+  async shareFile(buttonName) {
+    const pendingDownload = this.page.waitForEvent('download');
+    await this.tapButton(buttonName);
+    const download = await pendingDownload;
+    return { fileName: download.suggestedFilename(), path: await download.path() };
+  }
+
   setOffline(isOffline) {
     return this.page.context().setOffline(isOffline);
   }
@@ -79,12 +94,14 @@ export class Device {
     await this.tapButton('Continue');
     await this.pickDate(route.expiryDate ? 'Start date' : 'Date granted', route.startDate);
     if (route.expiryDate) await this.pickDate('Expiry date', route.expiryDate);
-    if (route.firstEntryDate)
+    if (route.firstEntryDate) {
       await this.pickDate('First entry to the UK (optional)', route.firstEntryDate);
+    }
     await this.tapButton('Continue');
     await this.chooseOption(route.goal);
-    if (route.residenceStartDate)
+    if (route.residenceStartDate) {
       await this.pickDate('When did you come to live in the UK?', route.residenceStartDate);
+    }
     if (route.hasBritishSpouse) await this.page.getByRole('switch').click();
     await this.tapButton('Build my route');
   }
@@ -97,12 +114,16 @@ export class Device {
     await this.openTab('Home');
   }
 
-  /** Reads the account's records of one type from the server. */
-  async fetchServerRecords(type) {
+  async getAuthHeaders() {
     const credentials = await this.page.evaluate(() =>
       localStorage.getItem('secure-store/session'),
     );
-    const headers = { Authorization: `Bearer ${JSON.parse(credentials).token}` };
+    return { Authorization: `Bearer ${JSON.parse(credentials).token}` };
+  }
+
+  /** Reads the account's records of one type from the server. */
+  async fetchServerRecords(type) {
+    const headers = await this.getAuthHeaders();
     const { records } = await (await fetch(`${API_URL}/sync`, { headers })).json();
     return records.filter((record) => record.type === type);
   }

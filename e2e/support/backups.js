@@ -6,9 +6,7 @@ export async function createBackup(device) {
   await openBackupAction(device, /^Create a backup/);
   await device.fillField('Password', PASSWORD);
   await device.fillField('Confirm password', PASSWORD);
-  const download = device.page.waitForEvent('download');
-  await device.tapButton('Create backup');
-  const path = await (await download).path();
+  const { path } = await device.shareFile('Create backup');
   await device.tapButton('Done');
   await device.goBack();
   return path;
@@ -17,9 +15,7 @@ export async function createBackup(device) {
 /** Starts on any tab. */
 export async function openBackupFile(device, path, password = PASSWORD) {
   await openBackupAction(device, /^Restore a backup/);
-  const fileChooser = device.page.waitForEvent('filechooser');
-  await device.tapButton('Choose backup file');
-  await (await fileChooser).setFiles(path);
+  await device.pickFiles('Choose backup file', path);
   await device.fillField('Password', password);
   await device.tapButton('Open backup');
 }

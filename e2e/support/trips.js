@@ -12,7 +12,5 @@ export async function addTrip(device, exitDate, returnDate, country = 'India') {
 
 export async function importTripFile(device, path) {
   await device.tapButton('Import trips');
-  const fileChooser = device.page.waitForEvent('filechooser');
-  await device.tapButton('Choose a file');
-  await (await fileChooser).setFiles(path);
+  await device.pickFiles('Choose a file', path);
 }

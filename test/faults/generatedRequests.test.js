@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 
 import { createRequestArbitrary, listEdgeValues } from './support/arbitraries';
 import { setUpDeployment } from './support/Deployment';
-import { buildPdf } from './support/files';
 import { buildRecordOfEachType } from './support/records';
 import { OPERATIONS } from '../openapi/operations';
+import { buildPdf } from '../uploads';
 
 const SEED = Number(process.env.FIRST_SEED ?? 1);
 const REQUEST_COUNT = Number(process.env.REQUEST_COUNT ?? 100);

@@ -1,10 +1,10 @@
 import { Client } from './support/Client';
 import { createEncryptionKey, setUpDeployment } from './support/Deployment';
-import { buildPdf, hashContent, MEBIBYTE } from './support/files';
 import { buildJobApplication } from './support/records';
 import { countReminderMails, saveDueReminder } from './support/reminders';
 import { waitUntil } from './support/waitUntil';
 import { selectIsSignedIn, selectSessionEndCode } from '../../app/store/session/slice';
+import { buildPdf, hashContent, MEBIBYTE } from '../uploads';
 
 const ACCOUNT_COUNT = 12;
 

@@ -1,8 +1,8 @@
 import { NIL } from 'uuid';
 
+import { buildPdf, MEBIBYTE } from '../uploads';
 import { Client } from './support/Client';
 import { createEmail, setUpDeployment } from './support/Deployment';
-import { buildPdf, MEBIBYTE } from './support/files';
 import { buildJobApplication, buildJobApplications } from './support/records';
 
 const CV_REQUEST = { sourceText: 'Developer with Python', advertText: 'Python is essential' };

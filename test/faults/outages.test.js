@@ -1,6 +1,6 @@
+import { buildPdf, hashContent, MEBIBYTE } from '../uploads';
 import { Client } from './support/Client';
 import { createEmail, setUpDeployment } from './support/Deployment';
-import { buildPdf, hashContent, MEBIBYTE } from './support/files';
 import { countReminderMails, saveDueReminder } from './support/reminders';
 import { waitUntil } from './support/waitUntil';
 

@@ -1,13 +1,13 @@
 import { once } from 'node:events';
 
 import { setUpDeployment } from './support/Deployment';
-import { buildPdf, encodeForm, hashContent, MEBIBYTE } from './support/files';
 import { buildJobApplication, buildJobApplications, listSortedIds } from './support/records';
 import { waitUntil } from './support/waitUntil';
 import { selectUploadFailureCount } from '../../app/store/attachments/slice';
 import { selectIsSignedIn } from '../../app/store/session/slice';
 import { selectSyncError } from '../../app/store/sync/slice';
 import { buildAbsence } from '../builders';
+import { buildPdf, encodeForm, hashContent, MEBIBYTE } from '../uploads';
 
 const WRITER_COUNT = 8;
 const MAX_WRITES_PER_WRITER = 5000;

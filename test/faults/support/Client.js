@@ -4,9 +4,9 @@ import http from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
 
-import { encodeForm, hashContent } from './files';
 import { buildRecord } from '../../builders';
 import { findResponseViolations } from '../../openapi/violations';
+import { encodeForm, hashContent } from '../../uploads';
 
 const JSON_TYPE = 'application/json';
 

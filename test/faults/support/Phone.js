@@ -1,6 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { buildForm } from './files';
 import { buildJobApplication } from './records';
 import { waitUntil } from './waitUntil';
 import { selectUploads } from '../../../app/store/attachments/selectors';
@@ -14,6 +13,7 @@ import { startLiveUpdates } from '../../../app/store/sync/live';
 import { selectIsSyncing, selectSyncError } from '../../../app/store/sync/slice';
 import { createAdaptersFake } from '../../adapters-fake';
 import { buildRecord } from '../../builders';
+import { buildForm } from '../../uploads';
 
 const EDIT_INTERVAL_MS = 40;
 const MAX_EDIT_COUNT = 150;

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { buildPdf } from './files';
+import { buildPdf } from '../../uploads';
 
 /** Boundary values, by a schema's format or type. Some are valid and some are not. */
 const EDGE_VALUES = {

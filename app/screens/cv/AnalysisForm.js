@@ -1,20 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { useDispatch } from 'react-redux';
-
 import { CvFileField, validateCvFile } from './CvFileField';
 import { CvTextField } from './CvTextField';
 import { JobField } from './JobField';
 import { RequestButton } from './RequestButton';
+import { useAnalysisForm } from './useAnalysisForm';
 import { FormExitGuard } from '../../components/forms/FormExitGuard';
 import { FormField } from '../../components/forms/FormField';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Heading, Text } from '../../components/Text';
-import { toJobFields } from '../../domain/cv/cvDocs';
-import { useCancellableAction } from '../../hooks/useCancellableAction';
-import { analyseCv } from '../../store/cv/thunks';
 
 const CV_INPUTS = [
   { value: 'file', label: 'Upload a file' },
@@ -30,34 +23,8 @@ const FILE_ERROR_CODES = [
 ];
 const PASTE_FIELD_ROW_COUNT = 6;
 
-/** Starts with the CV of the latest of cvDocs, including the user's corrections. */
-export function AnalysisForm({ header, job, cvDocs }) {
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const previousFile = cvDocs.find((cvDoc) => cvDoc.fileName);
-  const previousText = cvDocs[0] === previousFile ? '' : cvDocs[0].sourceText;
-  const [cvInput, setCvInput] = useState(previousText ? 'text' : 'file');
-  const { control, getValues, reset, trigger } = useForm({
-    mode: 'onChange',
-    defaultValues: { file: null, sourceText: previousText, advertText: '' },
-  });
-
-  const analysis = useCancellableAction(async (signal) => {
-    if (!(await trigger())) return;
-    const values = getValues();
-    const source = cvInput === 'file' ? (values.file ?? previousFile) : values;
-    const { uri: fileUri, fileName = null, pageCount = null, sourceText } = source;
-    const fields = {
-      fileUri,
-      fileName,
-      pageCount,
-      sourceText,
-      ...toJobFields(job, values.advertText),
-    };
-    const cvDoc = await dispatch(analyseCv(fields, signal));
-    reset({ ...values, file: null });
-    navigation.navigate('CvResult', { cvDocId: cvDoc.id });
-  });
+export function AnalysisForm({ header, job }) {
+  const { control, cvInput, setCvInput, previousFile, analysis } = useAnalysisForm(job);
 
   const pasteRecovery = {
     actionLabel: 'Paste the text instead',

@@ -18,6 +18,7 @@ import { RecordSyncStatus } from '../../components/sync/RecordSyncStatus';
 import { removeFact } from '../../domain/cv/draftText';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { usePremiumGuard } from '../../hooks/usePremiumGuard';
 import { shareCvPdf } from '../../services/export/cvPdf';
 import { saveRecord } from '../../store/records/thunks';
 import { selectIsPremium } from '../../store/session/slice';
@@ -27,11 +28,12 @@ export function CvDraftScreen({ cvDoc, navigation }) {
   const adapters = useAdapters();
   const dispatch = useDispatch();
   const isPremium = useSelector(selectIsPremium);
+  const requirePremium = usePremiumGuard();
   const factCheck = useFactCheck(cvDoc);
   const [removal, setRemoval] = useState(null);
   const pdfExport = useAsyncAction(() => shareCvPdf(adapters, generatedText));
   const saveDraft = (text) => dispatch(saveRecord({ ...cvDoc, generatedText: text }));
-  const openEditor = () => navigation.navigate('CvDraftEdit', { cvDocId });
+  const openEditor = requirePremium(() => navigation.navigate('CvDraftEdit', { cvDocId }));
 
   function handleRemove(fact) {
     const textAfter = removeFact(generatedText, fact);

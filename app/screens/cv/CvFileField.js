@@ -1,11 +1,10 @@
-import { FileText } from '@tamagui/lucide-icons/icons/FileText';
 import { FileUp } from '@tamagui/lucide-icons/icons/FileUp';
 
+import { CvFileRow } from './CvFileRow';
 import { ListCard } from '../../components/Card';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Field } from '../../components/forms/Field';
 import { ListRow } from '../../components/ListRow';
-import { Text } from '../../components/Text';
 import { MAX_CV_FILE_BYTES } from '../../domain/cv/cvDocs';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -53,13 +52,4 @@ export function CvFileField({ value, previousFile, error, onChange }) {
       <ErrorNotice error={picking.error} />
     </Field>
   );
-}
-
-export function CvFileRow(props) {
-  const trailing = (
-    <Text variant="strong" color="$primary">
-      Change
-    </Text>
-  );
-  return <ListRow icon={FileText} tone="neutral" trailing={trailing} {...props} />;
 }

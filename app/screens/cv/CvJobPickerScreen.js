@@ -10,6 +10,7 @@ import { ListScreen } from '../../components/ListScreen';
 import { SearchResultsScreen } from '../../components/SearchResultsScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { EmptyState } from '../../components/states/EmptyState';
+import { describeEmployer } from '../../domain/directory/jobs';
 import { usePagedSearch } from '../../hooks/usePagedSearch';
 import { useSearchJobsInfiniteQuery } from '../../store/directory/queries';
 import { selectTrackedJobs } from '../../store/directory/selectors';
@@ -20,7 +21,7 @@ const TABS = [
 ];
 
 export function CvJobPickerScreen({ navigation }) {
-  const trackedJobs = useSelector(selectTrackedJobs);
+  const trackedJobs = useSelector(selectTrackedJobs).map(toJobOption);
   const [tab, setTab] = useState('tracked');
   const [query, setQuery] = useState('');
   const search = usePagedSearch(useSearchJobsInfiniteQuery, { q: query });
@@ -33,7 +34,7 @@ export function CvJobPickerScreen({ navigation }) {
       icon={BriefcaseBusiness}
       tone="info"
       title={job.title}
-      subtitle={[job.employer, job.city].filter(Boolean).join(' · ')}
+      subtitle={describeEmployer(job)}
       onPress={() => navigation.popTo('CvStudio', { job })}
     />
   );
@@ -69,4 +70,10 @@ export function CvJobPickerScreen({ navigation }) {
       }
     />
   );
+}
+
+/** A job application has a job's fields. A bookmark has those of a saved item. */
+function toJobOption(entry) {
+  if (entry.type !== 'saved_item') return entry;
+  return { id: entry.itemId, title: entry.title, employer: entry.summary, description: entry.body };
 }

@@ -1,7 +1,7 @@
 import { ScanText } from '@tamagui/lucide-icons/icons/ScanText';
 import { useDispatch } from 'react-redux';
 
-import { CvFileRow } from './CvFileField';
+import { CvFileRow } from './CvFileRow';
 import { MatchSummary } from './MatchSummary';
 import { RequestButton } from './RequestButton';
 import { Button } from '../../components/Button';

@@ -27,7 +27,7 @@ export function CvStudioScreen({ navigation, route }) {
     </ListCard>
   );
 
-  if (isPremium) return <AnalysisForm header={header} job={route.params?.job} cvDocs={cvDocs} />;
+  if (isPremium) return <AnalysisForm header={header} job={route.params?.job} />;
   return (
     <Screen>
       {header}

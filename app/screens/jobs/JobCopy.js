@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { BriefcaseBusiness } from '@tamagui/lucide-icons/icons/BriefcaseBusiness';
 import { ExternalLink } from '@tamagui/lucide-icons/icons/ExternalLink';
 
@@ -11,15 +12,9 @@ import { Text } from '../../components/Text';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { getErrorMessage } from '../../services/errorMessages';
 
-const PERMANENT_CAUSES = {
-  not_found: 'The advert is no longer on the board.',
-  premium_required: 'The latest advert and its salary check need Premium.',
-};
-
 /** Shows item, the user's copy of a job, and the error that kept the advert from loading. */
 export function JobCopy({ item, error, onRetry }) {
   const openUrl = useOpenUrl();
-  const permanentCause = PERMANENT_CAUSES[error.code];
   return (
     <Screen
       footer={
@@ -34,17 +29,28 @@ export function JobCopy({ item, error, onRetry }) {
         )
       }
     >
-      <Notice
-        title="This is your saved copy"
-        text={permanentCause ?? getErrorMessage(error)}
-        actionLabel="Retry"
-        onPress={permanentCause ? undefined : onRetry}
-      />
+      <CopyNotice error={error} onRetry={onRetry} />
       <Card>
         <SavableRow item={item} icon={BriefcaseBusiness} />
         <Text variant="strong">{item.tags.join(' · ')}</Text>
       </Card>
       <JobDescription text={item.body} />
     </Screen>
+  );
+}
+
+function CopyNotice({ error, onRetry }) {
+  const navigation = useNavigation();
+  const propsByErrorCode = {
+    not_found: { text: 'The advert is no longer on the board.' },
+    premium_required: {
+      text: 'The latest advert and its salary check need Premium.',
+      actionLabel: 'See Premium',
+      onPress: () => navigation.navigate('Paywall'),
+    },
+  };
+  const retryProps = { text: getErrorMessage(error), actionLabel: 'Retry', onPress: onRetry };
+  return (
+    <Notice title="This is your saved copy" {...(propsByErrorCode[error.code] ?? retryProps)} />
   );
 }

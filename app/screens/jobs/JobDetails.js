@@ -18,7 +18,7 @@ import { formatDate } from '../../domain/format';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { selectJobApplication } from '../../store/directory/selectors';
 import { saveRecord } from '../../store/records/thunks';
-import { MatchCvCard } from '../cv/entryPoints';
+import { MatchCvCard } from '../cv/CvStudioLinks';
 
 export function JobDetails({ job }) {
   const { applyUrl, closesAt, isClosed } = job;

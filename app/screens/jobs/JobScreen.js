@@ -18,14 +18,14 @@ export function JobScreen({ navigation, route }) {
   const { currentData: job, error, refetch } = useOnlineQuery(useGetJobQuery, jobId);
   const copy = useSelector((state) => selectJobCopy(state, jobId));
 
-  if (!error)
-    return job ? (
-      <JobDetails job={job} />
-    ) : (
+  if (!error && !job) {
+    return (
       <Screen>
         <Skeleton />
       </Screen>
     );
+  }
+  if (!error) return <JobDetails job={job} />;
   if (copy) return <JobCopy item={copy} error={error} onRetry={refetch} />;
   return (
     <Screen>

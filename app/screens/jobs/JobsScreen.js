@@ -11,7 +11,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { LockedState } from '../../components/states/LockedState';
 import { selectTrackedJobs } from '../../store/directory/selectors';
 import { selectIsPremium } from '../../store/session/slice';
-import { CvStudioButton } from '../cv/entryPoints';
+import { CvStudioButton } from '../cv/CvStudioLinks';
 
 export function JobsScreen() {
   const isPremium = useSelector(selectIsPremium);
@@ -40,8 +40,9 @@ export function JobsScreen() {
   if (tab === 'tracked' && (isPremium || trackedCount > 0)) {
     return <TrackedList header={header} onSearchJobs={() => setTab('search')} />;
   }
-  if (isPremium)
+  if (isPremium) {
     return <JobSearch header={header} criteria={jobCriteria} onChange={setJobCriteria} />;
+  }
   return (
     <Screen>
       {header}

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { BriefcaseBusiness } from '@tamagui/lucide-icons/icons/BriefcaseBusiness';
-import { Crown } from '@tamagui/lucide-icons/icons/Crown';
 import { ExternalLink } from '@tamagui/lucide-icons/icons/ExternalLink';
 import { useForm } from 'react-hook-form';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import { AdvertFields, fromAdvertValues, toAdvertValues } from './AdvertFields';
 import { EmployerLicence } from './EmployerLicence';
@@ -15,21 +14,21 @@ import { FormExitGuard } from '../../components/forms/FormExitGuard';
 import { FormField } from '../../components/forms/FormField';
 import { limitLength } from '../../components/forms/rules';
 import { SelectField } from '../../components/forms/SelectField';
+import { showInvalidFormToast } from '../../components/forms/showInvalidFormToast';
 import { TextField } from '../../components/forms/TextField';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { describeEmployer, JOB_STATE_LABELS } from '../../domain/directory/jobs';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { usePremiumGuard } from '../../hooks/usePremiumGuard';
 import { deleteRecord, saveRecord } from '../../store/records/thunks';
-import { selectIsPremium } from '../../store/session/slice';
 
 const NOTES_RULES = limitLength(5000);
 
 export function TrackedJobForm({ application }) {
   const { id, jobId, state, notes } = application;
   const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const isPremium = useSelector(selectIsPremium);
+  const requirePremium = usePremiumGuard();
   const { control, handleSubmit } = useForm({
     defaultValues: { state, notes, ...toAdvertValues(application) },
   });
@@ -39,19 +38,10 @@ export function TrackedJobForm({ application }) {
     dispatch(
       saveRecord({ ...application, ...advert, state: values.state, notes: values.notes.trim() }),
     );
-  });
+  }, showInvalidFormToast);
 
-  const footer = isPremium ? (
-    <Button label="Save" onPress={submitForm} />
-  ) : (
-    <Button
-      icon={Crown}
-      label="Get Premium to edit"
-      onPress={() => navigation.navigate('Paywall')}
-    />
-  );
   return (
-    <Screen footer={footer}>
+    <Screen footer={<Button label="Save" onPress={requirePremium(submitForm)} />}>
       <AdvertLink application={application} />
       <FormField
         component={SelectField}

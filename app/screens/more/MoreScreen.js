@@ -16,7 +16,7 @@ import { describePlan } from '../../domain/premium';
 import { selectToday } from '../../store/device/slice';
 import { selectProfile } from '../../store/session/slice';
 import { BackupRow } from '../backup/BackupRow';
-import { CvStudioRow } from '../cv/entryPoints';
+import { CvStudioRow } from '../cv/CvStudioLinks';
 import { DocumentsRow } from '../documents/DocumentsRow';
 import { FamilyRow } from '../family/FamilyRow';
 import { VisaHistoryRow } from '../visas/VisaHistoryRow';

@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { buildApplication } from '../../../../test/builders';
+import { buildApplication, buildRecord } from '../../../../test/builders';
+import { buildJob, buildPage } from '../../../../test/directoryBuilders';
 import {
   fillField,
   openTab,
@@ -8,6 +9,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../../test/renderApp';
+import { toSavedJob } from '../../../domain/directory/savedItems';
 
 const ADVERT_TEXT = 'Staff Nurse\nYou will lead triage.';
 const ANALYSIS = {
@@ -73,6 +75,42 @@ test('corrected text updates the same CvDoc', async () => {
 
   await waitFor(() =>
     expect(server.listRecords('cv_doc')).toMatchObject([{ sourceText: 'Wound care and triage' }]),
+  );
+});
+
+test('a correction of pasted text carries over to the next analysis', async () => {
+  await openCvStudio();
+  await pressControl('tab', 'Paste text');
+  await fillField('Text of your CV', 'Wound care');
+  await fillField('Or paste an advert', ADVERT_TEXT);
+  await pressButton('Analyse');
+  await pressButton(/Check the text we read/);
+  await fillField('The text we read', 'Wound care and triage');
+  await pressButton('Analyse again');
+
+  await pressButton(/^Pasted text/);
+
+  expect(await screen.findByLabelText('Text of your CV')).toHaveDisplayValue(
+    'Wound care and triage',
+  );
+});
+
+test('analyses a bookmarked job from its saved advert', async () => {
+  const job = buildJob();
+  const bookmark = buildRecord('saved_item', toSavedJob(job));
+  const { server } = await openCvStudio({ records: [buildApplication(), bookmark] });
+  server.setHandler('GET /jobs', () => buildPage([]));
+  await pressControl('tab', 'Paste text');
+  await fillField('Text of your CV', 'Python');
+  await pressButton(/^Choose a job/);
+  await pressButton(/^Data Engineer/);
+
+  await pressButton('Analyse');
+
+  await waitFor(() =>
+    expect(server.listRecords('cv_doc')).toMatchObject([
+      { jobId: job.id, advertText: job.description },
+    ]),
   );
 });
 

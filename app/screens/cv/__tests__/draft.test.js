@@ -92,6 +92,14 @@ test('generating again replaces the draft after a question', async () => {
   expect(await screen.findByText('Second draft')).toBeOnTheScreen();
 });
 
+test('Edit draft opens the Paywall after Premium has lapsed', async () => {
+  await openDraft('Amara Okafor', { isPremium: false });
+
+  await pressButton('Edit draft');
+
+  expect(await screen.findByText('Stayward Premium')).toBeOnTheScreen();
+});
+
 test('exports escaped text, also after Premium has lapsed', async () => {
   const { adapters } = await openDraft('Amara Okafor\n<b>A&E</b>', { isPremium: false });
   await screen.findByText(CLEARED_TITLE);

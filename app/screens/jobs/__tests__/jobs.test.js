@@ -182,10 +182,41 @@ describe('tracking', () => {
     expect(screen.getByText(JOB.description)).toBeOnTheScreen();
   });
 
-  test('lets a user whose premium ended delete a tracked job', async () => {
-    const { server } = await openJobs({ isPremium: false, records: [TRACKED_JOB] });
-    await openTrackedJob();
+  test('says that a job with an invalid field is not saved', async () => {
+    await openJobs();
+    await pressControl('tab', 'Tracked');
+    await pressButton('Track a job found elsewhere');
 
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^Not saved yet/)).toBeOnTheScreen();
+  });
+});
+
+describe('a tracked job after premium lapses', () => {
+  let server;
+
+  beforeEach(async () => {
+    ({ server } = await openJobs({ isPremium: false, records: [TRACKED_JOB] }));
+    await openTrackedJob();
+  });
+
+  test('Save opens the Paywall', async () => {
+    await pressButton('Save');
+
+    expect(await screen.findByText('Stayward Premium')).toBeOnTheScreen();
+  });
+
+  test('its saved advert links to the Paywall', async () => {
+    server.failOnce('GET /jobs/{id}', 403, 'premium_required');
+    await pressButton(/^Data Engineer/);
+
+    await pressButton(/saved copy.*See Premium/);
+
+    expect(await screen.findByText('Stayward Premium')).toBeOnTheScreen();
+  });
+
+  test('can be deleted', async () => {
     await pressButton('Stop tracking');
     await pressButton('Delete');
 

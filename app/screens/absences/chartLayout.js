@@ -48,8 +48,9 @@ function removeOverlappingLabels(labels, reservedX) {
   const keptLabels = [];
   for (const label of labels) {
     const occupiedXs = [reservedX, ...keptLabels.map(({ x }) => x)];
-    if (occupiedXs.every((x) => Math.abs(label.x - x) >= MIN_LABEL_DISTANCE))
+    if (occupiedXs.every((x) => Math.abs(label.x - x) >= MIN_LABEL_DISTANCE)) {
       keptLabels.push(label);
+    }
   }
   return keptLabels;
 }

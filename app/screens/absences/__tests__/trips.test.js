@@ -98,6 +98,15 @@ test('updates an edited trip in place', async () => {
   await waitForServerTrips(server, [{ id: trip.id, returnDate: '2025-03-20' }]);
 });
 
+test('says that a trip with an invalid field is not saved', async () => {
+  await openAbsences();
+  await pressButton('New trip');
+
+  await pressButton('Save trip');
+
+  expect(await screen.findByText(/^Not saved yet/)).toBeOnTheScreen();
+});
+
 describe('after premium lapses', () => {
   const options = { records: [buildAbsence()], isPremium: false };
 

@@ -74,9 +74,9 @@ export const TripImpact = memo(function TripImpact({
 
 function LimitUsage({ check, color }) {
   const total = findHighestTotal(check.totals);
-  const window =
+  const windowText =
     total.kind === 'continuous' ? 'one trip' : describeWindowLength(total.kind, check.rule);
-  const label = `${getRuleTitle(check)}, in ${window}`;
+  const label = `${getRuleTitle(check)}, in ${windowText}`;
   return (
     <YStack gap="$xs">
       <XStack flexWrap="wrap" columnGap="$sm" alignItems="flex-end" justifyContent="space-between">

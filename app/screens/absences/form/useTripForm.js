@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { showInvalidFormToast } from '../../../components/forms/showInvalidFormToast';
 import {
   findOpenTripError,
   findTripError,
@@ -47,7 +48,7 @@ export function useTripForm(trip) {
     if (dateError) return setError('root', { message: dateError });
     const fields = { ...trip, ...draft, country, reason: reason.trim(), permittedReason };
     dispatch(saveRecords(travellers.map(({ id }) => ({ ...fields, personId: id }))));
-  });
+  }, showInvalidFormToast);
 
   const hasReturn = isStillAbroad || Boolean(returnDate);
   return { control, travellers, draft, hasReturn, dateError, submitForm };

@@ -6,7 +6,7 @@ import { CheckMark } from '../../../components/CheckMark';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { selectToday } from '../../../store/device/slice';
-import { TripSummaryRow } from '../TripRow';
+import { TripSummaryRow } from '../TripSummaryRow';
 
 const MAX_DESCRIPTION_LENGTH = 60;
 

@@ -33,7 +33,7 @@ export function BackupScreen({ navigation }) {
         <Text variant="strong" color="$onHero">
           Last backup made on this phone
         </Text>
-        <Text variant="title" color="$onHero" maxFontSizeMultiplier={1.3}>
+        <Text variant="title" color="$onHero">
           {lastBackupDate ? formatDate(lastBackupDate) : 'None yet'}
         </Text>
         <Text variant="caption" color="$onHero">

@@ -1,23 +1,41 @@
-import { XStack } from 'tamagui';
+import { XStack, YStack } from 'tamagui';
 
 import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 
-// Three columns do not fit at a larger scale.
-const MAX_FONT_SCALE = 1.4;
+const describeCounts = ({ currentCount, backupCount }) =>
+  `${currentCount} now, ${backupCount} in the backup`;
 
-/** rows is the result of compareContents. */
+const getGroupProps = (row) => ({
+  accessible: true,
+  role: 'group',
+  'aria-label': `${row.label}: ${describeCounts(row)}`,
+});
+
+/** rows is the result of compareContents. Large text gets a list, as three columns do not fit. */
 export function ContentsTable({ rows }) {
+  const isTextLarge = useIsTextLarge();
+  if (isTextLarge) {
+    return (
+      <ListCard>
+        {rows.map((row) => (
+          <YStack key={row.label} {...getGroupProps(row)}>
+            <ListRow title={row.label} subtitle={describeCounts(row)} />
+          </YStack>
+        ))}
+      </ListCard>
+    );
+  }
   return (
     <ListCard>
       <TableRow aria-hidden variant="caption" cells={['', 'Now', 'Backup']} />
-      {rows.map(({ label, currentCount, backupCount }) => (
+      {rows.map((row) => (
         <TableRow
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}: ${currentCount} now, ${backupCount} in the backup`}
-          cells={[label, currentCount, backupCount]}
+          key={row.label}
+          {...getGroupProps(row)}
+          cells={[row.label, row.currentCount, row.backupCount]}
         />
       ))}
     </ListCard>
@@ -27,24 +45,11 @@ export function ContentsTable({ rows }) {
 function TableRow({ cells: [label, currentValue, backupValue], variant, ...props }) {
   return (
     <XStack paddingVertical="$md" gap="$sm" alignItems="center" {...props}>
-      <Text flex={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {label}
-      </Text>
-      <Text
-        variant={variant ?? 'body'}
-        color="$muted"
-        width="17%"
-        textAlign="right"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
+      <Text flex={1}>{label}</Text>
+      <Text variant={variant ?? 'body'} color="$muted" width="18%" textAlign="right">
         {currentValue}
       </Text>
-      <Text
-        variant={variant ?? 'strong'}
-        width="28%"
-        textAlign="right"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
+      <Text variant={variant ?? 'strong'} width="30%" textAlign="right">
         {backupValue}
       </Text>
     </XStack>

@@ -67,15 +67,21 @@ test('opens the share sheet with the new backup', async () => {
   expect(adapters.share.sharedFiles[0].fileName).toMatch(/^Stayward 2027-01-08 \d{6}\.stayward$/);
 });
 
-test('Cancel returns to the filled form and releases the wake lock', async () => {
-  await openBackup();
-  server.setHandler('GET /sync', () => new Promise(() => {}));
-  await submitPasswords('correcthorse1');
+describe('cancelling a backup', () => {
+  beforeEach(async () => {
+    await openBackup();
+    server.setHandler('GET /sync', () => new Promise(() => {}));
+    await submitPasswords('correcthorse1');
+    await pressButton('Cancel');
+  });
 
-  await pressButton('Cancel');
+  test('returns to the filled form', async () => {
+    expect(await screen.findByLabelText('Password')).toHaveDisplayValue('correcthorse1');
+  });
 
-  expect(await screen.findByLabelText('Password')).toHaveDisplayValue('correcthorse1');
-  expect(adapters.wakeLock.releaseLock).toHaveBeenCalledTimes(1);
+  test('releases the wake lock', async () => {
+    await waitFor(() => expect(adapters.wakeLock.releaseLock).toHaveBeenCalledTimes(1));
+  });
 });
 
 test.each([

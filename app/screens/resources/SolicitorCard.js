@@ -35,7 +35,7 @@ export function SolicitorCard({ item, isApproved = false }) {
               label="Call"
               aria-label={`Call ${title}`}
               style={BUTTON_STYLE}
-              onPress={() => openUrl(`tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`)}
+              onPress={() => openUrl(toTelUrl(phone))}
             />
           )}
           {email && (
@@ -45,13 +45,20 @@ export function SolicitorCard({ item, isApproved = false }) {
               label="E-mail"
               aria-label={`E-mail ${title}`}
               style={BUTTON_STYLE}
-              onPress={() =>
-                openUrl(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`)
-              }
+              onPress={() => openUrl(toMailtoUrl(email))}
             />
           )}
         </XStack>
       )}
     </Card>
   );
+}
+
+/** Drops the trunk prefix of a number such as +44 (0)113 496 0001. */
+function toTelUrl(phone) {
+  return `tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`;
+}
+
+function toMailtoUrl(email) {
+  return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
 }

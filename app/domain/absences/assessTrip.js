@@ -18,6 +18,7 @@ const OPEN_PERIOD_MONTHS = 24;
  *
  * @typedef {object} TripCheck An Evaluation that includes the trip, and:
  * @property {boolean} isAlreadyOver The limit is exceeded without the trip.
+ * @property {boolean} isBeforePeriod The trip ends before the rule's period, but a longer one may not.
  * @property {LatestReturn | null} latestReturn
  */
 
@@ -32,22 +33,26 @@ const OPEN_PERIOD_MONTHS = 24;
 export function assessTrip(plan, trip, { isSponsorTravelling = false } = {}) {
   const planWithoutTrip = trip.id ? removeTrip(plan, trip) : plan;
   const planWithTrip = addTrip(planWithoutTrip, trip, isSponsorTravelling);
-  const checks = evaluateRules(planWithoutTrip)
+  const allChecks = evaluateRules(planWithoutTrip)
     .filter(({ totals }) => totals.length > 0)
     .map((evaluation) => checkTrip(evaluation, { trip, planWithoutTrip, planWithTrip }))
     .filter(Boolean);
-  const [bindingCheck = null] = checks
-    .filter((check) => check.latestReturn)
-    .sort((left, right) => compareDates(left.latestReturn.date, right.latestReturn.date));
-
+  const checks = allChecks.filter((check) => !check.isBeforePeriod);
   return {
     trip,
     checks,
-    bindingCheck,
+    bindingCheck: checks.length > 0 ? findBindingCheck(allChecks) : null,
     status: summarizeEvaluations(checks).status,
     planWithoutTrip,
     planWithTrip,
   };
+}
+
+function findBindingCheck(checks) {
+  const [bindingCheck = null] = checks
+    .filter((check) => check.latestReturn)
+    .sort((left, right) => compareDates(left.latestReturn.date, right.latestReturn.date));
+  return bindingCheck;
 }
 
 function removeTrip(plan, trip) {
@@ -62,15 +67,13 @@ function addTrip(plan, trip, isSponsorTravelling) {
   return replaceAbsences({ ...plan, sponsorPlan }, [...plan.absences, trip]);
 }
 
-/** @returns {TripCheck | null} Null if the trip is outside the rule's period. */
+/** @returns {TripCheck | null} Null if the rule does not apply to the trip. */
 function checkTrip(evaluation, { trip, planWithoutTrip: plan, planWithTrip }) {
   if (evaluation.purpose === 'ilr') return checkContinuousAbsence(evaluation, plan, trip);
 
   const { absences, today } = plan;
   const period = getPlannerPeriod(evaluation, plan, trip);
-  const isOutsidePeriod =
-    trip.exitDate >= period.periodEndDate || (trip.returnDate ?? today) < period.periodStartDate;
-  if (isOutsidePeriod) return null;
+  if (trip.exitDate >= period.periodEndDate) return null;
 
   const input = { ...period, rule: evaluation.rule, absences, today };
   const date = findLatestReturnDate({ ...input, exitDate: trip.exitDate });
@@ -79,6 +82,7 @@ function checkTrip(evaluation, { trip, planWithoutTrip: plan, planWithTrip }) {
     ...evaluation,
     ...evaluateAbsences({ ...input, absences: planWithTrip.absences }),
     isAlreadyOver: date === null,
+    isBeforePeriod: (trip.returnDate ?? today) < period.periodStartDate,
     latestReturn: date && { date, cause },
   };
 }
@@ -112,6 +116,7 @@ function checkContinuousAbsence(evaluation, plan, trip) {
     totals,
     status: getAbsenceStatus(totals, rule),
     isAlreadyOver: false,
+    isBeforePeriod: false,
     latestReturn: { date, cause: getReturnCause(date, plan, trip) },
   };
 }

@@ -17,7 +17,7 @@ export function describeLatestReturn({ bindingCheck, checks, trip, planWithTrip 
   const isTripFinished = trip.returnDate > trip.exitDate && trip.returnDate < planWithTrip.today;
   if (isTripFinished && bindingCheck.status !== 'over') return null;
 
-  const isOnlyRule = checks.length === 1 && !bindingCheck.isConditional;
+  const isOnlyRule = checks.every((check) => check === bindingCheck) && !bindingCheck.isConditional;
   const limit = isOnlyRule ? 'the limit' : `the limit for ${describeRule(bindingCheck)}`;
   const metLimit = checks.some((check) => check.isAlreadyOver) ? limit : 'the limit';
   const texts = {

@@ -70,6 +70,15 @@ describe('the latest return', () => {
     );
   });
 
+  test('follows the settlement limit of a period that starts after the departure', () => {
+    const route = { visaType: 'graduate', visaExpiry: '2027-03-01', goal: 'citizenship' };
+
+    expect(describeLatestReturn(assessOnRoute(buildTrip('2027-02-01'), route))).toEqual({
+      text: 'To stay within the limit for settlement, be back in the UK by',
+      date: '2027-08-28',
+    });
+  });
+
   test('follows the citizenship limit when it comes before the settlement limit', () => {
     const absences = [buildTrip('2025-02-01', '2025-07-22'), buildTrip('2026-02-01', '2026-07-22')];
 

@@ -105,6 +105,9 @@ function explainDeadline({ deadlineDate, submittedDate, pathway }, plan) {
     pathway.deadlineDays !== null &&
       `${chance} one chance to settle after ${formatMonths(pathway.qualifyingMonths)}.`,
     deadlineDate === currentVisa.expiryDate && `${Your} visa ends that day.`,
+    deadlineDate === settlement.switchVisa?.expiryDate &&
+      'We assume that the work visa ends that day.',
+    deadlineDate === pathway.effectiveEndDate && 'The rules change after that day.',
   ];
   return {
     tone: 'warning',
@@ -128,9 +131,10 @@ function explainIneligibleRanges({ ineligibleRanges, submittedDate }) {
 /** Explains the condition on discretionaryDate. */
 export function describeDiscretion(outcome, plan) {
   const { currentVisa } = plan;
-  const { period, pathway, peakWindow, rule, discretionaryDate } = outcome;
+  const { period, pathway, peakWindow, rule, discretionaryDate, sponsorOutcome } = outcome;
   const excess = formatCount(peakWindow.dayCount - rule.maxDaysInWindow, 'day');
-  const condition = `Only if the Home Office excuses the extra days: ${formatDate(period.startDate)} + ${formatMonths(pathway.qualifyingMonths)} + ${excess} over.`;
+  const sponsorCondition = sponsorOutcome ? ', and not before you settle' : '';
+  const condition = `Only if the Home Office excuses the extra days: ${formatDate(period.startDate)} + ${formatMonths(pathway.qualifyingMonths)} + ${excess} over${sponsorCondition}.`;
   if (discretionaryDate <= currentVisa.expiryDate) return condition;
   return `${condition} ${getPronouns(plan).Your} visa ends on ${formatDate(currentVisa.expiryDate)}, before both dates.`;
 }

@@ -1,4 +1,4 @@
-import { getLatestDate, MAX_DATE, MIN_DATE } from '../dates';
+import { addDays, addMonths, getLatestDate, MAX_DATE, MIN_DATE } from '../dates';
 import { findAbsenceRule } from './content';
 import { findDependantPeriod, findQualifyingPeriod } from './qualifyingPeriod';
 import { findSubmittedDate, getAssessmentDate, isRenewalPending } from './submission';
@@ -42,6 +42,9 @@ export function calculateSettlementOutcome(route, visas, pathway) {
     rule,
     period,
     sponsorOutcome,
+    discretionaryDate: sponsorOutcome
+      ? findPartnerDiscretionaryDate(eligibility, { pathway, rule, period, sponsorOutcome })
+      : eligibility.discretionaryDate,
     deadlineDate: isExpirySuspended
       ? pathwayDeadlineDate
       : calculateApplicationDeadline(deadlineInput),
@@ -50,6 +53,19 @@ export function calculateSettlementOutcome(route, visas, pathway) {
     isRefused,
     isMissed,
   };
+}
+
+/** A partner's baseDate can be the sponsor's restarted date, which excusing the days would undo. */
+function findPartnerDiscretionaryDate(
+  { restartDate, peakWindow },
+  { pathway, rule, period, sponsorOutcome },
+) {
+  if (!restartDate) return null;
+  const completionDate = addMonths(period.startDate, pathway.qualifyingMonths);
+  return getLatestDate(
+    addDays(completionDate, peakWindow.dayCount - rule.maxDaysInWindow),
+    sponsorOutcome.discretionaryDate ?? sponsorOutcome.eligibilityDate,
+  );
 }
 
 function getHeldVisaDates({ startDate, expiryDate }, sponsorPlan) {

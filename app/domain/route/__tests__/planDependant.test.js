@@ -65,3 +65,19 @@ test('still excludes time as a student’s dependant after the main applicant se
 
   expect(settlement.planned.period.startDate).toBe('2021-06-01');
 });
+
+describe('the discretionaryDate of a partner who is 10 days over the limit', () => {
+  const absences = [buildAbsence({ exitDate: '2025-01-01', returnDate: '2025-07-11' })];
+  const getDate = (options) =>
+    planPartner({ absences, ...options }).settlement.planned.discretionaryDate;
+
+  test('counts from their own start after a joint trip', () => {
+    expect(getDate({ answers: { absences } })).toBe('2029-05-11');
+  });
+
+  test('never precedes that of a main applicant who is 20 days over', () => {
+    const answers = { absences: [{ ...absences[0], returnDate: '2025-07-21' }] };
+
+    expect(getDate({ answers, visaStart: '2023-02-01' })).toBe('2028-02-21');
+  });
+});

@@ -5,12 +5,13 @@ import { Keyboard, KeyboardAvoidingView, Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { XStack, YStack } from 'tamagui';
 
+import { Footer } from './Footer';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Heading } from './Text';
 import { SPACE } from '../theme/metrics';
 
-const CONTENT_STYLE = { gap: SPACE.md, paddingHorizontal: SPACE.lg };
+const CONTENT_STYLE = { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md };
 
 /** A modal panel, shown for as long as it is mounted. */
 export function BottomSheet({ title, footer, onClose, children }) {
@@ -34,7 +35,7 @@ export function BottomSheet({ title, footer, onClose, children }) {
           <Backdrop minHeight={insets.top + SPACE.xl} onPress={onClose} />
           <YStack
             flexShrink={1}
-            paddingBottom={insets.bottom + SPACE.md}
+            paddingBottom={insets.bottom}
             borderTopLeftRadius="$hero"
             borderTopRightRadius="$hero"
             backgroundColor="$surface"
@@ -50,11 +51,7 @@ export function BottomSheet({ title, footer, onClose, children }) {
               <IconButton icon={X} label="Close" tone="neutral" onPress={onClose} />
             </XStack>
             <FormScrollView contentContainerStyle={CONTENT_STYLE}>{children}</FormScrollView>
-            {footer && (
-              <YStack paddingHorizontal="$lg" paddingTop="$lg" gap="$sm">
-                {footer}
-              </YStack>
-            )}
+            {footer && <Footer paddingTop="$xs">{footer}</Footer>}
           </YStack>
         </YStack>
       </KeyboardAvoidingView>

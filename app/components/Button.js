@@ -2,9 +2,10 @@ import { Spinner, XStack } from 'tamagui';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { RADIUS } from '../theme/metrics';
 
-const FOCUS_RING_STYLE = { borderRadius: RADIUS.pill };
+const FOCUS_RING_STYLE = { borderRadius: RADIUS.button };
 const VARIANTS = {
   primary: { background: '$primary', color: '$onPrimary', height: '$control', text: 'button' },
   danger: { background: '$danger', color: '$surface', height: '$control', text: 'button' },
@@ -23,6 +24,7 @@ export function Button({
   ...props
 }) {
   const { background, color, height, text } = VARIANTS[variant];
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       aria-label={label}
@@ -38,19 +40,13 @@ export function Button({
         gap="$sm"
         alignItems="center"
         justifyContent="center"
-        borderRadius="$pill"
+        borderRadius="$button"
         backgroundColor={background}
         opacity={disabled ? 0.5 : 1}
       >
         {isBusy && <Spinner aria-hidden color={color} />}
-        {!isBusy && Icon && <Icon size={20} color={color} flexShrink={0} />}
-        <Text
-          variant={text}
-          color={color}
-          textAlign="center"
-          flexShrink={1}
-          maxFontSizeMultiplier={1.6}
-        >
+        {!isBusy && !isTextLarge && Icon && <Icon size={20} color={color} flexShrink={0} />}
+        <Text variant={text} color={color} textAlign="center" flexShrink={1}>
           {label}
         </Text>
       </XStack>

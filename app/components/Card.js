@@ -13,11 +13,13 @@ export const Card = styled(YStack, {
 
 export const Divider = styled(YStack, { height: 1, backgroundColor: '$border' });
 
-/** A card of rows with a divider between them. */
+/** A card of rows with a divider between them. Renders nothing without a row. */
 export function ListCard({ children, ...props }) {
+  const rows = Children.toArray(children);
+  if (rows.length === 0) return null;
   return (
     <Card paddingVertical={0} gap={0} {...props}>
-      {Children.toArray(children).map((row, index) => (
+      {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}
           {row}

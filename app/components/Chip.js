@@ -1,9 +1,10 @@
 import { XStack } from 'tamagui';
 
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { TONES } from '../theme/colors';
 
-export function Chip({ label, icon: Icon, tone = 'primary', ...props }) {
+export function Chip({ label, icon, tone = 'primary', ...props }) {
   const { color, background } = TONES[tone];
   return (
     <XStack
@@ -16,7 +17,7 @@ export function Chip({ label, icon: Icon, tone = 'primary', ...props }) {
       backgroundColor={background}
       {...props}
     >
-      {Icon && <Icon size={14} color={color} flexShrink={0} />}
+      {icon && <InlineIcon icon={icon} size={14} color={color} />}
       <Text variant="chip" color={color} flexShrink={1}>
         {label}
       </Text>

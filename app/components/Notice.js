@@ -2,12 +2,13 @@ import { CircleAlert } from '@tamagui/lucide-icons/icons/CircleAlert';
 import { CircleCheck } from '@tamagui/lucide-icons/icons/CircleCheck';
 import { Info } from '@tamagui/lucide-icons/icons/Info';
 import { TriangleAlert } from '@tamagui/lucide-icons/icons/TriangleAlert';
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { XStack, YStack } from 'tamagui';
+import { YStack } from 'tamagui';
 
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { TONES } from '../theme/colors';
 
 const DEFAULT_ICONS = {
@@ -20,7 +21,7 @@ const DEFAULT_ICONS = {
 /** A message in a tinted box. With actionLabel and onPress, the whole box is a button. */
 export function Notice({
   tone = 'info',
-  icon: Icon = DEFAULT_ICONS[tone],
+  icon = DEFAULT_ICONS[tone],
   role,
   title,
   text,
@@ -29,25 +30,23 @@ export function Notice({
   ...props
 }) {
   const { color, background } = TONES[tone];
-  const message = [title, text].filter(Boolean).join('\n');
-
-  // VoiceOver and TalkBack do not announce a view because of its role.
-  useEffect(() => {
-    if (role === 'alert') AccessibilityInfo.announceForAccessibility(message);
-  }, [message, role]);
+  const isTextLarge = useIsTextLarge();
+  useAnnouncement(role === 'alert' && [title, text].filter(Boolean).join('\n'));
 
   const box = (
-    <XStack
+    <YStack
       role={onPress ? undefined : role}
+      flexDirection={isTextLarge ? 'column' : 'row'}
       minHeight="$touch"
       padding="$md"
-      gap={10}
+      columnGap={10}
+      rowGap="$xs"
       borderRadius="$field"
       backgroundColor={background}
       {...props}
     >
-      <Icon size={20} color={color} />
-      <YStack flex={1} gap={2}>
+      <InlineIcon icon={icon} size={20} color={color} />
+      <YStack flexShrink={1} gap={2}>
         {title ? (
           <Text variant="label" color={color}>
             {title}
@@ -64,7 +63,7 @@ export function Notice({
           </Text>
         )}
       </YStack>
-    </XStack>
+    </YStack>
   );
   if (!onPress) return box;
   // A button takes no name from the text of an alert inside it.

@@ -1,37 +1,36 @@
+import { useWindowDimensions } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 import { Square, useTheme } from 'tamagui';
 
 import { Text } from './Text';
 
-const DIAMETER = 80;
+const INNER_DIAMETER = 62;
 const STROKE_WIDTH = 9;
-const CENTER = DIAMETER / 2;
-const RING = {
-  cx: CENTER,
-  cy: CENTER,
-  r: CENTER - STROKE_WIDTH / 2,
-  strokeWidth: STROKE_WIDTH,
-  fill: 'none',
-};
-const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 
 export function ProgressRing({ percent }) {
   const theme = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const diameter = INNER_DIAMETER * fontScale + 2 * STROKE_WIDTH;
+  const center = diameter / 2;
+  const radius = center - STROKE_WIDTH / 2;
+  const circumference = 2 * Math.PI * radius;
+  const ring = { cx: center, cy: center, r: radius, strokeWidth: STROKE_WIDTH, fill: 'none' };
+
   return (
-    <Square size={DIAMETER} position="relative">
-      <Svg aria-hidden width={DIAMETER} height={DIAMETER}>
-        <Circle {...RING} stroke={theme.sunken.val} />
+    <Square size={diameter} position="relative">
+      <Svg aria-hidden width={diameter} height={diameter}>
+        <Circle {...ring} stroke={theme.sunken.val} />
         {percent > 0 && (
           <Circle
-            {...RING}
+            {...ring}
             stroke={theme.accent.val}
             strokeLinecap="round"
-            strokeDasharray={[(CIRCUMFERENCE * percent) / 100, CIRCUMFERENCE]}
-            transform={`rotate(-90 ${CENTER} ${CENTER})`}
+            strokeDasharray={[(circumference * percent) / 100, circumference]}
+            transform={`rotate(-90 ${center} ${center})`}
           />
         )}
       </Svg>
-      <Text position="absolute" variant="heading" maxFontSizeMultiplier={1.1}>
+      <Text position="absolute" variant="heading">
         {percent}%
       </Text>
     </Square>

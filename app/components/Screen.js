@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { YStack } from 'tamagui';
 
+import { Footer } from './Footer';
 import { FormScrollView } from './FormScrollView';
 import { SPACE } from '../theme/metrics';
 
@@ -32,11 +33,7 @@ export function ScreenFrame({ footer, children }) {
         keyboardVerticalOffset={hasHeader ? headerHeight : 0}
       >
         {children}
-        {footer && (
-          <YStack paddingHorizontal="$lg" paddingTop="$sm" paddingBottom="$md" gap="$sm">
-            {footer}
-          </YStack>
-        )}
+        {footer && <Footer>{footer}</Footer>}
       </KeyboardAvoidingView>
     </YStack>
   );

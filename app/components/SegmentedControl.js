@@ -20,12 +20,12 @@ export function SegmentedControl({ options, value, onChange }) {
             key={option.value}
             role="tab"
             aria-selected={isSelected}
-            style={{ flexGrow: 1, paddingVertical: 3 }}
+            style={{ flexGrow: 1, flexShrink: 1, paddingVertical: 3 }}
             onPress={() => onChange(option.value)}
           >
             <YStack
               minHeight={38}
-              paddingHorizontal="$xs"
+              padding="$xs"
               justifyContent="center"
               borderRadius={9}
               backgroundColor={isSelected ? '$surface' : 'transparent'}

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { STACK_OPTIONS } from './stackOptions';
 import { STACK_SCREENS } from './stackScreens';
 import { TabNavigator } from './TabNavigator';
 import { useDeviceEvents } from '../hooks/useDeviceEvents';
@@ -16,12 +17,6 @@ import { selectSessionStatus } from '../store/session/slice';
 import { restoreSession } from '../store/session/thunks';
 
 const Stack = createNativeStackNavigator();
-
-const SCREEN_OPTIONS = {
-  headerBackButtonDisplayMode: 'minimal',
-  headerShadowVisible: false,
-  headerTitleAlign: 'center',
-};
 
 export function RootNavigator({ theme }) {
   const dispatch = useDispatch();
@@ -48,7 +43,7 @@ export function RootNavigator({ theme }) {
 
 function SignedOutStack() {
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen
         name="SignIn"
         component={SignInScreen}
@@ -69,7 +64,7 @@ function SignedInStack() {
   return (
     <Stack.Navigator
       initialRouteName={hasRoute ? 'Tabs' : 'Onboarding'}
-      screenOptions={SCREEN_OPTIONS}
+      screenOptions={STACK_OPTIONS}
     >
       <Stack.Screen
         name="Tabs"

@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 import { applyFontScale } from './fontScale';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
-const MAX_HEIGHT = 2400;
+const MAX_HEIGHT = 3600;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 const STANDARD_PHONE = { width: 390, height: 844 };
@@ -44,11 +44,11 @@ async function applyVariant(page, { colorScheme, viewport, fontScale = 1 }) {
 
 async function fitViewportToContent(page) {
   const overflowHeight = await page.evaluate(() => {
-    const overflowHeights = [...document.querySelectorAll('div:not([aria-hidden="true"] *)')]
+    const frontLayer = document.querySelector('[aria-modal="true"]') ?? document;
+    const overflowHeights = [...frontLayer.querySelectorAll('div:not([aria-hidden="true"] *)')]
       .filter((element) => getComputedStyle(element).overflowY === 'auto')
       .map(({ scrollHeight, clientHeight }) => scrollHeight - clientHeight);
-    // The last scroll view is the one in front.
-    return overflowHeights.at(-1) ?? 0;
+    return overflowHeights.reduce((total, height) => total + height, 0);
   });
   if (overflowHeight === 0) return;
   const { width, height } = page.viewportSize();

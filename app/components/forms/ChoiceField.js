@@ -1,6 +1,6 @@
 import { YStack } from 'tamagui';
 
-import { Text } from '../Text';
+import { FieldError } from './FieldError';
 import { OptionCard } from './OptionCard';
 
 /** A list of choices. Each option is a `value` and the props of its OptionCard. */
@@ -8,11 +8,7 @@ export function ChoiceField({ label, options, value, error, onChange }) {
   return (
     <>
       {/* Above the list, whose end can be off the screen. */}
-      {error ? (
-        <Text role="alert" variant="caption" color="$danger">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
       <YStack role="radiogroup" aria-label={label} gap="$md">
         {options.map(({ value: optionValue, ...cardProps }) => (
           <OptionCard

@@ -1,6 +1,7 @@
 import { styled, XStack, YStack } from 'tamagui';
 
 import { Text } from '../Text';
+import { FieldError } from './FieldError';
 
 /** Puts a label above a control, and its error or hint below. */
 export function Field({ label, hint, error, children, ...props }) {
@@ -8,11 +9,7 @@ export function Field({ label, hint, error, children, ...props }) {
     <YStack gap={6} {...props}>
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
-      {error ? (
-        <Text role="alert" variant="caption" color="$danger">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
     </YStack>
   );

@@ -1,5 +1,6 @@
 import { XStack, YStack } from 'tamagui';
 
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { CheckMark } from '../CheckMark';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -15,6 +16,7 @@ export function OptionCard({
   disabled,
   onPress,
 }) {
+  const isTextLarge = useIsTextLarge();
   const restingBackground = disabled ? 'transparent' : '$surface';
   return (
     <Touchable role="radio" aria-checked={isSelected} disabled={disabled} onPress={onPress}>
@@ -43,8 +45,9 @@ export function OptionCard({
             {badge}
           </XStack>
           {description ? <Text variant="caption">{description}</Text> : null}
+          {isTextLarge && trailing}
         </YStack>
-        {trailing}
+        {!isTextLarge && trailing}
         {leading && isSelected && <CheckMark isChecked />}
       </XStack>
     </Touchable>

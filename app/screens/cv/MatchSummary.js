@@ -1,14 +1,13 @@
 import { Check } from '@tamagui/lucide-icons/icons/Check';
 import { CircleAlert } from '@tamagui/lucide-icons/icons/CircleAlert';
-import { YStack } from 'tamagui';
 
 import { DraftNotice } from './DraftNotice';
-import { Card, ListCard } from '../../components/Card';
+import { ListCard } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { ProgressRing } from '../../components/ProgressRing';
+import { ProgressCard } from '../../components/ProgressCard';
 import { Heading, Text } from '../../components/Text';
 import { getMatchLevel } from '../../domain/cv/cvDocs';
 
@@ -21,14 +20,10 @@ export function MatchSummary({ cvDoc }) {
   const { matchScore, jobTitle, employer, matchedSkills, gaps, gapDetails } = cvDoc;
   return (
     <>
-      <Card flexDirection="row" alignItems="center" gap="$lg">
-        <ProgressRing percent={matchScore} />
-        <YStack flex={1}>
-          <Heading>{getMatchLevel(matchScore).label}</Heading>
-          <Text variant="caption">{jobTitle}</Text>
-          {employer ? <Text variant="caption">{employer}</Text> : null}
-        </YStack>
-      </Card>
+      <ProgressCard percent={matchScore} title={getMatchLevel(matchScore).label}>
+        <Text variant="caption">{jobTitle}</Text>
+        {employer ? <Text variant="caption">{employer}</Text> : null}
+      </ProgressCard>
       <DraftNotice method={cvDoc.analysisMethod} />
       <Heading>In your CV</Heading>
       {matchedSkills.length > 0 ? (

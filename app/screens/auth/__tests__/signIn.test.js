@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildApplication } from '../../../../test/builders';
 import { fillField, pressButton, renderApp } from '../../../../test/renderApp';
@@ -32,6 +33,17 @@ test('shows an error at a malformed address', async () => {
   await requestCode('user@example');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Enter an e-mail address/);
+});
+
+test('announces the error of a field to screen readers', async () => {
+  await renderApp({ isSignedIn: false });
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await requestCode('user@example');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Enter an e-mail address, like you@example.com.',
+  );
 });
 
 test('reports a refused code', async () => {

@@ -1,35 +1,16 @@
 import { Trash2 } from '@tamagui/lucide-icons/icons/Trash2';
-import { useState } from 'react';
 
-import { Button } from './Button';
-import { ConfirmSheet } from './ConfirmSheet';
+import { ConfirmButton } from './ConfirmButton';
 
 /** Calls onDelete after the user has read the consequence and confirmed. */
-export function DeleteButton({ label, consequence, onDelete }) {
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function handleConfirm() {
-    setIsConfirming(false);
-    onDelete();
-  }
-
+export function DeleteButton({ consequence, onDelete, ...props }) {
   return (
-    <>
-      <Button
-        variant="dangerText"
-        icon={Trash2}
-        label={label}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={`${label}?`}
-          text={consequence}
-          confirmLabel="Delete"
-          onConfirm={handleConfirm}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      icon={Trash2}
+      text={consequence}
+      confirmLabel="Delete"
+      onConfirm={onDelete}
+      {...props}
+    />
   );
 }

@@ -6,5 +6,5 @@ export function useOpenStep() {
   return (step) =>
     step.isLocked
       ? navigation.navigate('Paywall')
-      : navigation.navigate('Checklist', { stepId: step.id, title: step.title });
+      : navigation.navigate('Checklist', { stepId: step.id });
 }

@@ -1,8 +1,8 @@
 import { Calendar } from '@tamagui/lucide-icons/icons/Calendar';
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { PickerField } from './PickerField';
+import { usePicker } from './usePicker';
 import { formatDate } from '../../domain/format';
 import { useAdapters } from '../../hooks/useAdapters';
 import { selectToday } from '../../store/device/slice';
@@ -11,12 +11,7 @@ import { selectToday } from '../../store/device/slice';
 export function DateField({ value, initialDate, isClearable = false, onChange, ...props }) {
   const { DatePicker } = useAdapters();
   const today = useSelector(selectToday);
-  const [isOpen, setIsOpen] = useState(false);
-
-  function handleConfirm(date) {
-    setIsOpen(false);
-    onChange(date);
-  }
+  const { isOpen, openPicker, closePicker, confirmValue } = usePicker(onChange);
 
   return (
     <>
@@ -24,7 +19,7 @@ export function DateField({ value, initialDate, isClearable = false, onChange, .
         icon={Calendar}
         text={value && formatDate(value)}
         placeholder="Choose date"
-        onPress={() => setIsOpen(true)}
+        onPress={openPicker}
         onClear={isClearable ? () => onChange(null) : undefined}
         {...props}
       />
@@ -32,8 +27,8 @@ export function DateField({ value, initialDate, isClearable = false, onChange, .
         <DatePicker
           title={props.label}
           initialDate={value ?? initialDate ?? today}
-          onConfirm={handleConfirm}
-          onCancel={() => setIsOpen(false)}
+          onConfirm={confirmValue}
+          onCancel={closePicker}
         />
       )}
     </>

@@ -1,19 +1,21 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
+import { useAutoClose } from '../../hooks/useAutoClose';
 import { ConfirmSheet } from '../ConfirmSheet';
 
-/** Closes a form's screen once the form is submitted, and asks before closing it with edits. */
-export function FormExitGuard({ control }) {
+/**
+ * Asks before a form's screen closes with edits. Once the form is submitted, it closes the screen,
+ * or calls the optional onSubmitted to navigate elsewhere.
+ */
+export function FormExitGuard({ control, onSubmitted }) {
   const navigation = useNavigation();
   const { isDirty, isSubmitSuccessful } = useFormState({ control });
   const [blockedAction, setBlockedAction] = useState(null);
 
   usePreventRemove(isDirty && !isSubmitSuccessful, ({ data }) => setBlockedAction(data.action));
-  useEffect(() => {
-    if (isSubmitSuccessful) navigation.goBack();
-  }, [isSubmitSuccessful, navigation]);
+  useAutoClose(isSubmitSuccessful, onSubmitted);
 
   if (!blockedAction) return null;
   return (

@@ -1,19 +1,14 @@
 import { ChevronDown } from '@tamagui/lucide-icons/icons/ChevronDown';
-import { useState } from 'react';
 
 import { BottomSheet } from '../BottomSheet';
 import { ChoiceField } from './ChoiceField';
 import { PickerField } from './PickerField';
+import { usePicker } from './usePicker';
 
 /** Picks one key of optionLabels, an object that maps each value to its label. */
 export function SelectField({ optionLabels, value, onChange, ...props }) {
-  const [isOpen, setIsOpen] = useState(false);
+  const { isOpen, openPicker, closePicker, confirmValue } = usePicker(onChange);
   const options = Object.entries(optionLabels).map(([key, title]) => ({ value: key, title }));
-
-  function selectOption(optionValue) {
-    setIsOpen(false);
-    onChange(optionValue);
-  }
 
   return (
     <>
@@ -21,16 +16,16 @@ export function SelectField({ optionLabels, value, onChange, ...props }) {
         icon={ChevronDown}
         text={optionLabels[value]}
         placeholder="Choose"
-        onPress={() => setIsOpen(true)}
+        onPress={openPicker}
         {...props}
       />
       {isOpen && (
-        <BottomSheet title={props.label} onClose={() => setIsOpen(false)}>
+        <BottomSheet title={props.label} onClose={closePicker}>
           <ChoiceField
             label={props.label}
             options={options}
             value={value}
-            onChange={selectOption}
+            onChange={confirmValue}
           />
         </BottomSheet>
       )}

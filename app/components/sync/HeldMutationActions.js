@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { XStack } from 'tamagui';
 
 import { mutationDiscarded, mutationRetried } from '../../store/records/queueSlice';
 import { Button } from '../Button';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { ConfirmButton } from '../ConfirmButton';
 import { ErrorNotice } from '../ErrorNotice';
 
 /** Shows why the server refused a mutation, and lets the user decide what happens to it. */
 export function HeldMutationActions({ mutation, onEdit }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const [isConfirming, setIsConfirming] = useState(false);
 
-  function getRemedy() {
+  function getRecoveryAction() {
     if (mutation.status === 'blocked') {
       return { label: 'Renew Premium', onPress: () => navigation.navigate('Paywall') };
     }
@@ -26,18 +24,15 @@ export function HeldMutationActions({ mutation, onEdit }) {
     <>
       <ErrorNotice error={{ code: mutation.errorCode }} />
       <XStack flexWrap="wrap" justifyContent="flex-end">
-        <Button variant="dangerText" label="Discard" onPress={() => setIsConfirming(true)} />
-        <Button variant="text" {...getRemedy()} />
-      </XStack>
-      {isConfirming && (
-        <ConfirmSheet
+        <ConfirmButton
+          label="Discard"
           title="Discard this change?"
           text="It exists only on this phone. Anything that you saved together with it is discarded too."
           confirmLabel="Discard change"
           onConfirm={() => dispatch(mutationDiscarded(mutation.id))}
-          onCancel={() => setIsConfirming(false)}
         />
-      )}
+        <Button variant="text" {...getRecoveryAction()} />
+      </XStack>
     </>
   );
 }

@@ -1,14 +1,12 @@
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 
 import { SubmissionFields } from './SubmissionFields';
-import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { DateField } from '../../components/forms/DateField';
-import { FormExitGuard } from '../../components/forms/FormExitGuard';
 import { FormField } from '../../components/forms/FormField';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { showInvalidFormToast } from '../../components/forms/showInvalidFormToast';
-import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { STATUS_LABELS } from '../../domain/explanation/applicationStatus';
 import { getNextSubmissionKind, isSent, toStatusFields } from '../../domain/route/submission';
@@ -44,36 +42,32 @@ export function ApplicationStatusScreen({ navigation, route, plan }) {
   const isGranted = status === 'decided' && decision === 'granted';
 
   const submitForm = form.handleSubmit((values) => {
-    dispatch(updateApplication(toStatusFields(values)));
+    // A grant is saved by its own form.
+    if (!isGranted) dispatch(updateApplication(toStatusFields(values)));
   }, showInvalidFormToast);
-  const footer = isGranted ? (
-    <Button
-      label="Continue"
-      onPress={() => navigation.replace('Grant', { kind: submissionKind })}
-    />
-  ) : (
-    <Button label="Save" onPress={submitForm} />
-  );
+  const openGrant = () => navigation.replace('Grant', { kind: submissionKind });
 
   return (
-    <Screen footer={footer}>
+    <FormScreen
+      form={form}
+      submitLabel={isGranted ? 'Continue' : 'Save'}
+      onSubmit={submitForm}
+      onSubmitted={isGranted ? openGrant : undefined}
+    >
       <ScreenTitle title="How far have you got?" />
-      <FormProvider {...form}>
-        <FormField component={ChoiceField} name="status" label="Status" options={OPTIONS} />
-        {isSent(status) && (
-          <SubmissionFields plan={plan} isDecided={status === 'decided'} isGranted={isGranted} />
-        )}
-        {application.refusedSettlementDate && status !== 'decided' && (
-          <FormField
-            component={DateField}
-            name="refusedSettlementDate"
-            label="Refused settlement application, sent on"
-            hint="A refusal ends a one-off chance. Clear this if it was a mistake or was overturned."
-            isClearable
-          />
-        )}
-      </FormProvider>
-      {!isGranted && <FormExitGuard control={form.control} />}
-    </Screen>
+      <FormField component={ChoiceField} name="status" label="Status" options={OPTIONS} />
+      {isSent(status) && (
+        <SubmissionFields plan={plan} isDecided={status === 'decided'} isGranted={isGranted} />
+      )}
+      {application.refusedSettlementDate && status !== 'decided' && (
+        <FormField
+          component={DateField}
+          name="refusedSettlementDate"
+          label="Date you sent the refused settlement application"
+          hint="Some paths give you only one chance to apply, and a refusal uses it. Clear this date if it is a mistake or the decision was changed."
+          isClearable
+        />
+      )}
+    </FormScreen>
   );
 }

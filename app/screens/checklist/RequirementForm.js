@@ -3,15 +3,12 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { RequirementFiles } from './RequirementFiles';
 import { useRequirementHelp } from './useRequirementHelp';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { DeleteButton } from '../../components/DeleteButton';
-import { FormExitGuard } from '../../components/forms/FormExitGuard';
 import { FormField } from '../../components/forms/FormField';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { limitLength, requireText } from '../../components/forms/rules';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
-import { Screen } from '../../components/Screen';
 import { SourceLink } from '../../components/SourceLink';
 import { Heading, Text } from '../../components/Text';
 import { formatRequirementLabel } from '../../domain/evidence/documents';
@@ -27,9 +24,9 @@ export function RequirementForm({ requirement }) {
   const dispatch = useDispatch();
   const { help, fee } = useRequirementHelp(requirement);
   const personName = useSelector((state) => selectPersonName(state, requirement));
-  const { control, handleSubmit } = useForm({ defaultValues: { title, category, notes } });
+  const form = useForm({ defaultValues: { title, category, notes } });
 
-  const submitForm = handleSubmit((values) => {
+  const submitForm = form.handleSubmit((values) => {
     dispatch(
       saveRecord({
         ...requirement,
@@ -39,9 +36,15 @@ export function RequirementForm({ requirement }) {
       }),
     );
   });
+  const deletion = {
+    label: 'Delete item',
+    consequence:
+      'Its notes are deleted too, and you cannot undo this. Any files stay in Documents.',
+    onDelete: () => dispatch(deleteRecord(requirement)),
+  };
 
   return (
-    <Screen footer={<Button label="Save" onPress={submitForm} />}>
+    <FormScreen form={form} deletion={id && !key && deletion} onSubmit={submitForm}>
       {key ? (
         <Card>
           <Heading>{formatRequirementLabel(requirement, personName)}</Heading>
@@ -52,7 +55,6 @@ export function RequirementForm({ requirement }) {
         <>
           <FormField
             component={TextField}
-            control={control}
             name="title"
             rules={TITLE_RULES}
             label="Name"
@@ -60,7 +62,6 @@ export function RequirementForm({ requirement }) {
           />
           <FormField
             component={SelectField}
-            control={control}
             name="category"
             label="Group"
             optionLabels={CATEGORY_LABELS}
@@ -70,21 +71,12 @@ export function RequirementForm({ requirement }) {
       {id && <RequirementFiles requirement={requirement} />}
       <FormField
         component={TextField}
-        control={control}
         name="notes"
         rules={NOTES_RULES}
         label="Notes"
         placeholder="Reference numbers, who to ask, what is left to do"
         multiline
       />
-      {id && !key && (
-        <DeleteButton
-          label="Delete item"
-          consequence="Its notes are deleted too, and you cannot undo this. Any files stay in Documents."
-          onDelete={() => dispatch(deleteRecord(requirement))}
-        />
-      )}
-      <FormExitGuard control={control} />
-    </Screen>
+    </FormScreen>
   );
 }

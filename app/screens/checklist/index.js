@@ -2,11 +2,7 @@ import { ChecklistScreen } from './ChecklistScreen';
 import { RequirementScreen } from './RequirementScreen';
 
 export const CHECKLIST_SCREENS = [
-  {
-    name: 'Checklist',
-    component: ChecklistScreen,
-    options: ({ route }) => ({ title: route.params.title }),
-  },
+  { name: 'Checklist', component: ChecklistScreen },
   {
     name: 'Requirement',
     component: RequirementScreen,

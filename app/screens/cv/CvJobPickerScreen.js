@@ -3,13 +3,12 @@ import { SearchX } from '@tamagui/lucide-icons/icons/SearchX';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { Button } from '../../components/Button';
 import { SearchField } from '../../components/forms/SearchField';
 import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
 import { SearchResultsScreen } from '../../components/SearchResultsScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { EmptyState } from '../../components/states/EmptyState';
+import { NotFoundState } from '../../components/states/NotFoundState';
 import { describeEmployer } from '../../domain/directory/jobs';
 import { usePagedSearch } from '../../hooks/usePagedSearch';
 import { useSearchJobsInfiniteQuery } from '../../store/directory/queries';
@@ -59,14 +58,12 @@ export function CvJobPickerScreen({ navigation }) {
       }
       renderItem={renderJob}
       emptyState={
-        <EmptyState
+        <NotFoundState
           icon={SearchX}
-          tone="info"
           title="No jobs found"
           text="Try other words, or use an advert that you found elsewhere."
-        >
-          <Button label="Paste an advert" onPress={() => navigation.goBack()} />
-        </EmptyState>
+          backLabel="Paste an advert"
+        />
       }
     />
   );

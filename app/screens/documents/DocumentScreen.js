@@ -7,12 +7,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import { DocumentFooter } from './DocumentFooter';
 import { DocumentSummaryCard } from './DocumentSummaryCard';
 import { RenameSheet } from './RenameSheet';
-import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { DeleteButton } from '../../components/DeleteButton';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { EmptyState } from '../../components/states/EmptyState';
+import { NotFoundState } from '../../components/states/NotFoundState';
 import { formatRequirementLabel } from '../../domain/evidence/documents';
 import { selectDocument } from '../../store/attachments/documentSelectors';
 import { deleteAttachment } from '../../store/attachments/thunks';
@@ -24,6 +23,7 @@ const DELETION = {
 const CANCELLATION = {
   label: 'Cancel upload',
   consequence: 'This file has not reached your account yet. Cancelling deletes it from Stayward.',
+  cancelLabel: 'Keep file',
 };
 
 export function DocumentScreen({ navigation, route }) {
@@ -35,14 +35,11 @@ export function DocumentScreen({ navigation, route }) {
   if (!document) {
     return (
       <Screen>
-        <EmptyState
+        <NotFoundState
           icon={FileX}
-          tone="neutral"
           title="This file was deleted"
           text="It is no longer in your account."
-        >
-          <Button label="Go back" onPress={() => navigation.goBack()} />
-        </EmptyState>
+        />
       </Screen>
     );
   }

@@ -22,10 +22,11 @@ import { selectAttachments } from '../../store/attachments/selectors';
 const getDocumentId = ({ attachment }) => attachment.id;
 const getSectionTitle = ({ step }) => step?.title ?? 'Not on a checklist';
 
-export function DocumentsScreen({ navigation }) {
+/** Lists every file. The `query` parameter fills the search box. */
+export function DocumentsScreen({ navigation, route }) {
   const documents = useSelector(selectDocuments);
   const refresh = useSyncRefresh();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(route.params?.query ?? '');
   const deferredQuery = useDeferredValue(query);
   const matches = useMemo(
     () => searchDocuments(documents, deferredQuery),

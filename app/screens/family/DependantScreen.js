@@ -1,16 +1,13 @@
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 
 import { DependantVisaFields } from './DependantVisaFields';
 import { IdentityFields } from './IdentityFields';
-import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
-import { DeleteButton } from '../../components/DeleteButton';
-import { FormExitGuard } from '../../components/forms/FormExitGuard';
 import { FormField } from '../../components/forms/FormField';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { showInvalidFormToast } from '../../components/forms/showInvalidFormToast';
 import { SwitchField } from '../../components/forms/SwitchField';
-import { Screen } from '../../components/Screen';
 import { NEW_DEPENDANT, toDependant } from '../../domain/family/dependantForm';
 import { useEditedRecord } from '../../hooks/useEditedRecord';
 import { usePremiumGuard } from '../../hooks/usePremiumGuard';
@@ -36,29 +33,29 @@ function DependantForm({ dependant, mainPlan }) {
   const submitForm = form.handleSubmit(({ isIncluded, ...values }) => {
     dispatch(saveDependant(toDependant(values), { isIncluded }));
   }, showInvalidFormToast);
+  const deletion = {
+    label: 'Delete family member',
+    consequence:
+      'Their details and trips are deleted. Ticks, notes and files in your checklists are kept. You cannot undo this.',
+    onDelete: () => dispatch(deleteDependant(dependant)),
+  };
 
   return (
-    <Screen footer={<Button label="Save" onPress={requirePremium(submitForm)} />}>
-      <FormProvider {...form}>
-        <IdentityFields today={today} />
-        <DependantVisaFields goal={application.goal} today={today} />
-        <ListCard>
-          <FormField
-            component={SwitchField}
-            name="isIncluded"
-            label="Include in application"
-            hint="Adds their documents to your checklists, and their fees to your costs."
-          />
-        </ListCard>
-      </FormProvider>
-      {dependant.id && (
-        <DeleteButton
-          label="Delete family member"
-          consequence="Their details and trips are deleted. Ticks, notes and files in your checklists are kept. You cannot undo this."
-          onDelete={() => dispatch(deleteDependant(dependant))}
+    <FormScreen
+      form={form}
+      deletion={dependant.id && deletion}
+      onSubmit={requirePremium(submitForm)}
+    >
+      <IdentityFields today={today} />
+      <DependantVisaFields goal={application.goal} today={today} />
+      <ListCard>
+        <FormField
+          component={SwitchField}
+          name="isIncluded"
+          label="Include in application"
+          hint="Adds their documents to your checklists, and their fees to your costs."
         />
-      )}
-      <FormExitGuard control={form.control} />
-    </Screen>
+      </ListCard>
+    </FormScreen>
   );
 }

@@ -3,17 +3,16 @@ import { useSelector } from 'react-redux';
 
 import { JobCopy } from './JobCopy';
 import { JobDetails } from './JobDetails';
-import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
-import { EmptyState } from '../../components/states/EmptyState';
 import { ErrorState } from '../../components/states/ErrorState';
+import { NotFoundState } from '../../components/states/NotFoundState';
 import { Skeleton } from '../../components/states/Skeleton';
 import { useOnlineQuery } from '../../hooks/useOnlineQuery';
 import { useGetJobQuery } from '../../store/directory/queries';
 import { selectJobCopy } from '../../store/directory/selectors';
 
 /** Shows the board's job jobId, or the user's copy of it if the advert cannot be loaded. */
-export function JobScreen({ navigation, route }) {
+export function JobScreen({ route }) {
   const { jobId } = route.params;
   const { currentData: job, error, refetch } = useOnlineQuery(useGetJobQuery, jobId);
   const copy = useSelector((state) => selectJobCopy(state, jobId));
@@ -30,14 +29,12 @@ export function JobScreen({ navigation, route }) {
   return (
     <Screen>
       {error.code === 'not_found' ? (
-        <EmptyState
+        <NotFoundState
           icon={CalendarX}
-          tone="info"
           title="This job has closed"
           text="The advert is no longer on the board."
-        >
-          <Button label="Back to jobs" onPress={() => navigation.goBack()} />
-        </EmptyState>
+          backLabel="Back to jobs"
+        />
       ) : (
         <ErrorState error={error} onRetry={refetch} />
       )}

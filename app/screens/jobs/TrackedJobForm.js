@@ -7,17 +7,14 @@ import { useDispatch } from 'react-redux';
 import { AdvertFields, fromAdvertValues, toAdvertValues } from './AdvertFields';
 import { EmployerLicence } from './EmployerLicence';
 import { SalaryCheck } from './SalaryCheck';
-import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
-import { DeleteButton } from '../../components/DeleteButton';
-import { FormExitGuard } from '../../components/forms/FormExitGuard';
 import { FormField } from '../../components/forms/FormField';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { limitLength } from '../../components/forms/rules';
 import { SelectField } from '../../components/forms/SelectField';
 import { showInvalidFormToast } from '../../components/forms/showInvalidFormToast';
 import { TextField } from '../../components/forms/TextField';
 import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
 import { describeEmployer, JOB_STATE_LABELS } from '../../domain/directory/jobs';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { usePremiumGuard } from '../../hooks/usePremiumGuard';
@@ -29,31 +26,34 @@ export function TrackedJobForm({ application }) {
   const { id, jobId, state, notes } = application;
   const dispatch = useDispatch();
   const requirePremium = usePremiumGuard();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     defaultValues: { state, notes, ...toAdvertValues(application) },
   });
 
-  const submitForm = handleSubmit((values) => {
+  const submitForm = form.handleSubmit((values) => {
     const advert = jobId ? {} : fromAdvertValues(values);
     dispatch(
       saveRecord({ ...application, ...advert, state: values.state, notes: values.notes.trim() }),
     );
   }, showInvalidFormToast);
+  const deletion = {
+    label: 'Stop tracking',
+    consequence: 'Its stage and your notes are deleted. You cannot undo this.',
+    onDelete: () => dispatch(deleteRecord(application)),
+  };
 
   return (
-    <Screen footer={<Button label="Save" onPress={requirePremium(submitForm)} />}>
+    <FormScreen form={form} deletion={id && deletion} onSubmit={requirePremium(submitForm)}>
       <AdvertLink application={application} />
       <FormField
         component={SelectField}
-        control={control}
         name="state"
         label="Stage"
         optionLabels={JOB_STATE_LABELS}
       />
-      {!jobId && <AdvertFields control={control} />}
+      {!jobId && <AdvertFields control={form.control} />}
       <FormField
         component={TextField}
-        control={control}
         name="notes"
         rules={NOTES_RULES}
         label="Notes"
@@ -66,15 +66,7 @@ export function TrackedJobForm({ application }) {
           <EmployerLicence employer={application.employer} />
         </>
       )}
-      {id && (
-        <DeleteButton
-          label="Stop tracking"
-          consequence="Its stage and your notes are deleted. You cannot undo this."
-          onDelete={() => dispatch(deleteRecord(application))}
-        />
-      )}
-      <FormExitGuard control={control} />
-    </Screen>
+    </FormScreen>
   );
 }
 

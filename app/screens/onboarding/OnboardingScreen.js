@@ -1,15 +1,16 @@
 import { ChevronLeft } from '@tamagui/lucide-icons/icons/ChevronLeft';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { BackHandler } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { XStack, YStack } from 'tamagui';
 
 import { CountryPage } from './CountryPage';
 import { GoalPage } from './GoalPage';
+import { useHardwareBack } from './useHardwareBack';
 import { VisaDatesPage } from './VisaDatesPage';
 import { VisaTypePage } from './VisaTypePage';
 import { Button } from '../../components/Button';
+import { FormExitGuard } from '../../components/forms/FormExitGuard';
 import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
@@ -42,35 +43,22 @@ export function OnboardingScreen({ navigation, route }) {
     else closeScreen();
   }
 
-  function submitPage(answers) {
-    if (pageIndex < LAST_PAGE_INDEX) return setPageIndex(pageIndex + 1);
-    dispatch(saveRoute(answers));
-    closeScreen();
+  async function openNextPage() {
+    if (await form.trigger()) setPageIndex(pageIndex + 1);
   }
 
-  const handleHardwareBack = useEffectEvent(() => {
-    goBack();
-    return true;
-  });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleHardwareBack(),
-    );
-    return () => subscription.remove();
-  }, []);
+  const submitForm = form.handleSubmit((answers) => dispatch(saveRoute(answers)));
+  useHardwareBack(goBack);
 
   const Page = PAGES[pageIndex];
-  const finishLabel = plan ? 'Save my route' : 'Build my route';
+  const footer =
+    pageIndex < LAST_PAGE_INDEX ? (
+      <Button label="Continue" onPress={openNextPage} />
+    ) : (
+      <Button label={plan ? 'Save my route' : 'Build my route'} onPress={submitForm} />
+    );
   return (
-    <Screen
-      key={pageIndex}
-      footer={
-        <Button
-          label={pageIndex === LAST_PAGE_INDEX ? finishLabel : 'Continue'}
-          onPress={form.handleSubmit(submitPage)}
-        />
-      }
-    >
+    <Screen key={pageIndex} footer={footer}>
       <XStack gap="$md" alignItems="center" marginLeft={-12}>
         <IconButton icon={ChevronLeft} label="Back" tone="neutral" onPress={goBack} />
         <YStack flex={1}>
@@ -83,6 +71,7 @@ export function OnboardingScreen({ navigation, route }) {
       <FormProvider {...form}>
         <Page />
       </FormProvider>
+      <FormExitGuard control={form.control} onSubmitted={closeScreen} />
     </Screen>
   );
 }

@@ -4,13 +4,12 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useAdapters } from '../../hooks/useAdapters';
 
-export function PaywallScreen({ navigation }) {
+export function PaywallScreen() {
   const { billing } = useAdapters();
-  const closeScreen = () => navigation.goBack();
-  if (billing) return <PurchaseFlow onClose={closeScreen} />;
+  if (billing) return <PurchaseFlow />;
   return (
     <Screen>
-      <PremiumHero onClose={closeScreen} />
+      <PremiumHero />
       <Notice
         title="Purchases are unavailable"
         text="You cannot buy Premium in this version of Stayward. Your expiry date and your last day to apply are always free."

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { BriefcaseBusiness } from '@tamagui/lucide-icons/icons/BriefcaseBusiness';
 import { FileText } from '@tamagui/lucide-icons/icons/FileText';
 import { LockKeyhole } from '@tamagui/lucide-icons/icons/LockKeyhole';
@@ -20,14 +21,15 @@ const BENEFITS = [
   { icon: BriefcaseBusiness, text: 'Sponsored jobs and CV Studio' },
 ];
 
-export function PremiumHero({ onClose }) {
+export function PremiumHero() {
+  const navigation = useNavigation();
   return (
     <HeroCard paddingTop="$md" gap="$md">
       <XStack marginRight={-12} alignItems="center">
         <Heading flex={1} fontSize={24} lineHeight={30} color="$onHero">
           Stayward Premium
         </Heading>
-        <IconButton icon={X} label="Close" tone="hero" onPress={onClose} />
+        <IconButton icon={X} label="Close" tone="hero" onPress={() => navigation.goBack()} />
       </XStack>
       {BENEFITS.map(({ icon: Icon, text }) => (
         <XStack key={text} gap="$md" alignItems="center">

@@ -11,27 +11,41 @@ import { Skeleton } from '../../components/states/Skeleton';
 import { showToast } from '../../components/Toasts';
 import { describePlan } from '../../domain/premium';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAutoClose } from '../../hooks/useAutoClose';
 import { selectToday } from '../../store/device/slice';
 import { useGetOffersQuery } from '../../store/purchases/queries';
 import { purchaseOffer, restorePurchase } from '../../store/purchases/thunks';
 import { selectIsPremium, selectProfile } from '../../store/session/slice';
 
-export function PurchaseFlow({ onClose }) {
+export function PurchaseFlow() {
   const dispatch = useDispatch();
   const profile = useSelector(selectProfile);
   const isPremium = useSelector(selectIsPremium);
   const today = useSelector(selectToday);
   const offersQuery = useGetOffersQuery();
-  const [offerId, setOfferId] = useState('yearly');
+  const offerIds = offersQuery.data?.map(({ id }) => id) ?? [];
+  const [preferredOfferId, setPreferredOfferId] = useState('yearly');
+  const offerId = offerIds.includes(preferredOfferId) ? preferredOfferId : offerIds[0];
+  const [isPurchased, setIsPurchased] = useState(false);
+  useAutoClose(isPurchased);
 
   const { runAction, isRunning, error } = useAsyncAction(async (thunk) => {
     const isCompleted = await dispatch(thunk);
     if (!isCompleted) return;
     showToast('Premium is on. Thank you.');
-    onClose();
+    setIsPurchased(true);
   });
 
-  const canPurchase = offersQuery.isSuccess && profile?.premiumTier !== 'lifetime';
+  if (profile?.premiumTier === 'lifetime') {
+    return (
+      <Screen>
+        <PremiumHero />
+        <Notice tone="primary" text="You have Premium for life. There is nothing more to pay." />
+      </Screen>
+    );
+  }
+
+  const canPurchase = offerId !== undefined;
   const footer = (
     <>
       <ErrorNotice error={error} />
@@ -51,10 +65,10 @@ export function PurchaseFlow({ onClose }) {
   );
   return (
     <Screen footer={footer}>
-      <PremiumHero onClose={onClose} />
+      <PremiumHero />
       {isPremium && <Notice tone="primary" text={`You have ${describePlan(profile, today)}.`} />}
-      {offersQuery.isLoading && <Skeleton />}
-      {offersQuery.isError && (
+      {!canPurchase && offersQuery.isFetching && <Skeleton />}
+      {!canPurchase && !offersQuery.isFetching && (
         <Notice
           tone="danger"
           text="We could not get the prices from the store."
@@ -62,7 +76,9 @@ export function PurchaseFlow({ onClose }) {
           onPress={offersQuery.refetch}
         />
       )}
-      {canPurchase && <OfferList offers={offersQuery.data} value={offerId} onChange={setOfferId} />}
+      {canPurchase && (
+        <OfferList offers={offersQuery.data} value={offerId} onChange={setPreferredOfferId} />
+      )}
     </Screen>
   );
 }

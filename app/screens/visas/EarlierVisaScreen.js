@@ -1,13 +1,11 @@
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 
-import { Button } from '../../components/Button';
-import { DeleteButton } from '../../components/DeleteButton';
-import { FormExitGuard } from '../../components/forms/FormExitGuard';
 import { FormField } from '../../components/forms/FormField';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectField } from '../../components/forms/SelectField';
+import { showInvalidFormToast } from '../../components/forms/showInvalidFormToast';
 import { VisaDateFields } from '../../components/forms/VisaDateFields';
-import { Screen } from '../../components/Screen';
 import { VISA_TYPE_LABELS } from '../../domain/labels';
 import { validateEarlierVisaStart } from '../../domain/route/validation';
 import { hasExpiry } from '../../domain/route/visas';
@@ -41,29 +39,24 @@ function EarlierVisaForm({ visa, plan }) {
 
   const submitForm = form.handleSubmit(({ visaStart, visaExpiry, ...values }) => {
     dispatch(saveEarlierVisa({ ...visa, ...values, startDate: visaStart, expiryDate: visaExpiry }));
-  });
+  }, showInvalidFormToast);
+  const deletion = {
+    label: 'Delete visa',
+    consequence: 'Its time will stop counting, so your dates may move.',
+    onDelete: () => dispatch(deleteEarlierVisa(visa)),
+  };
 
   return (
-    <Screen footer={<Button label="Save" onPress={submitForm} />}>
-      <FormProvider {...form}>
-        <FormField
-          component={SelectField}
-          name="visaType"
-          rules={{ required: 'Choose the type of visa.' }}
-          label="Visa type"
-          hint="“Other work” is Global Talent, Innovator Founder, Scale-up, Minister of Religion, Sportsperson, Overseas Business Representative, or Tier 1 except Graduate Entrepreneur. For any other work visa, choose “Other”."
-          optionLabels={Object.fromEntries(typeEntries)}
-        />
-        <VisaDateFields validateStart={(date) => validateEarlierVisaStart(date, visa.id, plan)} />
-      </FormProvider>
-      {visa.id && (
-        <DeleteButton
-          label="Delete visa"
-          consequence="Its time will stop counting, so your dates may move."
-          onDelete={() => dispatch(deleteEarlierVisa(visa))}
-        />
-      )}
-      <FormExitGuard control={form.control} />
-    </Screen>
+    <FormScreen form={form} deletion={visa.id && deletion} onSubmit={submitForm}>
+      <FormField
+        component={SelectField}
+        name="visaType"
+        rules={{ required: 'Choose the type of visa.' }}
+        label="Visa type"
+        hint="“Other work” is Global Talent, Innovator Founder, Scale-up, Minister of Religion, Sportsperson, Overseas Business Representative, or Tier 1 except Graduate Entrepreneur. For any other work visa, choose “Other”."
+        optionLabels={Object.fromEntries(typeEntries)}
+      />
+      <VisaDateFields validateStart={(date) => validateEarlierVisaStart(date, visa.id, plan)} />
+    </FormScreen>
   );
 }

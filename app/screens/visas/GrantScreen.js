@@ -1,14 +1,12 @@
 import { useState } from 'react';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { DependantsField } from './DependantsField';
 import { GrantFields } from './GrantFields';
-import { Button } from '../../components/Button';
-import { FormExitGuard } from '../../components/forms/FormExitGuard';
 import { FormField } from '../../components/forms/FormField';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { showInvalidFormToast } from '../../components/forms/showInvalidFormToast';
-import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { showToast } from '../../components/Toasts';
 import { canJoinSubmission } from '../../domain/route/planDependant';
@@ -45,18 +43,15 @@ export function GrantScreen({ route, plan: latestPlan }) {
   }, showInvalidFormToast);
 
   return (
-    <Screen footer={<Button label="Save" onPress={submitForm} />}>
+    <FormScreen form={form} onSubmit={submitForm}>
       <ScreenTitle
         title="What were you granted?"
         subtitle="Your ticks, notes and files are all kept."
       />
-      <FormProvider {...form}>
-        <GrantFields plan={plan} />
-        {isPremium && candidates.length > 0 && (
-          <FormField component={DependantsField} name="dependantIds" dependants={candidates} />
-        )}
-      </FormProvider>
-      <FormExitGuard control={form.control} />
-    </Screen>
+      <GrantFields plan={plan} />
+      {isPremium && candidates.length > 0 && (
+        <FormField component={DependantsField} name="dependantIds" dependants={candidates} />
+      )}
+    </FormScreen>
   );
 }

@@ -5,16 +5,13 @@ import { TravellersField } from './TravellersField';
 import { TripDateFields } from './TripDateFields';
 import { TripImpact } from './TripImpact';
 import { useTripForm } from './useTripForm';
-import { Button } from '../../../components/Button';
-import { DeleteButton } from '../../../components/DeleteButton';
-import { FormExitGuard } from '../../../components/forms/FormExitGuard';
 import { FormField } from '../../../components/forms/FormField';
+import { FormScreen } from '../../../components/forms/FormScreen';
 import { limitLength } from '../../../components/forms/rules';
 import { SelectField } from '../../../components/forms/SelectField';
 import { TextField } from '../../../components/forms/TextField';
 import { Notice } from '../../../components/Notice';
 import { RouteNotices } from '../../../components/RouteNotices';
-import { Screen } from '../../../components/Screen';
 import { findWithdrawalNotice } from '../../../domain/absences/tripNotices';
 import { MAX_REASON_LENGTH, PERMITTED_REASON_LABELS } from '../../../domain/absences/trips';
 import { usePremiumGuard } from '../../../hooks/usePremiumGuard';
@@ -27,30 +24,30 @@ const TRAVELLER_RULES = { validate: (personIds) => personIds.length > 0 || 'Choo
 export function TripForm({ trip }) {
   const dispatch = useDispatch();
   const requirePremium = usePremiumGuard();
-  const { control, travellers, draft, hasReturn, dateError, submitForm } = useTripForm(trip);
+  const { form, travellers, draft, hasReturn, dateError, submitForm } = useTripForm(trip);
   const withdrawalNotice = travellers
     .map(({ plan }) => findWithdrawalNotice(plan, draft?.exitDate))
     .find(Boolean);
+  const deletion = {
+    label: 'Delete trip',
+    consequence: 'Its days will no longer be counted. You cannot undo this.',
+    onDelete: () => dispatch(deleteRecord(trip)),
+  };
 
-  const footer = (
-    <>
-      {dateError && <Notice role="alert" tone="danger" title={dateError} />}
-      <Button label="Save trip" onPress={requirePremium(submitForm)} />
-    </>
-  );
   return (
-    <Screen footer={footer}>
+    <FormScreen
+      form={form}
+      submitLabel="Save trip"
+      notice={dateError && <Notice role="alert" tone="danger" title={dateError} />}
+      deletion={trip.id && deletion}
+      onSubmit={requirePremium(submitForm)}
+    >
       {withdrawalNotice && <RouteNotices notices={[withdrawalNotice]} />}
       {!trip.id && (
-        <FormField
-          component={TravellersField}
-          control={control}
-          name="personIds"
-          rules={TRAVELLER_RULES}
-        />
+        <FormField component={TravellersField} name="personIds" rules={TRAVELLER_RULES} />
       )}
-      <FormField component={CountryField} control={control} name="country" rules={COUNTRY_RULES} />
-      <TripDateFields control={control} />
+      <FormField component={CountryField} name="country" rules={COUNTRY_RULES} />
+      <TripDateFields control={form.control} />
       {draft &&
         !dateError &&
         travellers.map(({ id, name, plan }) => (
@@ -65,22 +62,13 @@ export function TripForm({ trip }) {
         ))}
       <FormField
         component={TextField}
-        control={control}
         name="reason"
         rules={REASON_RULES}
         label="Reason"
         placeholder="For example, family visit"
       />
-      <FormField component={PermittedReasonField} control={control} name="permittedReason" />
-      {trip.id && (
-        <DeleteButton
-          label="Delete trip"
-          consequence="Its days will no longer be counted. You cannot undo this."
-          onDelete={() => dispatch(deleteRecord(trip))}
-        />
-      )}
-      <FormExitGuard control={control} />
-    </Screen>
+      <FormField component={PermittedReasonField} name="permittedReason" />
+    </FormScreen>
   );
 }
 

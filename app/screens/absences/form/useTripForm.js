@@ -20,13 +20,14 @@ import { saveRecords } from '../../../store/records/thunks';
 export function useTripForm(trip) {
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
-  const { control, formState, handleSubmit, setError } = useForm({
+  const form = useForm({
     defaultValues: {
       ...trip,
       personIds: [trip.personId],
       isStillAbroad: Boolean(trip.id) && !trip.returnDate,
     },
   });
+  const { control, formState, handleSubmit, setError } = form;
   const [exitDate, returnDate, isStillAbroad, personIds] = useWatch({
     control,
     name: ['exitDate', 'returnDate', 'isStillAbroad', 'personIds'],
@@ -51,7 +52,7 @@ export function useTripForm(trip) {
   }, showInvalidFormToast);
 
   const hasReturn = isStillAbroad || Boolean(returnDate);
-  return { control, travellers, draft, hasReturn, dateError, submitForm };
+  return { form, travellers, draft, hasReturn, dateError, submitForm };
 }
 
 function findOverlapError(draft, travellers) {

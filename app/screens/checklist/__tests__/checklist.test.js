@@ -1,12 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildApplication } from '../../../../test/builders';
+import { buildApplication, buildAttachment } from '../../../../test/builders';
 import { fillField, pressButton, pressControl, renderApp } from '../../../../test/renderApp';
 
-let server;
+let server, adapters;
 
 beforeEach(async () => {
-  ({ server } = await renderApp({ records: [buildApplication()] }));
+  ({ server, adapters } = await renderApp({ records: [buildApplication()] }));
   await pressButton(/^Next: Save your visa records/);
 });
 
@@ -14,6 +14,15 @@ async function addOwnItem(title) {
   await pressButton('Add your own item');
   await fillField('Name', title);
   await pressButton('Save');
+}
+
+function findServerItem(title) {
+  return server.listRecords('requirement').find((requirement) => requirement.title === title);
+}
+
+function receiveChanges(changes) {
+  server.writeChanges(changes);
+  return act(() => adapters.network.setOnline(true));
 }
 
 test('shows 25% after one of four requirements is ticked', async () => {
@@ -47,4 +56,45 @@ test('deletes an added item after confirmation', async () => {
   await pressButton('Delete');
 
   expect(await screen.findByText('0 of 4 done')).toBeOnTheScreen();
+});
+
+describe('an item that another device deletes while its file is open', () => {
+  beforeEach(async () => {
+    await addOwnItem('TB test');
+    await pressButton(/^TB test/);
+    const { type, id } = findServerItem('TB test');
+    await receiveChanges([buildAttachment({ requirementId: id })]);
+    await pressButton(/^Passport.pdf/);
+
+    await receiveChanges([{ type, id, deleted: true, updatedAt: '2027-02-01T09:00:00.000Z' }]);
+  });
+
+  test('leaves the file open', async () => {
+    expect(await screen.findByText('Its checklist item was deleted')).toBeOnTheScreen();
+  });
+
+  test('closes when the file closes', async () => {
+    await pressButton('Delete file');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('0 of 4 done')).toBeOnTheScreen();
+  });
+});
+
+describe('an item with 200 files', () => {
+  beforeEach(async () => {
+    const requirementId = findServerItem('Current passport').id;
+    await receiveChanges(Array.from({ length: 200 }, () => buildAttachment({ requirementId })));
+    await pressButton(/^Current passport/);
+  });
+
+  test('mounts only 10 of them', () => {
+    expect(screen.getAllByText('Passport.pdf')).toHaveLength(10);
+  });
+
+  test('lists the rest in Documents', async () => {
+    await pressButton('See all 200 files');
+
+    expect(await screen.findByLabelText('Search documents')).toHaveDisplayValue('Current passport');
+  });
 });

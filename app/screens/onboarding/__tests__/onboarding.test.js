@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { pickDate, pressButton, pressControl, renderApp } from '../../../../test/renderApp';
+import { buildApplication } from '../../../../test/builders';
+import {
+  openTab,
+  pickDate,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../../test/renderApp';
 
 async function chooseVisa(name) {
   await renderApp();
@@ -46,4 +53,17 @@ test('offers set-up on the Dashboard after leaving without a route', async () =>
   await pressButton('Back');
 
   expect(await screen.findByRole('button', { name: 'Set up your route' })).toBeOnTheScreen();
+});
+
+test('asks before discarding a correction to the route', async () => {
+  await renderApp({ records: [buildApplication()] });
+  await openTab('More');
+  await pressButton(/^Your route/);
+  await pressButton('Continue');
+  await pressControl('radio', /^Student/);
+
+  await pressButton('Back');
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { createBillingFake } from '../../../../test/billing-fake';
 import { buildApplication } from '../../../../test/builders';
@@ -64,4 +64,32 @@ test('loads the prices on Retry after a store failure', async () => {
   await pressButton(/Retry/);
 
   expect(await screen.findByText('£29.99')).toBeOnTheScreen();
+});
+
+test('closes no other screen when a purchase completes after the Paywall was closed', async () => {
+  const billing = createBillingFake();
+  const purchase = await billing.purchase('yearly');
+  const { promise, resolve } = Promise.withResolvers();
+  jest.spyOn(billing, 'purchase').mockReturnValue(promise);
+  await openPaywall(billing);
+  await screen.findByText('£29.99');
+  // Unlike pressButton, userEvent does not wait for the handler's promise.
+  await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  await pressButton('Close');
+  await pressButton(/^Documents/);
+
+  await act(async () => resolve(purchase));
+
+  await screen.findByText('Premium is on. Thank you.');
+  expect(screen.getByText('No documents yet')).toBeOnTheScreen();
+});
+
+test('preselects an offer that the store sells', async () => {
+  const billing = createBillingFake();
+  const offers = await billing.getOffers();
+  jest.spyOn(billing, 'getOffers').mockResolvedValue(offers.filter(({ id }) => id !== 'yearly'));
+
+  await openPaywall(billing);
+
+  expect(await screen.findByRole('radio', { name: /^Monthly/ })).toBeChecked();
 });

@@ -10,3 +10,7 @@ export function deriveId(...parts) {
 
 /** The personId of the account holder. */
 export const SELF_ID = 'self';
+
+export function getPersonId({ dependant }) {
+  return dependant?.id ?? SELF_ID;
+}

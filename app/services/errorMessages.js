@@ -1,6 +1,8 @@
+import { OVERLAP_MESSAGE } from '../domain/absences/trips';
+
 /** The user's words for each error `code`, whether the server or an adapter raised it. */
 const MESSAGES = {
-  absence_overlap: 'Overlaps an existing trip',
+  absence_overlap: OVERLAP_MESSAGE,
   advert_without_skills:
     'We found no skills in this advert. Paste the whole advert, with what the employer asks for.',
   ai_busy: 'The AI service is busy. Try again in a minute.',

@@ -39,10 +39,11 @@ export function buildChartSeries({ outcome, rule, totals: [total] }, plan) {
 }
 
 function removeCollinearPoints(points) {
-  return points.filter(
-    (point, index) =>
-      points[index - 1]?.dayCount + points[index + 1]?.dayCount !== 2 * point.dayCount,
-  );
+  return points.filter(({ dayCount }, index) => {
+    const previous = points[index - 1];
+    const next = points[index + 1];
+    return !previous || !next || dayCount - previous.dayCount !== next.dayCount - dayCount;
+  });
 }
 
 export function findPeakPoint(points) {

@@ -1,3 +1,4 @@
+import { findLargestInteger } from '../bisection';
 import { getEarliestDate, toDate, toDay } from '../dates';
 import { calculateTotals, createPeriod, getAbsenceStatus } from './evaluateAbsences';
 
@@ -14,17 +15,15 @@ export function findLatestReturnDate({ exitDate, ...input }) {
 
   if (!isWithinLimits(period)) return null;
 
-  // A longer trip never lowers a total, so the boundary can be found by bisection.
-  let lowDay = exitDay;
-  let highDay = toDay(
-    getEarliestDate(input.periodEndDate, findNextExitDate(input.absences, exitDate)),
+  const maxReturnDate = getEarliestDate(
+    input.periodEndDate,
+    findNextExitDate(input.absences, exitDate),
   );
-  while (lowDay < highDay) {
-    const middleDay = Math.ceil((lowDay + highDay) / 2);
-    if (isWithinLimits(addTripDays(period, exitDay, middleDay))) lowDay = middleDay;
-    else highDay = middleDay - 1;
-  }
-  return toDate(lowDay);
+  // A longer trip never lowers a total, so the boundary can be found by bisection.
+  const returnDay = findLargestInteger(exitDay, toDay(maxReturnDate), (day) =>
+    isWithinLimits(addTripDays(period, exitDay, day)),
+  );
+  return toDate(returnDay);
 }
 
 /** Returns period with one more trip. It omits the rolling windows that end before exitDay. */

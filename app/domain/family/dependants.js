@@ -19,6 +19,11 @@ export function sortDependants(dependants) {
   );
 }
 
+/** Keeps the plans of the dependants whom the main applicant's application includes. */
+export function listIncludedPlans({ application }, dependantPlans) {
+  return dependantPlans.filter(({ dependant }) => application.dependantIds.includes(dependant.id));
+}
+
 export function getShortName({ name }) {
   return [...name.split(' ')[0]].slice(0, MAX_SHORT_NAME_LENGTH).join('');
 }

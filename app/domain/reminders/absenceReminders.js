@@ -1,6 +1,6 @@
+import { findLargestInteger } from '../bisection';
 import { addDays, getLatestDate } from '../dates';
-import { deriveId } from '../ids';
-import { getPersonId } from './keyDates';
+import { deriveId, getPersonId } from '../ids';
 import { summarizeAbsences } from '../route/absenceStatus';
 
 /** Longer than any absence limit. */
@@ -69,12 +69,10 @@ function forecastStatusDate(plan, status) {
     hasReached(summarizeAbsences({ ...plan, today: addDays(startDate, dayCount) }).status, status);
   if (!isReachedAfter(FORECAST_DAY_COUNT)) return null;
 
-  let lowerBound = 1;
-  let upperBound = FORECAST_DAY_COUNT;
-  while (lowerBound < upperBound) {
-    const midpoint = Math.floor((lowerBound + upperBound) / 2);
-    if (isReachedAfter(midpoint)) upperBound = midpoint;
-    else lowerBound = midpoint + 1;
-  }
-  return addDays(startDate, upperBound);
+  const unreachedDayCount = findLargestInteger(
+    0,
+    FORECAST_DAY_COUNT,
+    (dayCount) => !isReachedAfter(dayCount),
+  );
+  return addDays(startDate, unreachedDayCount + 1);
 }

@@ -13,7 +13,7 @@
 
 import { groupBy } from '../collections';
 import { describeApplicationWindow, describeCondition } from '../explanation/summaries';
-import { SELF_ID } from '../ids';
+import { getPersonId, SELF_ID } from '../ids';
 import { isPermissionExtended } from '../route/submission';
 
 const STAGE_NAMES = ['settlement', 'citizenship'];
@@ -31,10 +31,6 @@ export function listKeyDates({ plans, steps }) {
     ...listFamilyStageDates(plans),
     ...listStepDates(steps),
   ].filter(({ eventDate }) => eventDate && eventDate >= mainPlan.today);
-}
-
-export function getPersonId({ dependant }) {
-  return dependant?.id ?? SELF_ID;
 }
 
 function listExpiryDates(plan) {

@@ -1,8 +1,8 @@
 import { getLatestDate } from '../dates';
 import { scheduleSteps } from './scheduleSteps';
-import { calculateAge } from '../family/dependants';
+import { calculateAge, listIncludedPlans } from '../family/dependants';
 import { findParentPlan } from '../family/parentPlan';
-import { deriveId, SELF_ID } from '../ids';
+import { deriveId, getPersonId } from '../ids';
 import { findRequirementTemplate } from '../route/content';
 import { findPendingSubmission } from '../route/submission';
 import { hasExpiry } from '../route/visas';
@@ -12,9 +12,7 @@ import { hasExpiry } from '../route/visas';
  * Requirement records it starts with. The same step of two people has the same id.
  */
 export function listPersonSteps(mainPlan, dependantPlans) {
-  const includedPlans = dependantPlans.filter(({ dependant }) =>
-    mainPlan.application.dependantIds.includes(dependant.id),
-  );
+  const includedPlans = listIncludedPlans(mainPlan, dependantPlans);
   const ownSteps = scheduleSteps(mainPlan).map((step) =>
     addRequirements(step, { keys: step.requirementKeys, dependant: null }, mainPlan.content),
   );
@@ -57,7 +55,7 @@ function listDependantRequirementKeys(step, dependant, { content, today }) {
 }
 
 function addRequirements(step, { keys, dependant }, content) {
-  const personId = dependant?.id ?? SELF_ID;
+  const personId = getPersonId({ dependant });
   const requirements = keys.map((key) => {
     const { category, title } = findRequirementTemplate(content, key);
     return {

@@ -1,5 +1,5 @@
 import { deriveId } from '../ids';
-import { findTemplate } from './content';
+import { findTemplate, findTemplateById } from './content';
 import { NO_SUBMISSION } from './submission';
 import { hasExpiry } from './visas';
 
@@ -43,7 +43,7 @@ export function getVisaTypeResets(previousVisaType, visaType) {
 
 /** Applies the route form's answers to an existing application, or to a new one if it is null. */
 export function applyRouteAnswers(application, answers, content) {
-  const previousTemplate = content.templates.find(({ id }) => id === application?.templateId);
+  const previousTemplate = findTemplateById(content, application?.templateId);
   return {
     ...NEW_APPLICATION,
     ...application,

@@ -7,6 +7,10 @@ export function findTemplate(content, { country, visaType, goal }) {
   );
 }
 
+export function findTemplateById(content, templateId) {
+  return content.templates.find(({ id }) => id === templateId);
+}
+
 export function listPathways(content, template, stage) {
   return content.pathways.filter(
     (pathway) => pathway.stage === stage && template.pathwayKeys.includes(pathway.key),

@@ -1,8 +1,8 @@
 import { addMonths, getLatestDate } from '../dates';
-import { findAbsenceRule, listPathways } from './content';
+import { listPathways } from './content';
+import { calculatePathwayOutcome } from './pathwayOutcome';
 import { createStage } from './stage';
-import { findSubmittedDate, getAssessmentDate } from './submission';
-import { calculateEligibility } from '../eligibility/calculateEligibility';
+import { findSubmittedDate } from './submission';
 
 /** Returns the citizenship Stage. settlement is null for a user who already has ILR. */
 export function planCitizenship(route, settlement) {
@@ -19,31 +19,21 @@ export function planCitizenship(route, settlement) {
 }
 
 function calculateOutcome(route, pathway, settlementOutcome) {
-  const { application, template, content, visaHistory, absences, today } = route;
-  const rule = findAbsenceRule(content, template, pathway);
-  const period = { startDate: application.residenceStartDate ?? visaHistory[0].startDate };
+  const { application, visaHistory, today } = route;
   // Settlement that has not been granted yet cannot start before today.
   const settledDate = settlementOutcome
     ? getLatestDate(settlementOutcome.eligibilityDate, today)
     : application.visaStart;
   const submittedDate = findSubmittedDate(application, 'citizenship');
-
-  const eligibility = calculateEligibility({
-    absences,
-    rule,
-    periodStartDate: period.startDate,
-    qualifyingMonths: pathway.qualifyingMonths,
-    earlyApplicationDays: pathway.earlyApplicationDays,
+  const outcome = calculatePathwayOutcome(route, {
+    pathway,
+    period: { startDate: application.residenceStartDate ?? visaHistory[0].startDate },
     notBeforeDate: addMonths(settledDate, pathway.waitMonths),
-    today: getAssessmentDate(route, 'citizenship'),
   });
   return {
-    ...eligibility,
-    pathway,
-    rule,
-    period,
+    ...outcome,
     deadlineDate: null,
-    submittedDate: eligibility.applyFromDate === submittedDate ? submittedDate : null,
+    submittedDate: outcome.applyFromDate === submittedDate ? submittedDate : null,
     settledDate,
     settlementOutcome,
   };

@@ -1,3 +1,4 @@
+import { findTemplateById } from './content';
 import { planCitizenship } from './planCitizenship';
 import { planSettlement } from './planSettlement';
 import { listEntryAbsences, sortVisas } from './visas';
@@ -22,7 +23,7 @@ import { listEntryAbsences, sortVisas } from './visas';
 
 /** Derives every date of the main applicant's route. A stage that is not on the route is null. */
 export function planRoute({ application, visas, absences, content, today }) {
-  const template = content.templates.find(({ id }) => id === application.templateId);
+  const template = findTemplateById(content, application.templateId);
   const currentVisa = {
     visaType: template.visaType,
     startDate: application.visaStart,

@@ -1,65 +1,54 @@
 import { addDays, addMonths, getLatestDate, MAX_DATE, MIN_DATE } from '../dates';
-import { findAbsenceRule } from './content';
+import { calculatePathwayOutcome } from './pathwayOutcome';
 import { findDependantPeriod, findQualifyingPeriod } from './qualifyingPeriod';
 import { findSubmittedDate, getAssessmentDate, isRenewalPending } from './submission';
 import {
   calculateApplicationDeadline,
   calculatePathwayDeadline,
 } from '../eligibility/calculateApplicationDeadline';
-import { calculateEligibility } from '../eligibility/calculateEligibility';
 
 /** Returns the Outcome of one settlement pathway. visas ends with the planned switch, if any. */
 export function calculateSettlementOutcome(route, visas, pathway) {
-  const { application, template, content, currentVisa, sponsorPlan, absences } = route;
-  const rule = findAbsenceRule(content, template, pathway);
+  const { application, currentVisa, sponsorPlan } = route;
   const sponsorOutcome = sponsorPlan?.settlement?.pathwayOutcomes[pathway.key] ?? null;
   const period = sponsorPlan
     ? findDependantPeriod(currentVisa, sponsorPlan, pathway)
     : findQualifyingPeriod(visas, pathway);
   const submittedDate = findSubmittedDate(application, 'settlement');
   const assessmentDate = getAssessmentDate(route, 'settlement');
-  const eligibility = calculateEligibility({
-    absences,
-    rule,
-    periodStartDate: period.startDate,
-    qualifyingMonths: pathway.qualifyingMonths,
-    earlyApplicationDays: pathway.earlyApplicationDays,
+  const outcome = calculatePathwayOutcome(route, {
+    pathway,
+    period,
     notBeforeDate: sponsorOutcome?.eligibilityDate,
-    today: assessmentDate,
   });
 
   const lastVisa = visas.at(-1);
   const isExpirySuspended = lastVisa === currentVisa && isRenewalPending(route);
-  const deadlineInput = { ...eligibility, ...getHeldVisaDates(lastVisa, sponsorPlan), pathway };
+  const deadlineInput = { ...outcome, ...getHeldVisaDates(lastVisa, sponsorPlan) };
   const isRefused = isOneOffRefused(pathway, application);
   const pathwayDeadlineDate = calculatePathwayDeadline(deadlineInput);
   const isLate = (pathwayDeadlineDate ?? MAX_DATE) < assessmentDate;
   const isMissed = isRefused || isLate || Boolean(sponsorOutcome?.isMissed);
 
   return {
-    ...eligibility,
-    pathway,
-    rule,
-    period,
+    ...outcome,
     sponsorOutcome,
     discretionaryDate: sponsorOutcome
-      ? findPartnerDiscretionaryDate(eligibility, { pathway, rule, period, sponsorOutcome })
-      : eligibility.discretionaryDate,
+      ? findPartnerDiscretionaryDate(outcome, sponsorOutcome)
+      : outcome.discretionaryDate,
     deadlineDate: isExpirySuspended
       ? pathwayDeadlineDate
       : calculateApplicationDeadline(deadlineInput),
-    submittedDate: !isMissed && eligibility.applyFromDate <= assessmentDate ? submittedDate : null,
-    needsExtension: lastVisa.expiryDate < eligibility.applyFromDate,
+    submittedDate: !isMissed && outcome.applyFromDate <= assessmentDate ? submittedDate : null,
+    needsExtension: lastVisa.expiryDate < outcome.applyFromDate,
     isRefused,
     isMissed,
   };
 }
 
 /** A partner's baseDate can be the sponsor's restarted date, which excusing the days would undo. */
-function findPartnerDiscretionaryDate(
-  { restartDate, peakWindow },
-  { pathway, rule, period, sponsorOutcome },
-) {
+function findPartnerDiscretionaryDate(outcome, sponsorOutcome) {
+  const { pathway, rule, period, peakWindow, restartDate } = outcome;
   if (!restartDate) return null;
   const completionDate = addMonths(period.startDate, pathway.qualifyingMonths);
   return getLatestDate(

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { sortTrips } from '../../domain/absences/trips';
 import { getShortName } from '../../domain/family/dependants';
-import { SELF_ID } from '../../domain/ids';
+import { getPersonId } from '../../domain/ids';
 import { selectRecords } from '../records/selectors';
 import { selectDependantPlans, selectPlan } from '../route/selectors';
 
@@ -16,7 +16,7 @@ export const selectTravellers = createSelector(
     if (!mainPlan) return [];
     const dependants = dependantPlans.map(({ dependant }) => dependant);
     return [mainPlan, ...dependantPlans].map((plan) => {
-      const id = plan.dependant?.id ?? SELF_ID;
+      const id = getPersonId(plan);
       return {
         id,
         name: plan.dependant ? getUniqueName(plan.dependant, dependants) : 'You',

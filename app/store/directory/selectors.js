@@ -7,6 +7,7 @@ import {
 } from '../../domain/directory/jobs';
 import { groupResources } from '../../domain/directory/resources';
 import { getSavedItemId, toSavedJob, toSavedResource } from '../../domain/directory/savedItems';
+import { findTemplateById } from '../../domain/route/content';
 import { selectContent } from '../content/slice';
 import { selectRecord, selectRecords } from '../records/selectors';
 import { selectApplication } from '../route/selectors';
@@ -23,9 +24,7 @@ export function selectSalaryThresholds(state) {
 }
 
 function selectRouteTemplate(state) {
-  return selectContent(state).templates.find(
-    ({ id }) => id === selectApplication(state)?.templateId,
-  );
+  return findTemplateById(selectContent(state), selectApplication(state)?.templateId);
 }
 
 export const selectResources = createSelector(

@@ -1,3 +1,4 @@
+import { listIncludedPlans } from '../../domain/family/dependants';
 import { AppError } from '../../services/AppError';
 import { renderSummary } from '../../services/export/summary/renderSummary';
 import { shareContent } from '../../services/shareContent';
@@ -24,11 +25,10 @@ export function shareSummaryPdf() {
 
 function selectSummary(state) {
   const plan = selectPlan(state);
-  const isIncluded = ({ dependant }) => plan.application.dependantIds.includes(dependant.id);
   return {
     email: selectProfile(state).email,
     plan,
-    dependantPlans: selectDependantPlans(state).filter(isIncluded),
+    dependantPlans: listIncludedPlans(plan, selectDependantPlans(state)),
     dependants: selectRecords(state, 'dependant'),
     roadmap: selectRoadmap(state),
     documents: selectDocuments(state),

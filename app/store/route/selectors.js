@@ -5,6 +5,7 @@ import { SELF_ID } from '../../domain/ids';
 import { buildRoadmap } from '../../domain/roadmap/buildRoadmap';
 import { listRoadmapRecords, trackProgress } from '../../domain/roadmap/progress';
 import { summarizeAbsences } from '../../domain/route/absenceStatus';
+import { findTemplateById } from '../../domain/route/content';
 import { planRoute } from '../../domain/route/planRoute';
 import { selectEvidencedIds } from '../attachments/selectors';
 import { selectContent } from '../content/slice';
@@ -22,7 +23,7 @@ export function selectIsAccountLoaded(state) {
   const content = selectContent(state);
   if (!content || !selectHasSynced(state)) return false;
   const application = selectApplication(state);
-  return !application || content.templates.some(({ id }) => id === application.templateId);
+  return !application || Boolean(findTemplateById(content, application.templateId));
 }
 
 const selectOwnAbsences = createSelector(

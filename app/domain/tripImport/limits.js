@@ -1,14 +1,7 @@
+import { ImportError } from './ImportError';
+
 const MAX_IMPORT_BYTES = 2 * 1024 * 1024;
 const MAX_IMPORT_ROWS = 5000;
-
-/** A refusal of the whole input, with a code that errorMessages.js translates for the user. */
-export class ImportError extends Error {
-  constructor(code, message, options) {
-    super(message, options);
-    this.name = 'ImportError';
-    this.code = code;
-  }
-}
 
 export function assertSize(sizeBytes) {
   if (sizeBytes > MAX_IMPORT_BYTES) {

@@ -25,7 +25,7 @@ const MAX_QUOTED_LENGTH = 40;
  * @param {string} text
  * @param {{ dateOrder?: 'day_first' | 'month_first' }} [options] Overrides the detected order.
  * @returns dateOrder is null without numeric dates, and 'mixed' if text proves both orders.
- * @throws {import('./limits').ImportError} If text exceeds a limit.
+ * @throws {import('./ImportError').ImportError} If text exceeds a limit.
  */
 export function parseTrips(text, options = {}) {
   assertSize(text.length);

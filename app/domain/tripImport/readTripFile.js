@@ -1,4 +1,5 @@
-import { assertSize, ImportError } from './limits';
+import { ImportError } from './ImportError';
+import { assertSize } from './limits';
 import { readXlsxSheets } from './xlsxSheets';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];

@@ -1,6 +1,6 @@
 import { Unzip, UnzipInflate } from 'fflate';
 
-import { ImportError } from './limits';
+import { ImportError } from './ImportError';
 
 const MAX_INFLATED_BYTES = 8 * 1024 * 1024;
 // DEFLATE expands by at most 1032:1, so one chunk yields about 4 MiB at most.

@@ -6,8 +6,8 @@ import { IconButton } from '../../components/IconButton';
 import { showToast } from '../../components/Toasts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { getErrorMessage } from '../../services/errorMessages';
+import { shareCalendar } from '../../store/export/thunks';
 import { selectKeyDates } from '../../store/reminders/selectors';
-import { shareCalendar } from '../../store/reminders/thunks';
 
 // Apple's Calendar is not a share target.
 const IOS_HINT = 'Send the file to yourself, then open it in Mail to add the dates.';

@@ -39,7 +39,7 @@ async function switchAccount(email) {
   store = await createSignedInStore({ ...adapters, httpAdapter: newServer.httpAdapter });
 }
 
-/** Lists the places on the phone that hold data of the first account. */
+/** Lists the stores on the phone that hold data of the first account. */
 function listDataLocations() {
   const { files, secureStore, storage } = adapters;
   return Object.entries({ cache: storage.items, files: files.contents, key: secureStore.items })

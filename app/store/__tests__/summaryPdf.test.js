@@ -89,13 +89,15 @@ test('names a gap in the visa history', async () => {
   expect(text).toContain('Gap before the next visa: 1 Nov 2023 – 9 Jan 2024');
 });
 
-test('totals past and planned trips', async () => {
+test.each([
+  ['the trip list', 'Total: 18 days in 2 trips Of which planned: 10 days in 1 trip'],
+  ['the limit', 'Within the limit 10 of 180'],
+])('counts a planned trip in the total of %s', async (description, expectedText) => {
   const plannedTrip = buildAbsence({ exitDate: '2027-06-01', returnDate: '2027-06-12' });
 
   const { text } = await exportSummary({ records: [buildAbsence(), plannedTrip] });
 
-  expect(text).toContain('Total: 18 days in 2 trips Of which planned: 10 days in 1 trip');
-  expect(text).toContain('Within the limit 10 of 180');
+  expect(text).toContain(expectedText);
 });
 
 test('omits a dependant who is not in the application, and their trips', async () => {

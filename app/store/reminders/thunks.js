@@ -1,19 +1,12 @@
 import { shallowEqual } from 'react-redux';
 
-import {
-  selectKeyDates,
-  selectPlannerInput,
-  selectReminders,
-  selectReminderSettings,
-} from './selectors';
+import { selectPlannerInput, selectReminders, selectReminderSettings } from './selectors';
 import { permissionChecked, rationaleAnswered, schedulingFinished } from './slice';
 import { planReminders } from '../../domain/reminders/planReminders';
-import { buildCalendar } from '../../services/calendar/buildCalendar';
 import { getFireTime } from '../../services/notifications/fireTime';
 import { scheduleReminders } from '../../services/notifications/scheduleReminders';
 import { selectRecord } from '../records/selectors';
 import { saveGeneratedRecords, saveRecord, toTombstone } from '../records/thunks';
-import { selectProfile } from '../session/slice';
 
 export function updateReminderSettings(fields) {
   return (dispatch, getState) => {
@@ -90,22 +83,5 @@ export function requestNotificationPermission() {
     await notifications.requestPermission();
     dispatch(permissionChecked(await notifications.getPermission()));
     dispatch(rationaleAnswered('accepted'));
-  };
-}
-
-export function shareCalendar() {
-  return async (dispatch, getState, { adapters: { clock, files, share } }) => {
-    const calendar = buildCalendar({
-      keyDates: selectKeyDates(getState()),
-      accountId: selectProfile(getState()).id,
-      nowMs: clock.getNow(),
-    });
-    const uri = files.createTemporaryUri('Stayward dates.ics');
-    await files.writeFile(uri, calendar);
-    await share.shareCalendarFile({
-      uri,
-      mimeType: 'text/calendar',
-      title: 'Add to your calendar',
-    });
   };
 }

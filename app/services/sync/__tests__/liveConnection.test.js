@@ -38,6 +38,12 @@ test('reconnects within a second of a server shutdown', () => {
   jest.advanceTimersByTime(1000);
 
   expect(sockets).toHaveLength(2);
+});
+
+test('reports no change for a server shutdown', () => {
+  sockets[0].emitClose(1001);
+  jest.advanceTimersByTime(1000);
+
   expect(onChange).not.toHaveBeenCalled();
 });
 

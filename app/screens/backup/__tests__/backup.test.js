@@ -67,6 +67,15 @@ test('opens the share sheet with the new backup', async () => {
   expect(adapters.share.sharedFiles[0].fileName).toMatch(/^Stayward 2027-01-08 \d{6}\.stayward$/);
 });
 
+test('does not claim that a backup was kept after only the share sheet', async () => {
+  await openBackup();
+  await submitPasswords('correcthorse1');
+
+  await pressButton('Done');
+
+  expect(await screen.findByText(/^We cannot tell if you kept that file/)).toBeOnTheScreen();
+});
+
 describe('cancelling a backup', () => {
   beforeEach(async () => {
     await openBackup();

@@ -29,19 +29,22 @@ for (let index = 0; index < DEVICE_COUNT; index++) {
 }
 
 const EVENTS = {
-  deliverPacket: { weight: 240, run: ({ network }) => network.deliverPacket() },
-  dropPacket: { weight: 12, run: ({ network }) => network.dropPacket() },
-  interceptPacket: { weight: 6, run: ({ network }) => network.interceptPacket() },
-  repeatWrite: { weight: 12, run: ({ network }) => network.repeatWrite() },
-  editRecords: { weight: 50, run: editRecords },
-  discardRefusedTrips: { weight: 2, run: discardRefusedTrips },
-  enterForeground: { weight: 20, run: ({ device }) => device.store.dispatch(refreshRequested()) },
-  fireRetryTimers: { weight: 10, run: () => jest.runOnlyPendingTimers() },
-  restartApp: { weight: 10, run: restartApp },
-  skewClock: { weight: 8, run: skewClock },
-  changeStorageHealth: { weight: 10, run: changeStorageHealth },
-  expireSession: { weight: 2, run: expireSession },
-  signIn: { weight: 30, run: ({ device }) => device.startSignIn() },
+  deliverPacket: { weight: 240, applyEvent: ({ network }) => network.deliverPacket() },
+  dropPacket: { weight: 12, applyEvent: ({ network }) => network.dropPacket() },
+  interceptPacket: { weight: 6, applyEvent: ({ network }) => network.interceptPacket() },
+  repeatWrite: { weight: 12, applyEvent: ({ network }) => network.repeatWrite() },
+  editRecords: { weight: 50, applyEvent: editRecords },
+  discardRefusedTrips: { weight: 2, applyEvent: discardRefusedTrips },
+  enterForeground: {
+    weight: 20,
+    applyEvent: ({ device }) => device.store.dispatch(refreshRequested()),
+  },
+  fireRetryTimers: { weight: 10, applyEvent: () => jest.runOnlyPendingTimers() },
+  restartApp: { weight: 10, applyEvent: restartApp },
+  skewClock: { weight: 8, applyEvent: skewClock },
+  changeStorageHealth: { weight: 10, applyEvent: changeStorageHealth },
+  expireSession: { weight: 2, applyEvent: expireSession },
+  signIn: { weight: 30, applyEvent: ({ device }) => device.startSignIn() },
 };
 const EVENT_WEIGHTS = Object.fromEntries(
   Object.entries(EVENTS).map(([name, { weight }]) => [name, weight]),
@@ -76,8 +79,8 @@ export class Simulation {
 
   async runRandomEvents(eventCount) {
     for (let index = 0; index < eventCount; index++) {
-      const { run } = EVENTS[this.random.pickWeightedKey(EVENT_WEIGHTS)];
-      await run({ ...this, device: this.random.pickItem(this.devices) });
+      const { applyEvent } = EVENTS[this.random.pickWeightedKey(EVENT_WEIGHTS)];
+      await applyEvent({ ...this, device: this.random.pickItem(this.devices) });
       await this.#observeDevices();
     }
   }

@@ -24,28 +24,34 @@ export function planSettlement(route) {
     .map((pathway) => calculateSettlementOutcome(route, visas, pathway))
     .sort(compareUrgency);
 
-  const selectable = outcomes.filter(({ pathway }) => !isClosing(pathway));
-  const chosen = selectable.find(({ pathway }) => pathway.key === route.application.pathwayKey);
-  const closing = outcomes.filter(
+  const selectableOutcomes = outcomes.filter(({ pathway }) => !isClosing(pathway));
+  const chosenOutcome = selectableOutcomes.find(
+    ({ pathway }) => pathway.key === route.application.pathwayKey,
+  );
+  const closingOutcomes = outcomes.filter(
     (outcome) => isClosing(outcome.pathway) && canMeetClosingDate(outcome),
   );
-  const openClosing = closing.find(
+  const openClosingOutcome = closingOutcomes.find(
     (outcome) => !outcome.submittedDate && outcome.deadlineDate >= route.today,
   );
   // A user who has not chosen can rely on no later deadline than the closing pathway's.
-  const picked = chosen
-    ? [chosen]
-    : outcomes.filter((outcome) => outcome === openClosing || selectable.includes(outcome));
-  const submitted = [...closing, ...picked].filter((outcome) => outcome.submittedDate);
-  const candidates = submitted.length > 0 ? submitted : picked;
-  const possible = candidates.filter((outcome) => !outcome.isMissed);
+  const pickedOutcomes = chosenOutcome
+    ? [chosenOutcome]
+    : outcomes.filter(
+        (outcome) => outcome === openClosingOutcome || selectableOutcomes.includes(outcome),
+      );
+  const submittedOutcomes = [...closingOutcomes, ...pickedOutcomes].filter(
+    (outcome) => outcome.submittedDate,
+  );
+  const candidates = submittedOutcomes.length > 0 ? submittedOutcomes : pickedOutcomes;
+  const possibleOutcomes = candidates.filter((outcome) => !outcome.isMissed);
 
   return {
-    ...createStage(possible.length > 0 ? possible : [outcomes.at(-1)]),
+    ...createStage(possibleOutcomes.length > 0 ? possibleOutcomes : [outcomes.at(-1)]),
     choices: pathways.filter((pathway) => !isClosing(pathway)),
     pathwayOutcomes: Object.fromEntries(outcomes.map((outcome) => [outcome.pathway.key, outcome])),
-    isPathwayChosen: Boolean(chosen),
-    closing: openClosing ?? null,
+    isPathwayChosen: Boolean(chosenOutcome),
+    closing: openClosingOutcome ?? null,
     missed: candidates.find((outcome) => outcome.isMissed) ?? null,
     switchVisa,
     permissionEndDate: visas.at(-1).expiryDate,

@@ -80,6 +80,9 @@ test('attaching files', async ({ device, openAccount, captureScreen }) => {
 
   await device.tapButton(/could not be uploaded/);
   await captureScreen('upload-refused', 'Passport.pdf');
+
+  await device.tapButton('Cancel upload');
+  await captureScreen('cancel-upload', 'Keep file');
 });
 
 test('a file that another phone deletes', async ({

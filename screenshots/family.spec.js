@@ -7,6 +7,10 @@ test('a family', async ({ device, openAccount, captureScreen }) => {
   await device.tapButton(/^Family/);
   await captureScreen('list', 'Chidi Okafor');
 
+  await device.tapButton(/How we worked it out/);
+  await captureScreen('partner-eligibility', /^Chidi is eligible/);
+
+  await device.goBack();
   await device.tapButton(/^Chidi Okafor/);
   await captureScreen('member', 'Passport number');
 
@@ -23,4 +27,7 @@ test('no family', async ({ device, openAccount, captureScreen }) => {
   await device.openTab('More');
   await device.tapButton(/^Family/);
   await captureScreen('empty', 'No family members yet');
+
+  await device.tapButton('Add a family member');
+  await captureScreen('new-member', 'Passport number');
 });

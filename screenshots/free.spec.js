@@ -44,3 +44,15 @@ test('the Paywall', async ({ device, openAccount, captureScreen }) => {
     await captureScreen(`paywall-${outcome}`, 'Lifetime');
   }
 });
+
+test('prices that fail to load', async ({ device, openAccount, captureScreen }) => {
+  await openAccount(seedFreeAccount);
+  await failAdapter(device, {
+    adapterName: 'billing',
+    methodName: 'getOffers',
+    code: 'billing_timeout',
+  });
+  await device.openTab('More');
+  await device.tapButton(/Free plan/);
+  await captureScreen('paywall-no-prices', 'Retry');
+});

@@ -1,5 +1,6 @@
 import { seedBareAccount, test } from './support/fixtures';
 import { seedPremiumAccount } from '../dev/demo/premiumAccount';
+import { addEarlierVisa } from '../e2e/support/routeActions';
 
 test('a route in progress', async ({ device, openAccount, captureScreen }) => {
   await openAccount(seedPremiumAccount);
@@ -43,6 +44,49 @@ test('visa history and application status', async ({ device, openAccount, captur
   await device.tapButton(/^Your application/);
   await device.chooseOption('Submitted');
   await captureScreen('application-status', 'Date submitted');
+
+  await device.pickDate('Date submitted', '2027-01-05');
+  await device.chooseOption('Decided');
+  await device.openTab('Refused');
+  await captureScreen('application-decided', 'Granted');
+
+  await device.tapButton('Save');
+  await captureScreen('home-refused', 'Your application was refused.');
+});
+
+test('a gap between visas, and a correction to the route', async ({ device, captureScreen }) => {
+  await device.signIn();
+  await device.completeOnboarding();
+  await device.openTab('More');
+  await device.tapButton(/^Visa history/);
+  await addEarlierVisa(device, {
+    visa: 'Skilled Worker',
+    startDate: '2022-12-01',
+    expiryDate: '2023-12-01',
+  });
+  await captureScreen('visa-gap', /^Gap of/);
+
+  await device.tapButton(/^Skilled Worker.*2029/);
+  await device.tapButton('Continue');
+  await device.tapButton('Continue');
+  await captureScreen('correction', 'What are your visa dates?');
+});
+
+test('a route that needs a switch of visa', async ({ device, captureScreen }) => {
+  await device.signIn();
+  await device.completeOnboarding({
+    visa: 'Graduate',
+    startDate: '2026-02-01',
+    expiryDate: '2028-02-01',
+    goal: 'Settlement',
+  });
+  await device.tapButton(/^Earliest eligibility/);
+  await captureScreen('eligibility-switch', 'If you switch to a work visa on');
+
+  await device.goBack();
+  await device.openTab('Roadmap');
+  await device.tapButton(/^Costs still to come/);
+  await captureScreen('costs-next-visa', 'Health and Care visa');
 });
 
 test('a route whose path is not chosen', async ({ device, openAccount, captureScreen }) => {
@@ -83,6 +127,9 @@ test('an expired visa', async ({ openAccount, captureScreen }) => {
 test('a goal that has been reached', async ({ device, captureScreen }) => {
   await device.signIn();
   await device.completeOnboarding();
+  await device.tapButton(/^Next: /);
+  await device.getControl('checkbox', 'Current passport').click();
+  await device.goBack();
   await device.openTab('More');
   await device.tapButton(/^Visa history/);
   await device.tapButton('Record a new visa or status');
@@ -92,4 +139,7 @@ test('a goal that has been reached', async ({ device, captureScreen }) => {
   await device.getText('What were you granted?').waitFor({ state: 'hidden' });
   await device.page.reload();
   await captureScreen('home-settled', 'You have reached your goal');
+
+  await device.openTab('Roadmap');
+  await captureScreen('roadmap-settled', 'Earlier steps');
 });

@@ -35,6 +35,9 @@ test('sign-in and onboarding', async ({ device, captureScreen }) => {
   await device.pickDate('Expiry date', '2029-01-10');
   await device.tapButton('Continue');
   await captureScreen('onboarding-goal', 'What is your goal?');
+
+  await device.chooseOption('Citizenship');
+  await captureScreen('onboarding-citizenship', 'When did you come to live in the UK?');
 });
 
 test('an account that is loading, fails to load and has no route', async ({

@@ -17,6 +17,10 @@ test('a lapsed plan', async ({ device, openAccount, captureScreen }) => {
   await device.openTab('More');
   await captureScreen('lapsed-more', 'Premium ended 31 Dec 2026');
 
+  await device.tapButton(/^Family/);
+  await captureScreen('lapsed-family', 'See Premium');
+
+  await device.goBack();
   await device.openTab('Absences');
   await captureScreen('lapsed-absences', 'Spain');
 });
@@ -60,6 +64,13 @@ test('a build without billing', async ({ device, captureScreen }) => {
   await device.openTab('More');
   await device.tapButton(/Free plan/);
   await captureScreen('purchases-unavailable', 'Purchases are unavailable');
+});
+
+test('a lifetime plan', async ({ device, openAccount, captureScreen }) => {
+  await openAccount(seedBareAccount({ offerId: 'lifetime' }));
+  await device.openTab('More');
+  await device.tapButton(/^Premium for life/);
+  await captureScreen('paywall-lifetime', /nothing more to pay/);
 });
 
 test('an unread reminder', async ({ device, openAccount, captureScreen }) => {

@@ -27,9 +27,9 @@ export const test = baseTest.extend({
 });
 
 /** Seeds a premium Skilled Worker who has entered nothing but a five-year visa. */
-export function seedBareAccount({ elapsedDays = 1094 } = {}) {
+export function seedBareAccount({ elapsedDays = 1094, offerId = 'yearly' } = {}) {
   return async (dispatch) => {
-    await dispatch(purchaseOffer('yearly'));
+    await dispatch(purchaseOffer(offerId));
     dispatch(seedRoute({ visaType: 'skilled_worker', elapsedDays, durationMonths: 60 }));
   };
 }

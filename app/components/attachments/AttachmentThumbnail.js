@@ -1,14 +1,9 @@
 import { FileImage } from '@tamagui/lucide-icons/icons/FileImage';
 import { FileText } from '@tamagui/lucide-icons/icons/FileText';
-import { useEffect, useState } from 'react';
 import { Image } from 'react-native';
-import { useSelector } from 'react-redux';
 import { YStack } from 'tamagui';
 
-import { useAdapters } from '../../hooks/useAdapters';
-import { getAttachmentUri } from '../../services/attachmentFiles';
-import { selectHasLocalFile } from '../../store/attachments/slice';
-import { selectProfile } from '../../store/session/slice';
+import { useImageSource } from './useImageSource';
 
 const IMAGE_STYLE = { width: '100%', height: '100%' };
 
@@ -47,26 +42,4 @@ export function AttachmentThumbnail({ attachment, variant = 'row' }) {
       )}
     </YStack>
   );
-}
-
-function useImageSource(attachment) {
-  const { files } = useAdapters();
-  const accountId = useSelector((state) => selectProfile(state)?.id);
-  const isLocal = useSelector((state) => selectHasLocalFile(state, attachment?.id));
-  const uri = isLocal ? getAttachmentUri(files, accountId, attachment) : null;
-  const [loaded, setLoaded] = useState(null);
-
-  useEffect(() => {
-    if (!uri) return;
-    files.loadImageSource(uri).then(
-      (source) => setLoaded({ uri, source }),
-      () => setLoaded(null),
-    );
-  }, [files, uri]);
-
-  // A recycled row must not show the image of its previous attachment.
-  return {
-    source: loaded?.uri === uri ? loaded.source : null,
-    discardSource: () => setLoaded(null),
-  };
 }

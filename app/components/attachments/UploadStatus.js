@@ -1,13 +1,11 @@
 import { CircleAlert } from '@tamagui/lucide-icons/icons/CircleAlert';
 import { CloudUpload } from '@tamagui/lucide-icons/icons/CloudUpload';
 import { useSelector } from 'react-redux';
-import { YStack } from 'tamagui';
 
 import { selectUpload, selectUploadPercent } from '../../store/attachments/slice';
 import { selectUnsentMutation } from '../../store/records/queueSlice';
 import { Chip } from '../Chip';
-import { ProgressBar } from '../ProgressBar';
-import { Text } from '../Text';
+import { TransferProgress } from './TransferProgress';
 
 const WAITING_CHIP = { tone: 'neutral', icon: CloudUpload, label: 'Waiting to upload' };
 const UNSYNCED_CHIP = { ...WAITING_CHIP, label: 'Waiting to sync' };
@@ -23,15 +21,6 @@ export function UploadStatus({ attachmentId }) {
   if (!upload) return mutation ? <StatusChip {...UNSYNCED_CHIP} /> : null;
   if (percent === null) return <StatusChip {...WAITING_CHIP} />;
   return <TransferProgress label="Uploading" percent={percent} />;
-}
-
-export function TransferProgress({ label, percent }) {
-  return (
-    <YStack marginTop="$xs" gap="$xs">
-      <ProgressBar label={label} percent={percent} />
-      <Text variant="caption">{`${label} · ${percent}%`}</Text>
-    </YStack>
-  );
 }
 
 function StatusChip(props) {

@@ -6,6 +6,7 @@ import { ChoiceField } from '../../components/forms/ChoiceField';
 import { DateField } from '../../components/forms/DateField';
 import { FormField } from '../../components/forms/FormField';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { listOptions } from '../../components/forms/listOptions';
 import { showInvalidFormToast } from '../../components/forms/showInvalidFormToast';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { STATUS_LABELS } from '../../domain/explanation/applicationStatus';
@@ -18,11 +19,7 @@ const DESCRIPTIONS = {
   submitted: 'Sent and paid for',
   decided: 'The Home Office has replied',
 };
-const OPTIONS = Object.entries(DESCRIPTIONS).map(([value, description]) => ({
-  value,
-  title: STATUS_LABELS[value],
-  description,
-}));
+const OPTIONS = listOptions(STATUS_LABELS, DESCRIPTIONS);
 
 /** Moves the application between its statuses. The `status` parameter preselects one. */
 export function ApplicationStatusScreen({ navigation, route, plan }) {

@@ -6,10 +6,23 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { groupBy } from '../../domain/collections';
 import { formatCount } from '../../domain/format';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { selectRecords } from '../../store/records/selectors';
+
+const ROW_LAYOUT = {
+  card: { flexDirection: 'row', paddingHorizontal: '$sm', gap: '$xs' },
+  badge: { flex: 1, flexBasis: 0, gap: '$xs' },
+  label: { textAlign: 'center' },
+};
+const LIST_LAYOUT = {
+  card: { gap: '$md' },
+  badge: { flexDirection: 'row', gap: '$md' },
+  label: { flexShrink: 1 },
+};
 
 export function BadgesCard() {
   const badges = useSelector((state) => selectRecords(state, 'badge'));
+  const layout = useIsTextLarge() ? LIST_LAYOUT : ROW_LAYOUT;
   const badgesByKind = groupBy(badges, ({ kind }) => kind);
   const stepCount = badgesByKind.get('step_complete')?.length;
   const labels = {
@@ -19,20 +32,18 @@ export function BadgesCard() {
   };
 
   return (
-    <Card flexDirection="row" paddingHorizontal="$sm" gap="$xs">
+    <Card {...layout.card}>
       {Object.entries(labels).map(([kind, label]) => (
         <YStack
           key={kind}
           accessible
           role="img"
           aria-label={`${label} badge, ${badgesByKind.has(kind) ? 'earned' : 'not earned yet'}`}
-          flex={1}
-          flexBasis={0}
-          gap="$xs"
           alignItems="center"
+          {...layout.badge}
         >
           <BadgeMedal kind={kind} isEarned={badgesByKind.has(kind)} />
-          <Text variant="caption" textAlign="center" maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" {...layout.label}>
             {label}
           </Text>
         </YStack>

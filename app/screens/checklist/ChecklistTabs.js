@@ -59,7 +59,7 @@ function ChecklistTab({ step, onAttach }) {
         onPress={() => navigation.navigate('Requirement', { stepId: step.id })}
       />
       <Text variant="caption" textAlign="center">
-        This is a starting list. The online form gives you your own.
+        This is a starting list. The GOV.UK application form tells you exactly what to send.
       </Text>
       {step.sourceUrl && <SourceLink source={step} />}
     </>

@@ -1,43 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
-import { StickyNote } from '@tamagui/lucide-icons/icons/StickyNote';
-import { UserRound } from '@tamagui/lucide-icons/icons/UserRound';
 import { memo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { XStack, YStack } from 'tamagui';
 
 import { EvidenceButton } from './EvidenceButton';
-import { useRequirementHelp } from './useRequirementHelp';
+import { RequirementCaptions } from './RequirementCaptions';
 import { CheckMark } from '../../components/CheckMark';
-import { ListRow } from '../../components/ListRow';
 import { RecordSyncStatus } from '../../components/sync/RecordSyncStatus';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatRequirementLabel } from '../../domain/evidence/documents';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { selectPersonName } from '../../store/attachments/documentSelectors';
 import { saveRecord } from '../../store/records/thunks';
 import { SIZE, SPACE } from '../../theme/metrics';
-
-// Below this width, as at large text sizes, the evidence button moves to its own line.
-const MIN_TEXT_WIDTH = 104;
 
 const CHECKBOX_STYLE = {
   width: SIZE.touch + SPACE.xs,
   marginLeft: -SPACE.sm,
   paddingLeft: SPACE.sm,
+  paddingTop: 13,
+};
+const TITLE_STYLE = {
+  flex: 1,
+  minHeight: SIZE.touch,
+  paddingVertical: SPACE.sm,
   justifyContent: 'center',
 };
 
 export const RequirementRow = memo(function RequirementRow({ requirement, onAttach }) {
-  const { id, stepId, title, done, notes } = requirement;
+  const { id, stepId, title, done } = requirement;
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { haptics } = useAdapters();
-  const { help } = useRequirementHelp(requirement);
   const personName = useSelector((state) => selectPersonName(state, requirement));
   const label = formatRequirementLabel(requirement, personName);
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
 
   function toggleDone() {
     haptics.playSelection();
@@ -46,9 +45,17 @@ export const RequirementRow = memo(function RequirementRow({ requirement, onAtta
 
   const openDetails = () => navigation.navigate('Requirement', { stepId, requirementId: id });
 
+  const evidenceButton = (
+    <EvidenceButton
+      requirementId={id}
+      requirementLabel={label}
+      onAttach={() => onAttach(requirement)}
+      onOpenFiles={openDetails}
+    />
+  );
   return (
     <YStack>
-      <XStack flexWrap="wrap" justifyContent="flex-end">
+      <XStack>
         <Touchable
           role="checkbox"
           aria-label={label}
@@ -58,39 +65,22 @@ export const RequirementRow = memo(function RequirementRow({ requirement, onAtta
         >
           <CheckMark isChecked={done} />
         </Touchable>
-        <ListRow
-          title={title}
-          trailing={false}
-          style={{ flexGrow: 1, flexBasis: MIN_TEXT_WIDTH * Math.min(fontScale, 2) }}
-          onPress={openDetails}
-        >
-          {help ? (
-            <Text variant="caption" numberOfLines={2}>
-              {help}
-            </Text>
-          ) : null}
-          {personName && <DetailLine icon={UserRound} text={`For ${personName}`} />}
-          {notes !== '' && <DetailLine icon={StickyNote} text={notes} numberOfLines={1} />}
-        </ListRow>
-        <EvidenceButton
-          requirementId={id}
-          requirementLabel={label}
-          onAttach={() => onAttach(requirement)}
-          onOpenFiles={openDetails}
-        />
+        <YStack flex={1} paddingVertical="$xs">
+          <XStack gap="$sm" alignItems="flex-start">
+            <Touchable aria-label={label} style={TITLE_STYLE} onPress={openDetails}>
+              <Text variant="strong">{title}</Text>
+            </Touchable>
+            {!isTextLarge && evidenceButton}
+          </XStack>
+          <RequirementCaptions
+            requirement={requirement}
+            personName={personName}
+            onPress={openDetails}
+          />
+          {isTextLarge && <XStack>{evidenceButton}</XStack>}
+        </YStack>
       </XStack>
       <RecordSyncStatus recordId={id} onEdit={openDetails} />
     </YStack>
   );
 });
-
-function DetailLine({ icon: Icon, text, numberOfLines }) {
-  return (
-    <XStack gap="$xs" alignItems="center">
-      <Icon size={14} color="$info" />
-      <Text variant="caption" color="$info" flex={1} numberOfLines={numberOfLines}>
-        {text}
-      </Text>
-    </XStack>
-  );
-}

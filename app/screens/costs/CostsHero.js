@@ -1,7 +1,7 @@
-import { XStack } from 'tamagui';
-
 import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { HeroCard } from '../../components/HeroCard';
+import { HeroFigure } from '../../components/HeroFigure';
 import { Text } from '../../components/Text';
 import { describeCostBasis, getPayerName } from '../../domain/costs/descriptions';
 import { formatPence } from '../../domain/format';
@@ -14,11 +14,9 @@ export function CostsHero({ costs, application }) {
       <Text variant="strong" color="$onHero">
         Still to pay
       </Text>
-      <Text variant="hero" color="$onHero" maxFontSizeMultiplier={1.1}>
-        {formatPence(costs.totalPence)}
-      </Text>
+      <HeroFigure>{formatPence(costs.totalPence)}</HeroFigure>
       {hasDependants && (
-        <XStack flexWrap="wrap" gap="$xs">
+        <ChipGroup>
           {costs.people.map(({ dependant, totalPence }) => (
             <Chip
               key={dependant?.id ?? SELF_ID}
@@ -26,7 +24,7 @@ export function CostsHero({ costs, application }) {
               label={`${getPayerName(dependant)} ${formatPence(totalPence)}`}
             />
           ))}
-        </XStack>
+        </ChipGroup>
       )}
       <Text variant="caption" color="$onHero">
         {describeCostBasis(costs, application)}

@@ -2,6 +2,7 @@ import { XStack } from 'tamagui';
 
 import { Chip } from '../../components/Chip';
 import { HeroCard } from '../../components/HeroCard';
+import { HeroFigure } from '../../components/HeroFigure';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 
@@ -26,12 +27,10 @@ export function CountdownHero({
         <Chip tone="hero" {...chip} />
       </XStack>
       {headline ? (
-        <Text variant="hero" color="$onHero" maxFontSizeMultiplier={1.2}>
-          {headline}
-        </Text>
+        <HeroFigure>{headline}</HeroFigure>
       ) : (
         <XStack flexWrap="wrap" columnGap="$sm" alignItems="baseline">
-          <Text variant="display" color="$onHero" maxFontSizeMultiplier={1.3}>
+          <Text variant="display" color="$onHero" maxFontSizeMultiplier={1.5}>
             {dayCount.toLocaleString('en-GB')}
           </Text>
           <Text
@@ -45,12 +44,14 @@ export function CountdownHero({
         <ProgressBar tone="hero" label="Visa time used" percent={percent} />
       )}
       <XStack flexWrap="wrap" columnGap="$sm" justifyContent="space-between">
-        <Text variant="caption" color="$onHero">
+        <Text variant="caption" color="$onHero" flexShrink={1}>
           {startLabel}
         </Text>
-        <Text variant="caption" color="$onHero">
-          {endLabel}
-        </Text>
+        {endLabel && (
+          <Text variant="caption" color="$onHero">
+            {endLabel}
+          </Text>
+        )}
       </XStack>
     </HeroCard>
   );

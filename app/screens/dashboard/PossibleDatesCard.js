@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { ChevronRight } from '@tamagui/lucide-icons/icons/ChevronRight';
-import { useWindowDimensions } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { Assumptions } from '../../components/Assumptions';
@@ -10,13 +9,14 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { describeApplicationWindow, describeCondition } from '../../domain/explanation/summaries';
 import { formatDate } from '../../domain/format';
+import { useColumnStyle } from '../../hooks/useColumnStyle';
 
 const MIN_COLUMN_WIDTH = 140;
 
 /** Shows each possible date with its condition while the user has not chosen a pathway. */
 export function PossibleDatesCard({ plan }) {
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const columnStyle = useColumnStyle(MIN_COLUMN_WIDTH);
   return (
     <Card gap="$md">
       <Touchable onPress={() => navigation.navigate('Eligibility')}>
@@ -29,16 +29,8 @@ export function PossibleDatesCard({ plan }) {
           </XStack>
           <XStack flexWrap="wrap" gap="$md">
             {plan.nextStage.outcomes.map((outcome) => (
-              <YStack
-                key={outcome.eligibilityDate}
-                flexGrow={1}
-                flexShrink={1}
-                flexBasis={MIN_COLUMN_WIDTH * fontScale}
-                gap={2}
-              >
-                <Text variant="heading" maxFontSizeMultiplier={2}>
-                  {formatDate(outcome.eligibilityDate)}
-                </Text>
+              <YStack key={outcome.eligibilityDate} gap={2} {...columnStyle}>
+                <Text variant="heading">{formatDate(outcome.eligibilityDate)}</Text>
                 <Text variant="label">{describeCondition(outcome)}</Text>
                 <Text variant="caption">{describeApplicationWindow(outcome)}</Text>
               </YStack>

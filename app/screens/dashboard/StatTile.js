@@ -1,20 +1,17 @@
-import { useWindowDimensions } from 'react-native';
 import { XStack } from 'tamagui';
 
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useColumnStyle } from '../../hooks/useColumnStyle';
 
 const MIN_WIDTH = 136;
 
 /** Half of a row, or a whole row at large text sizes. */
 export function StatTile({ label, value, unit, onPress, children }) {
-  const { fontScale } = useWindowDimensions();
+  const columnStyle = useColumnStyle(MIN_WIDTH);
   return (
-    <Touchable
-      style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_WIDTH * fontScale }}
-      onPress={onPress}
-    >
+    <Touchable style={columnStyle} onPress={onPress}>
       <Card flexGrow={1} gap={6}>
         <Text variant="label">{label}</Text>
         <XStack flexWrap="wrap" columnGap="$xs" alignItems="baseline">

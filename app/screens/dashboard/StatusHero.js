@@ -59,10 +59,11 @@ function describePermanentStatus({ application, currentVisa, citizenship, today 
   if (findSubmittedDate(application, 'citizenship')) {
     return { ...content, chip: PENDING_CHIP, headline: 'Applied for citizenship' };
   }
-  if (!citizenship)
+  if (!citizenship) {
     return { ...content, headline: currentVisa.visaType === 'ilr' ? 'Settled' : 'Citizen' };
+  }
 
   const dayCount = countDaysBetween(today, citizenship.planned.eligibilityDate);
-  if (dayCount === 0) return { ...content, headline: 'Time complete' };
-  return { ...content, dayCount, dayCountSuffix: 'until you can apply' };
+  if (dayCount <= 0) return { ...content, headline: 'Eligible today' };
+  return { ...content, dayCount, dayCountSuffix: 'until you can apply for citizenship' };
 }

@@ -3,7 +3,7 @@ import { Share } from '@tamagui/lucide-icons/icons/Share';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { TransferProgress } from '../../components/attachments/UploadStatus';
+import { TransferProgress } from '../../components/attachments/TransferProgress';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { useAdapters } from '../../hooks/useAdapters';

@@ -1,8 +1,10 @@
+import { ListChecks } from '@tamagui/lucide-icons/icons/ListChecks';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { CheckMark } from '../../components/CheckMark';
 import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
+import { NotFoundState } from '../../components/states/NotFoundState';
 import { formatRequirementLabel } from '../../domain/evidence/documents';
 import { selectChecklistItems } from '../../store/attachments/documentSelectors';
 import { selectAttachment } from '../../store/attachments/selectors';
@@ -28,6 +30,13 @@ export function MoveDocumentScreen({ navigation, route }) {
       items={checklistItems.filter(({ step }) => !step.isLocked)}
       keyExtractor={getRequirementId}
       getSectionTitle={getStepTitle}
+      emptyState={
+        <NotFoundState
+          icon={ListChecks}
+          title="No checklist items"
+          text="Your roadmap has no item to move this file to. It stays in Documents."
+        />
+      }
       renderItem={({ requirement, personName }) => (
         <ListRow
           role="radio"

@@ -2,6 +2,7 @@ import { YStack } from 'tamagui';
 
 import { Assumptions } from '../../components/Assumptions';
 import { HeroCard } from '../../components/HeroCard';
+import { HeroFigure } from '../../components/HeroFigure';
 import { Text } from '../../components/Text';
 import { getPronouns } from '../../domain/explanation/pronouns';
 import { describeApplicationWindow, describeCondition } from '../../domain/explanation/summaries';
@@ -19,9 +20,7 @@ export function EligibilityHero({ stage, plan }) {
       </Text>
       {outcomes.map((outcome) => (
         <YStack key={outcome.eligibilityDate}>
-          <Text variant="hero" color="$onHero" maxFontSizeMultiplier={1.05}>
-            {formatDate(outcome.eligibilityDate)}
-          </Text>
+          <HeroFigure>{formatDate(outcome.eligibilityDate)}</HeroFigure>
           {outcomes.length > 1 && (
             <Text variant="label" color="$onHero">
               {describeCondition(outcome)}

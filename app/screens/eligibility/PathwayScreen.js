@@ -1,14 +1,15 @@
-import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChoiceField } from '../../components/forms/ChoiceField';
-import { Screen } from '../../components/Screen';
+import { FormField } from '../../components/forms/FormField';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { SourceLink } from '../../components/SourceLink';
 import { getShortName } from '../../domain/family/dependants';
 import { formatDate, formatMonths } from '../../domain/format';
+import { useAutoClose } from '../../hooks/useAutoClose';
 import { selectPersonPlan } from '../../store/route/selectors';
 import { choosePathway } from '../../store/route/thunks';
 
@@ -18,13 +19,21 @@ const UNDECIDED_OPTION = {
   description: 'Show me each possible date',
 };
 
-export function PathwayScreen({ navigation, route }) {
-  const dispatch = useDispatch();
+/** Chooses the pathway of the main applicant, or of the partner in the `personId` parameter. */
+export function PathwayScreen({ route }) {
   const plan = useSelector((state) => selectPersonPlan(state, route.params?.personId));
-  const { choices = [], isPathwayChosen } = plan?.settlement ?? {};
-  const [pathwayKey, setPathwayKey] = useState(
-    isPathwayChosen ? plan.application.pathwayKey : null,
-  );
+  const hasSettlement = Boolean(plan?.settlement);
+  useAutoClose(!hasSettlement);
+  return hasSettlement ? <PathwayForm plan={plan} /> : null;
+}
+
+function PathwayForm({ plan }) {
+  const dispatch = useDispatch();
+  const { choices, isPathwayChosen } = plan.settlement;
+  const form = useForm({
+    defaultValues: { pathwayKey: isPathwayChosen ? plan.application.pathwayKey : null },
+  });
+  const pathwayKey = useWatch({ control: form.control, name: 'pathwayKey' });
 
   const options = choices.map(({ key, title, description, qualifyingMonths }) => ({
     value: key,
@@ -32,26 +41,25 @@ export function PathwayScreen({ navigation, route }) {
     description,
     badge: <Chip tone="info" label={formatMonths(qualifyingMonths)} />,
   }));
-  const { dependant } = plan?.sponsorPlan ?? plan ?? {};
+  const { dependant } = plan.sponsorPlan ?? plan;
   const subject = dependant ? getShortName(dependant) : 'you';
   const citedPathway = choices.find(({ key }) => key === pathwayKey) ?? choices[0];
 
-  function savePathway() {
+  const submitForm = form.handleSubmit(() => {
     dispatch(choosePathway(plan, pathwayKey));
-    navigation.goBack();
-  }
+  });
 
   return (
-    <Screen footer={<Button label="Save" disabled={!plan} onPress={savePathway} />}>
+    <FormScreen form={form} onSubmit={submitForm}>
       <ScreenTitle title={`Which describes ${subject}?`} subtitle={describeQuestion(choices[0])} />
-      <ChoiceField
+      <FormField
+        component={ChoiceField}
+        name="pathwayKey"
         label="Your path"
         options={[...options, UNDECIDED_OPTION]}
-        value={pathwayKey}
-        onChange={setPathwayKey}
       />
       {citedPathway && <SourceLink source={citedPathway} />}
-    </Screen>
+    </FormScreen>
   );
 }
 

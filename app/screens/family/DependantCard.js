@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { YStack } from 'tamagui';
 
 import { DetailCell, DetailGrid } from './DetailGrid';
@@ -10,11 +10,12 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { RouteNotices } from '../../components/RouteNotices';
 import { RecordSyncStatus } from '../../components/sync/RecordSyncStatus';
+import { Text } from '../../components/Text';
 import { listDependantNotices } from '../../domain/family/dependantNotices';
 import { describeDependant, maskPassportNumber } from '../../domain/family/dependants';
 import { formatDate } from '../../domain/format';
+import { usePremiumGuard } from '../../hooks/usePremiumGuard';
 import { setDependantIncluded } from '../../store/family/thunks';
-import { selectIsPremium } from '../../store/session/slice';
 
 /** @param {{ plan: object }} props plan is the dependant's own. */
 export function DependantCard({ plan }) {
@@ -22,13 +23,10 @@ export function DependantCard({ plan }) {
   const { id, name, relationship, passportNumber, passportExpiry, visaExpiry } = dependant;
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const isPremium = useSelector(selectIsPremium);
+  const requirePremium = usePremiumGuard();
   const editDependant = () => navigation.navigate('Dependant', { dependantId: id });
-
-  function changeInclusion(isIncluded) {
-    if (isIncluded && !isPremium) navigation.navigate('Paywall');
-    else dispatch(setDependantIncluded(id, isIncluded));
-  }
+  const isIncluded = application.dependantIds.includes(id);
+  const toggleInclusion = () => dispatch(setDependantIncluded(id, !isIncluded));
 
   const [initial] = name.toUpperCase();
   const tone = relationship === 'partner' ? 'primary' : 'info';
@@ -39,7 +37,9 @@ export function DependantCard({ plan }) {
         title={name}
         subtitle={describeDependant(dependant, today)}
         onPress={editDependant}
-      />
+      >
+        <Text variant="caption">Passport {maskPassportNumber(passportNumber)}</Text>
+      </ListRow>
       <RecordSyncStatus recordId={id} onEdit={editDependant} />
       <YStack gap="$md" paddingBottom="$md">
         <DetailGrid>
@@ -47,10 +47,7 @@ export function DependantCard({ plan }) {
             label="Visa expires"
             value={visaExpiry ? formatDate(visaExpiry) : 'No expiry'}
           />
-          <DetailCell
-            label={`Passport ${maskPassportNumber(passportNumber)}`}
-            value={formatDate(passportExpiry)}
-          />
+          <DetailCell label="Passport expires" value={formatDate(passportExpiry)} />
         </DetailGrid>
         <RouteNotices notices={listDependantNotices(plan)} />
         {plan.nextStage && <PartnerDates plan={plan} />}
@@ -58,8 +55,8 @@ export function DependantCard({ plan }) {
       <Divider />
       <SwitchField
         label="Include in application"
-        value={application.dependantIds.includes(id)}
-        onChange={changeInclusion}
+        value={isIncluded}
+        onChange={isIncluded ? toggleInclusion : requirePremium(toggleInclusion)}
       />
     </Card>
   );

@@ -11,7 +11,6 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { SyncBanner } from '../../components/sync/SyncBanner';
-import { Text } from '../../components/Text';
 import { describePlan } from '../../domain/premium';
 import { selectToday } from '../../store/device/slice';
 import { selectProfile } from '../../store/session/slice';
@@ -32,12 +31,9 @@ export function MoreScreen({ navigation }) {
         <ListRow
           icon={Crown}
           title={describePlan(profile, today)}
+          subtitle={profile.email}
           onPress={() => navigation.navigate('Paywall')}
-        >
-          <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
-            {profile.email}
-          </Text>
-        </ListRow>
+        />
       </ListCard>
       <ListCard>
         <FamilyRow />

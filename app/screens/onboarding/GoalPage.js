@@ -4,6 +4,8 @@ import { ListCard } from '../../components/Card';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { DateField } from '../../components/forms/DateField';
 import { FormField } from '../../components/forms/FormField';
+import { listOptions } from '../../components/forms/listOptions';
+import { requireDate } from '../../components/forms/rules';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { GOAL_LABELS } from '../../domain/labels';
@@ -14,11 +16,7 @@ const DESCRIPTIONS = {
   permanent_residence: 'In the UK, this also means ILR',
   citizenship: 'Become British, after you have ILR',
 };
-const OPTIONS = Object.entries(DESCRIPTIONS).map(([value, description]) => ({
-  value,
-  title: GOAL_LABELS[value],
-  description,
-}));
+const OPTIONS = listOptions(GOAL_LABELS, DESCRIPTIONS);
 
 export function GoalPage() {
   const [goal, visaType, visaStart] = useWatch({ name: ['goal', 'visaType', 'visaStart'] });
@@ -37,7 +35,7 @@ export function GoalPage() {
           <FormField
             component={DateField}
             name="residenceStartDate"
-            rules={{ required: 'Choose the date.', validate: validateResidenceStartDate }}
+            rules={requireDate(validateResidenceStartDate)}
             label="When did you come to live in the UK?"
             hint="On any visa. Time as a student counts for citizenship."
             initialDate={visaStart}

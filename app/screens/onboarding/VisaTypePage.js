@@ -1,6 +1,7 @@
 import { NewVisaNotice } from './NewVisaNotice';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { FormField } from '../../components/forms/FormField';
+import { listOptions } from '../../components/forms/listOptions';
 import { Notice } from '../../components/Notice';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { VISA_TYPE_LABELS } from '../../domain/labels';
@@ -14,11 +15,7 @@ const DESCRIPTIONS = {
   ilr: 'Called ILR for short. You are already settled',
   citizenship: 'You are already a citizen',
 };
-const OPTIONS = Object.entries(DESCRIPTIONS).map(([value, description]) => ({
-  value,
-  title: VISA_TYPE_LABELS[value],
-  description,
-}));
+const OPTIONS = listOptions(VISA_TYPE_LABELS, DESCRIPTIONS);
 
 export function VisaTypePage() {
   return (

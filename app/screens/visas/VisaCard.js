@@ -3,10 +3,10 @@ import { Check } from '@tamagui/lucide-icons/icons/Check';
 import { History } from '@tamagui/lucide-icons/icons/History';
 import { IdCard } from '@tamagui/lucide-icons/icons/IdCard';
 import { Minus } from '@tamagui/lucide-icons/icons/Minus';
-import { XStack } from 'tamagui';
 
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { ListRow } from '../../components/ListRow';
 import { RecordSyncStatus } from '../../components/sync/RecordSyncStatus';
 import { Text } from '../../components/Text';
@@ -37,13 +37,13 @@ export function VisaCard({ recordId, visa, isCurrent, isCounted, replacedDate })
         {replacedDate && <Text variant="caption">Replaced {formatDate(replacedDate)}</Text>}
       </ListRow>
       {(isCurrent || isCounted !== null) && (
-        <XStack flexWrap="wrap" gap="$sm" paddingBottom="$md">
+        <ChipGroup paddingBottom="$md">
           {isCurrent && <Chip tone="info" label="Current" />}
           {isCounted && <Chip icon={Check} label="Counts for settlement" />}
           {isCounted === false && (
             <Chip tone="neutral" icon={Minus} label="Not counted for settlement" />
           )}
-        </XStack>
+        </ChipGroup>
       )}
       <RecordSyncStatus recordId={recordId} onEdit={editVisa} />
     </Card>

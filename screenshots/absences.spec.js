@@ -1,6 +1,9 @@
+import { failRequests } from './support/faults';
 import { seedBareAccount, test } from './support/fixtures';
 import { seedPremiumAccount } from '../dev/demo/premiumAccount';
-import { addTrip } from '../e2e/support/trips';
+import { addTrip, importTripFile } from '../e2e/support/trips';
+
+const WORKBOOK_PATH = 'test/fixtures/trips/several-sheets.xlsx';
 
 test('the trip log and form', async ({ device, openAccount, captureScreen }) => {
   await openAccount(seedPremiumAccount);
@@ -14,8 +17,14 @@ test('the trip log and form', async ({ device, openAccount, captureScreen }) => 
   await captureScreen('trip-delete', 'Delete trip?');
 
   await device.tapButton('Close');
+  await device.tapButton(/^Permitted absence/);
+  await captureScreen('permitted-reason', 'Helping in a humanitarian crisis');
+
+  await device.tapButton('Close');
   await device.goBack();
   await device.tapButton('New trip');
+  await captureScreen('trip-new', 'Who travels');
+
   await device.tapButton(/^Country:/);
   await device.fillField('Search countries', 'ind');
   await captureScreen('country', 'India');
@@ -48,6 +57,38 @@ test('an empty log and an import', async ({ device, openAccount, captureScreen }
   await device.setOffline(true);
   await device.tapButton('Add 1 trip');
   await captureScreen('pending', 'Waiting to sync');
+});
+
+test('importing a file', async ({ device, openAccount, captureScreen }) => {
+  await openAccount(seedPremiumAccount);
+  await device.openTab('Absences');
+  await importTripFile(device, 'assets/icon.png');
+  await captureScreen('import-failed', /^This is not an Excel/);
+
+  await device.pickFiles('Choose a file', WORKBOOK_PATH);
+  await captureScreen('import-workbook', 'Sheet');
+
+  await device.tapButton(/^several-sheets.xlsx/);
+  await device.page.evaluate(() => {
+    globalThis.devAdapters.files.readBytes = () => new Promise(() => {});
+  });
+  await device.pickFiles('Choose a file', WORKBOOK_PATH);
+  await captureScreen('import-progress', 'Opening your trips');
+});
+
+test('the citizenship limits, and a refused trip', async ({ device, captureScreen }) => {
+  await device.signIn();
+  await device.completeOnboarding({
+    visa: 'Indefinite leave to remain',
+    startDate: '2026-03-10',
+    goal: 'Citizenship',
+    residenceStartDate: '2021-03-10',
+  });
+  await device.buyPremium();
+  await device.openTab('Absences');
+  await failRequests(device, '/records/absence/*', { status: 409, code: 'absence_overlap' });
+  await addTrip(device, '2026-06-01', '2026-08-20');
+  await captureScreen('citizenship-refused', 'Overlaps an existing trip');
 });
 
 test('days over the limit', async ({ device, openAccount, captureScreen }) => {

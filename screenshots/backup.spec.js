@@ -1,4 +1,4 @@
-import { stallRequests } from './support/faults';
+import { failRequests, stallRequests } from './support/faults';
 import { test } from './support/fixtures';
 import { seedPremiumAccount } from '../dev/demo/premiumAccount';
 import { FIXTURE_PATH, openBackupFile, PASSWORD } from '../e2e/support/backups';
@@ -19,6 +19,10 @@ test('creating a backup', async ({ device, openAccount, captureScreen }) => {
   await captureScreen('progress', 'Cancel');
 
   await device.tapButton('Cancel');
+  await failRequests(device, '/attachments/*', { status: 503, code: 'storage_unavailable' });
+  await device.tapButton('Create backup');
+  await captureScreen('failed', /No backup was made/);
+
   await device.page.unrouteAll();
   await device.tapButton('Create backup');
   await captureScreen('created', 'Your backup is ready');
@@ -30,6 +34,9 @@ test('restoring a backup', async ({ device, openAccount, captureScreen }) => {
   await device.tapButton(/^Backup/);
   await device.tapButton(/^Restore a backup/);
   await captureScreen('restore', 'Find your backup');
+
+  await device.pickFiles('Choose backup file', 'assets/icon.png');
+  await captureScreen('wrong-file', 'This file is not a Stayward backup.');
 
   await device.goBack();
   await device.goBack();

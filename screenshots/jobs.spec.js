@@ -14,6 +14,10 @@ test('the job board', async ({ device, openAccount, captureScreen }) => {
   await device.tapButton(/^Senior Data Engineer/);
   await captureScreen('job', 'Example Analytics Ltd');
 
+  await device.setOffline(true);
+  await captureScreen('saved-copy', 'This is your saved copy');
+
+  await device.setOffline(false);
   await device.goBack();
   await device.tapButton(/^Analytics Engineer/);
   await device.tapButton(/Search the register/);
@@ -53,6 +57,18 @@ test('a board that is loading, failing or empty', async ({
   await device.tapButton('Retry');
   await captureScreen('no-match', 'No jobs found');
 
+  await device.tapButton('Show all jobs');
+  await device.tapButton('Filters');
+  await device.tapButton('Leeds');
+  await device.fillField('Lowest yearly salary', '41700');
+  await device.tapButton('Show jobs');
+  await captureScreen('filtered', 'Senior Data Engineer');
+
+  await failRequests(device, '/jobs/*', { status: 404, code: 'not_found' });
+  await device.tapButton(/^Senior Data Engineer/);
+  await captureScreen('closed', 'This job has closed');
+
+  await device.tapButton('Back to jobs');
   await device.openTab('Tracked');
   await captureScreen('tracked-empty', 'No tracked jobs');
 

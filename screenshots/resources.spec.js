@@ -21,7 +21,7 @@ test('links, guides and solicitors', async ({ device, openAccount, captureScreen
   await device.tapButton(/^City:/);
   await captureScreen('city-filter', 'Filter by city');
 
-  await device.tapButton('Close');
+  await device.tapButton('Manchester');
   await device.fillField('Search solicitors', 'Inverness');
   await captureScreen('no-match', 'No solicitors found');
 

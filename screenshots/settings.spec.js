@@ -27,6 +27,16 @@ test('settings and app lock', async ({ device, openAccount, captureScreen }) => 
   await device.goBack();
   await device.page.reload();
   await captureScreen('locked', 'Stayward is locked');
+
+  await device.tapButton('Sign out instead');
+  await captureScreen('locked-sign-out', 'Sign out?');
+});
+
+test('no reminders', async ({ device, captureScreen }) => {
+  await device.signIn();
+  await device.tapButton('Back');
+  await device.tapButton('Reminders');
+  await captureScreen('reminders-empty', 'No reminders');
 });
 
 test('a change that the server refuses', async ({ device, openAccount, captureScreen }) => {

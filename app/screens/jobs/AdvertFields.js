@@ -38,15 +38,15 @@ export function fromAdvertValues({ title, employer, city, salaryMin, applyUrl, d
   };
 }
 
-/** The details of a job found elsewhere. */
-export function AdvertFields({ control }) {
-  const bindField = (name) => ({ component: TextField, control, name, rules: RULES[name] });
+/** The details of a job found elsewhere, in the enclosing FormProvider. */
+export function AdvertFields() {
+  const bindField = (name) => ({ component: TextField, name, rules: RULES[name] });
   return (
     <>
       <FormField {...bindField('title')} label="Job title" autoCapitalize="words" />
       <FormField {...bindField('employer')} label="Employer" autoCapitalize="words" />
       <FormField {...bindField('city')} label="Town or city (optional)" autoCapitalize="words" />
-      <SalaryFormField control={control} name="salaryMin" label="Yearly salary (optional)" />
+      <SalaryFormField name="salaryMin" label="Yearly salary (optional)" />
       <FormField
         {...bindField('applyUrl')}
         label="Link (optional)"

@@ -51,7 +51,7 @@ export function TrackedJobForm({ application }) {
         label="Stage"
         optionLabels={JOB_STATE_LABELS}
       />
-      {!jobId && <AdvertFields control={form.control} />}
+      {!jobId && <AdvertFields />}
       <FormField
         component={TextField}
         name="notes"

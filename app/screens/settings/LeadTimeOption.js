@@ -1,18 +1,18 @@
 import { Check } from '@tamagui/lucide-icons/icons/Check';
-import { useWindowDimensions } from 'react-native';
 import { XStack } from 'tamagui';
 
+import { InlineIcon } from '../../components/InlineIcon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatCount } from '../../domain/format';
+import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { TONES } from '../../theme/colors';
 
 const MIN_CELL_WIDTH = 100;
 
 export function LeadTimeOption({ dayCount, isChecked, onPress }) {
   const { color, background } = TONES[isChecked ? 'primary' : 'neutral'];
-  const { fontScale } = useWindowDimensions();
-  const cellStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_CELL_WIDTH * fontScale };
+  const cellStyle = useColumnStyle(MIN_CELL_WIDTH);
   return (
     <Touchable role="checkbox" aria-checked={isChecked} style={cellStyle} onPress={onPress}>
       <XStack
@@ -26,7 +26,7 @@ export function LeadTimeOption({ dayCount, isChecked, onPress }) {
         borderColor={isChecked ? color : background}
         backgroundColor={background}
       >
-        {isChecked && <Check size={14} color={color} />}
+        {isChecked && <InlineIcon icon={Check} size={14} color={color} />}
         <Text variant="label" color={color} textAlign="center" flexShrink={1}>
           {formatCount(dayCount, 'day')}
         </Text>

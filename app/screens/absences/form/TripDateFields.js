@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { XStack, YStack } from 'tamagui';
 
 import { DateField } from '../../../components/forms/DateField';
 import { FormField } from '../../../components/forms/FormField';
 import { SwitchField } from '../../../components/forms/SwitchField';
+import { useColumnStyle } from '../../../hooks/useColumnStyle';
 import { selectToday } from '../../../store/device/slice';
 
 const MIN_FIELD_WIDTH = 158;
@@ -18,15 +18,14 @@ const RETURN_RULES = {
 /** Binds the fields exitDate, returnDate and isStillAbroad. The dates share a row where they fit. */
 export function TripDateFields({ control }) {
   const today = useSelector(selectToday);
-  const { fontScale } = useWindowDimensions();
   const [exitDate, isStillAbroad] = useWatch({ control, name: ['exitDate', 'isStillAbroad'] });
-  const column = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
+  const columnStyle = useColumnStyle(MIN_FIELD_WIDTH);
   const isPlanned = exitDate > today;
 
   return (
     <YStack>
       <XStack flexWrap="wrap" gap="$md">
-        <YStack {...column}>
+        <YStack {...columnStyle}>
           <FormField
             component={DateField}
             control={control}
@@ -36,7 +35,7 @@ export function TripDateFields({ control }) {
           />
         </YStack>
         {!isStillAbroad && (
-          <YStack {...column}>
+          <YStack {...columnStyle}>
             <FormField
               component={DateField}
               control={control}

@@ -4,27 +4,25 @@ import { useSelector } from 'react-redux';
 import { StatTile } from './StatTile';
 import { AbsenceStatusChip } from '../../components/AbsenceStatusChip';
 import { SELF_ID } from '../../domain/ids';
-import { selectAbsenceSummary, selectAreAbsencesChecked } from '../../store/route/selectors';
+import { useDisplayedAbsences } from '../../hooks/useDisplayedAbsences';
+import { selectAbsenceSummary } from '../../store/route/selectors';
+
+// Keeps the longest status on one line.
+const MIN_WIDTH = 152;
 
 export function AbsenceTile() {
   const navigation = useNavigation();
-  const { status, total } = useSelector(selectAbsenceSummary);
-  const areAbsencesChecked = useSelector(selectAreAbsencesChecked);
-  // Days that are already known can prove a warning, but never that all is well.
-  const isKnown = areAbsencesChecked || status !== 'ok';
+  const { status, dayCountText, maxDays } = useDisplayedAbsences(useSelector(selectAbsenceSummary));
 
   return (
     <StatTile
       label="Days away"
-      value={isKnown && total ? total.dayCount : '–'}
-      unit={total ? `of ${total.maxDays}` : 'no day limit'}
+      value={dayCountText}
+      unit={maxDays ? `of ${maxDays}` : 'no day limit'}
+      minWidth={MIN_WIDTH}
       onPress={() => navigation.navigate('Absences', { personId: SELF_ID })}
     >
-      <AbsenceStatusChip
-        status={isKnown ? status : 'unchecked'}
-        alignSelf="flex-start"
-        marginTop="auto"
-      />
+      <AbsenceStatusChip status={status} alignSelf="flex-start" marginTop="auto" />
     </StatTile>
   );
 }

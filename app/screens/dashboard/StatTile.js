@@ -5,16 +5,16 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useColumnStyle } from '../../hooks/useColumnStyle';
 
-const MIN_WIDTH = 136;
+const COLUMN_WIDTH = 120;
 
 /** Half of a row, or a whole row at large text sizes. */
-export function StatTile({ label, value, unit, onPress, children }) {
-  const columnStyle = useColumnStyle(MIN_WIDTH);
+export function StatTile({ label, value, unit, minWidth, onPress, children }) {
+  const columnStyle = useColumnStyle(COLUMN_WIDTH);
   return (
-    <Touchable style={columnStyle} onPress={onPress}>
+    <Touchable style={{ ...columnStyle, minWidth }} onPress={onPress}>
       <Card flexGrow={1} gap={6}>
         <Text variant="label">{label}</Text>
-        <XStack flexWrap="wrap" columnGap="$xs" alignItems="baseline">
+        <XStack flexWrap="wrap" columnGap={6} alignItems="baseline">
           <Text variant="title">{value}</Text>
           <Text variant="caption">{unit}</Text>
         </XStack>

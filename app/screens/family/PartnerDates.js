@@ -9,13 +9,14 @@ import { Touchable } from '../../components/Touchable';
 import { describeApplicationWindow, describeCondition } from '../../domain/explanation/summaries';
 import { formatDate } from '../../domain/format';
 import { summarizeAbsences } from '../../domain/route/absenceStatus';
+import { useDisplayedAbsences } from '../../hooks/useDisplayedAbsences';
 
 /** A partner's own eligibility dates and absence status, which open their calculation. */
 export function PartnerDates({ plan }) {
   const navigation = useNavigation();
-  const { outcomes, planned } = plan.nextStage;
+  const { outcomes } = plan.nextStage;
   const isDateKnown = outcomes.length === 1;
-  const { status, total } = summarizeAbsences(plan);
+  const { status, dayCountText, maxDays } = useDisplayedAbsences(summarizeAbsences(plan));
   const stageLabel = plan.settlement ? 'Eligible on' : 'Citizenship from';
 
   return (
@@ -28,17 +29,16 @@ export function PartnerDates({ plan }) {
               label={isDateKnown ? stageLabel : describeCondition(outcome)}
               value={formatDate(outcome.eligibilityDate)}
             >
-              {!isDateKnown && <Text variant="caption">{describeApplicationWindow(outcome)}</Text>}
+              <Text variant="caption">{describeApplicationWindow(outcome)}</Text>
             </DetailCell>
           ))}
           <DetailCell
             label="Days away"
-            value={total ? `${total.dayCount} of ${total.maxDays}` : 'No day limit'}
+            value={maxDays ? `${dayCountText} of ${maxDays}` : 'No day limit'}
           >
             <AbsenceStatusChip status={status} alignSelf="flex-start" />
           </DetailCell>
         </DetailGrid>
-        {isDateKnown && <Text variant="caption">{describeApplicationWindow(planned)}</Text>}
         <Assumptions plan={plan} />
         <Text variant="label" color="$primary">
           How we worked it out

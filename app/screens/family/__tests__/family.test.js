@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildApplication, buildDependant } from '../../../../test/builders';
-import { fillField, openTab, pressButton, renderApp } from '../../../../test/renderApp';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../../test/renderApp';
 
 async function renderFamily({ dependants = [], isPremium = true } = {}) {
   await renderApp({
@@ -38,6 +44,22 @@ test('refuses a short passport number', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Enter 6 to 12 letters or numbers.')).toBeOnTheScreen();
+});
+
+test('does not call a partner’s absences OK after premium has lapsed', async () => {
+  await renderFamily({ dependants: [buildDependant()], isPremium: false });
+
+  expect(screen.getByRole('button', { name: /How we worked it out/ })).toHaveTextContent(
+    /Not checked/,
+  );
+});
+
+test('opens the Paywall on including a dependant after premium has lapsed', async () => {
+  await renderFamily({ dependants: [buildDependant()], isPremium: false });
+
+  await pressControl('switch', 'Include in application');
+
+  expect(await screen.findByText('Stayward Premium')).toBeOnTheScreen();
 });
 
 test('deletes a dependant after premium has lapsed', async () => {

@@ -24,6 +24,11 @@ export async function captureState(page, stateName) {
   for (const variant of VARIANTS.filter(({ name }) => selectedNames?.includes(name) ?? true)) {
     await applyVariant(page, variant);
     await fitViewportToContent(page);
+    if (variant.fontScale) {
+      // Text that the large layout or the taller viewport has mounted is not scaled yet.
+      await setFontScale(page, variant.fontScale);
+      await fitViewportToContent(page);
+    }
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${variant.name}/${stateName}.png`,
       animations: 'disabled',
@@ -38,6 +43,10 @@ export async function captureState(page, stateName) {
 async function applyVariant(page, { colorScheme, viewport, fontScale = 1 }) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
+  await setFontScale(page, fontScale);
+}
+
+async function setFontScale(page, fontScale) {
   await page.evaluate(applyFontScale, fontScale);
   await waitForLayout(page);
 }

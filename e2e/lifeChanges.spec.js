@@ -25,7 +25,7 @@ test.beforeEach(async ({ device }) => {
 
 test('"Include in application" decides whose fees are counted', async ({ device }) => {
   await device.openTab('Roadmap');
-  await expect(device.getText('£20,632 for 2 people, by date')).toBeVisible();
+  await expect(device.getText('£20,632 for 2 people')).toBeVisible();
 
   await device.openTab('More');
   await device.tapButton(/^Family/);
@@ -33,7 +33,7 @@ test('"Include in application" decides whose fees are counted', async ({ device 
   await device.goBack();
   await device.openTab('Roadmap');
 
-  await expect(device.getText('£10,316 for 1 person, by date')).toBeVisible();
+  await expect(device.getText('£10,316 for 1 person')).toBeVisible();
 });
 
 test('an extension goes from submitted to granted for the whole family', async ({ device }) => {

@@ -85,6 +85,21 @@ test('attaching files', async ({ device, openAccount, captureScreen }) => {
   await captureScreen('cancel-upload', 'Keep file');
 });
 
+test('a step with a file for every item', async ({ device, openAccount, captureScreen }) => {
+  await openAccount(seedBareAccount());
+  await device.tapButton(/^Next: /);
+  await device.openTab(/^Coverage/);
+  for (const title of [
+    'Current passport',
+    'Your eVisa',
+    'Home Office decision letter',
+    'Certificate of sponsorship',
+  ]) {
+    await attachFiles(device, title, buildPdfFile(`${title}.pdf`));
+  }
+  await captureScreen('coverage-complete', 'Nothing is missing');
+});
+
 test('a file that another phone deletes', async ({
   device,
   openDevice,

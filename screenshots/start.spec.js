@@ -11,6 +11,11 @@ test('sign-in and onboarding', async ({ device, captureScreen }) => {
   await captureScreen('sign-in-invalid', 'Send code');
 
   await device.fillField('E-mail address', `${randomUUID().slice(0, 8)}@example.com`);
+  await failRequests(device, '/auth/code', { status: 503, code: 'mail_unavailable' });
+  await device.tapButton('Send code');
+  await captureScreen('sign-in-failed', /could not send/);
+
+  await device.page.unrouteAll();
   await device.tapButton('Send code');
   await captureScreen('code', 'Check your e-mail');
 
@@ -25,7 +30,7 @@ test('sign-in and onboarding', async ({ device, captureScreen }) => {
 
   await device.tapButton('Continue');
   await device.chooseOption('Skilled Worker');
-  await captureScreen('onboarding-visa', 'What do you hold now?');
+  await captureScreen('onboarding-visa', 'Which visa or status do you have now?');
 
   await device.tapButton('Continue');
   await device.tapButton('Continue');

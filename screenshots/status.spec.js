@@ -70,7 +70,7 @@ test('a lifetime plan', async ({ device, openAccount, captureScreen }) => {
   await openAccount(seedBareAccount({ offerId: 'lifetime' }));
   await device.openTab('More');
   await device.tapButton(/^Premium for life/);
-  await captureScreen('paywall-lifetime', /nothing more to pay/);
+  await captureScreen('paywall-lifetime', 'You have Premium for life.');
 });
 
 test('an unread reminder', async ({ device, openAccount, captureScreen }) => {

@@ -23,7 +23,9 @@ export function Button({
   style,
   ...props
 }) {
-  const { background, color, height, text } = VARIANTS[variant];
+  const { background, color, height, text } = disabled
+    ? toDisabledAppearance(VARIANTS[variant])
+    : VARIANTS[variant];
   const isTextLarge = useIsTextLarge();
   return (
     <Touchable
@@ -42,7 +44,6 @@ export function Button({
         justifyContent="center"
         borderRadius="$button"
         backgroundColor={background}
-        opacity={disabled ? 0.5 : 1}
       >
         {isBusy && <Spinner aria-hidden color={color} />}
         {!isBusy && !isTextLarge && Icon && <Icon size={20} color={color} flexShrink={0} />}
@@ -52,4 +53,10 @@ export function Button({
       </XStack>
     </Touchable>
   );
+}
+
+/** Grey instead of faded, because a disabled label can carry information, such as a countdown. */
+function toDisabledAppearance(appearance) {
+  const background = appearance.background === 'transparent' ? 'transparent' : '$track';
+  return { ...appearance, background, color: '$muted' };
 }

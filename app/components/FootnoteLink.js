@@ -1,7 +1,7 @@
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useOpenUrl } from '../hooks/useOpenUrl';
-import { SIZE } from '../theme/metrics';
+import { SIZE, SPACE } from '../theme/metrics';
 
 /** A centred line of small print, all of which opens url. */
 export function FootnoteLink({ url, prefix, linkText, suffix }) {
@@ -9,7 +9,7 @@ export function FootnoteLink({ url, prefix, linkText, suffix }) {
   return (
     <Touchable
       role="link"
-      style={{ minHeight: SIZE.touch, justifyContent: 'center' }}
+      style={{ minHeight: SIZE.touch, paddingVertical: SPACE.xs, justifyContent: 'center' }}
       onPress={() => openUrl(url)}
     >
       <Text variant="caption" textAlign="center">

@@ -8,11 +8,13 @@ import { useIsTextLarge } from '../hooks/useIsTextLarge';
 
 /**
  * A row of a ListCard. With onPress and no trailing element, it ends in a chevron. value is a short
- * text that ends the title's line, or follows it at large text sizes.
+ * text that ends the title's line, or follows it at large text sizes. Those sizes omit icon and tile,
+ * which are decoration, and keep leading.
  */
 export function ListRow({
   icon,
   tone,
+  tile = icon && <IconTile icon={icon} tone={tone} />,
   leading,
   title,
   value,
@@ -25,11 +27,11 @@ export function ListRow({
   const isTextLarge = useIsTextLarge();
   const row = (
     <XStack minHeight="$control" paddingVertical="$md" gap="$md" alignItems="center">
-      {icon && !isTextLarge ? <IconTile icon={icon} tone={tone} /> : leading}
+      {leading ?? (!isTextLarge && tile)}
       <YStack flex={1} gap={2}>
         <YStack
           flexDirection={isTextLarge ? 'column' : 'row'}
-          columnGap="$sm"
+          columnGap="$md"
           justifyContent="space-between"
         >
           <Text variant="strong" flexShrink={1}>

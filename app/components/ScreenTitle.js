@@ -22,6 +22,7 @@ export function ScreenTitle({ title, subtitle, children }) {
           variant="title"
           flexGrow={1}
           flexShrink={1}
+          paddingVertical="$xs"
           maxFontSizeMultiplier={MAX_TITLE_SCALE}
         >
           {title}

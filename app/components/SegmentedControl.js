@@ -11,7 +11,7 @@ export function SegmentedControl({ options, value, onChange }) {
       flexWrap="wrap"
       paddingHorizontal={3}
       borderRadius="$field"
-      backgroundColor="$border"
+      backgroundColor="$track"
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -28,7 +28,7 @@ export function SegmentedControl({ options, value, onChange }) {
               padding="$xs"
               justifyContent="center"
               borderRadius={9}
-              backgroundColor={isSelected ? '$surface' : 'transparent'}
+              backgroundColor={isSelected ? '$thumb' : 'transparent'}
             >
               <Text variant="label" color={isSelected ? '$text' : '$muted'} textAlign="center">
                 {option.label}

@@ -13,7 +13,7 @@ export const FONT_FAMILIES = {
 
 export const TEXT_VARIANTS = {
   display: { fontFamily: '$heading', fontSize: 56, lineHeight: 62, letterSpacing: -1.5 },
-  hero: { fontFamily: '$heading', fontSize: 38, lineHeight: 46, letterSpacing: -1 },
+  hero: { fontFamily: '$heading', fontSize: 38, lineHeight: 46, letterSpacing: -0.5 },
   title: { fontFamily: '$heading', fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   heading: { fontFamily: '$heading', fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
   button: { fontFamily: '$strong', fontSize: 18, lineHeight: 24 },

@@ -10,7 +10,7 @@ export function AttachmentRow({ attachment, subtitle }) {
   const navigation = useNavigation();
   return (
     <ListRow
-      leading={<AttachmentThumbnail attachment={attachment} />}
+      tile={<AttachmentThumbnail attachment={attachment} />}
       title={attachment.fileName}
       subtitle={subtitle}
       onPress={() => navigation.navigate('Document', { attachmentId: attachment.id })}

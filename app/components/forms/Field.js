@@ -10,7 +10,11 @@ export function Field({ label, hint, error, children, ...props }) {
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       <FieldError message={error} />
-      {hint && !error ? <Text variant="caption">{hint}</Text> : null}
+      {hint && !error ? (
+        <Text variant="caption" marginBottom="$xs">
+          {hint}
+        </Text>
+      ) : null}
     </YStack>
   );
 }

@@ -36,6 +36,7 @@ export function OptionCard({
           <XStack
             flexWrap="wrap"
             columnGap="$sm"
+            rowGap={2}
             alignItems="center"
             justifyContent={trailing ? 'flex-start' : 'space-between'}
           >

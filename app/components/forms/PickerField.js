@@ -32,7 +32,7 @@ export function PickerField({
           onPress={handlePress}
         >
           <FieldBox isInvalid={Boolean(error)}>
-            <Text flex={1} color={text ? '$text' : '$muted'}>
+            <Text flex={1} paddingVertical="$md" color={text ? '$text' : '$muted'}>
               {text || placeholder}
             </Text>
             <Icon size={18} color="$muted" />

@@ -6,9 +6,13 @@ import { PickerField } from './PickerField';
 import { usePicker } from './usePicker';
 
 /** Picks one key of optionLabels, an object that maps each value to its label. */
-export function SelectField({ optionLabels, value, onChange, ...props }) {
+export function SelectField({ optionLabels, optionDescriptions = {}, value, onChange, ...props }) {
   const { isOpen, openPicker, closePicker, confirmValue } = usePicker(onChange);
-  const options = Object.entries(optionLabels).map(([key, title]) => ({ value: key, title }));
+  const options = Object.entries(optionLabels).map(([key, title]) => ({
+    value: key,
+    title,
+    description: optionDescriptions[key],
+  }));
 
   return (
     <>

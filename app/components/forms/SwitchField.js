@@ -2,18 +2,29 @@ import { Circle, XStack } from 'tamagui';
 
 import { ListRow } from '../ListRow';
 
+const ON_APPEARANCE = {
+  track: { justifyContent: 'flex-end', borderColor: '$primary', backgroundColor: '$primary' },
+  thumb: { size: 26, marginRight: 1, backgroundColor: '$onPrimary' },
+};
+const OFF_APPEARANCE = {
+  track: { borderColor: '$muted', backgroundColor: '$sunken' },
+  thumb: { size: 18, marginLeft: 5, backgroundColor: '$muted' },
+};
+
 /** A labelled switch, whose whole row is the touch target. */
 export function SwitchField({ label, hint, value, disabled, onChange }) {
+  const appearance = value ? ON_APPEARANCE : OFF_APPEARANCE;
   const track = (
     <XStack
       width={52}
-      padding={2}
-      justifyContent={value ? 'flex-end' : 'flex-start'}
+      height={32}
+      alignItems="center"
+      borderWidth={2}
       borderRadius="$pill"
-      backgroundColor={value ? '$primary' : '$muted'}
       opacity={disabled ? 0.5 : 1}
+      {...appearance.track}
     >
-      <Circle size={27} backgroundColor="$surface" />
+      <Circle {...appearance.thumb} />
     </XStack>
   );
   return (

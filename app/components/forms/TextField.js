@@ -25,6 +25,7 @@ export function TextField({
   leading,
   trailing,
   fillsParent = false,
+  style,
   value,
   onChange,
   ...inputProps
@@ -47,6 +48,7 @@ export function TextField({
             inputProps.multiline && multilineStyle,
             fillsParent && FILLING_STYLE,
             { color: theme.text.val },
+            style,
           ]}
           // Pasted text can hold NUL, which is invisible and which the server refuses.
           onChangeText={(text) => onChange(text.replaceAll('\0', ''))}

@@ -23,7 +23,7 @@ export function VisaDateFields({ hasExpiry = true, validateStart }) {
             name="visaExpiry"
             rules={requireDate(validateVisaExpiry)}
             label="Expiry date"
-            hint="Copy it from your eVisa or decision letter. A residence card dated 31 Dec 2024 does not show it."
+            hint="Copy it from your eVisa or decision letter. A residence card dated 31&nbsp;Dec&nbsp;2024 does not show it."
             initialDate={visaStart}
           />
           <FirstEntryField />

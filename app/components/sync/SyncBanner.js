@@ -55,6 +55,6 @@ export function SyncBanner() {
   const cause = isOnline ? 'We cannot reach Stayward.' : 'You are offline.';
   const effect = unsentDescription
     ? `${unsentDescription} will sync later.`
-    : 'You can keep working.';
+    : 'You can still use the app.';
   return <Notice role="status" icon={CloudOff} text={`${cause} ${effect}`} />;
 }

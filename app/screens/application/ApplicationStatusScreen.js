@@ -51,7 +51,7 @@ export function ApplicationStatusScreen({ navigation, route, plan }) {
       onSubmit={submitForm}
       onSubmitted={isGranted ? openGrant : undefined}
     >
-      <ScreenTitle title="How far have you got?" />
+      <ScreenTitle title="What stage are you at?" />
       <FormField component={ChoiceField} name="status" label="Status" options={OPTIONS} />
       {isSent(status) && (
         <SubmissionFields plan={plan} isDecided={status === 'decided'} isGranted={isGranted} />

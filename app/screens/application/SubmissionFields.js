@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
 import { DateField } from '../../components/forms/DateField';
+import { Field } from '../../components/forms/Field';
 import { FormField } from '../../components/forms/FormField';
 import { requireDate } from '../../components/forms/rules';
 import { SelectField } from '../../components/forms/SelectField';
@@ -23,7 +24,9 @@ export function SubmissionFields({ plan, isDecided, isGranted }) {
   return (
     <>
       {isDecided && (
-        <FormField component={SegmentedControl} name="decision" options={DECISION_OPTIONS} />
+        <Field label="Decision">
+          <FormField component={SegmentedControl} name="decision" options={DECISION_OPTIONS} />
+        </Field>
       )}
       {!isGranted && (
         <>

@@ -11,9 +11,16 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCountdown } from '../../hooks/useCountdown';
 import { getErrorMessage } from '../../services/errorMessages';
 import { requestSignInCode, signIn } from '../../store/session/thunks';
+import { FONT_FAMILIES, TEXT_VARIANTS } from '../../theme/typography';
 
 const CODE_LENGTH = 6;
 const RESEND_COOLDOWN_SECONDS = 30;
+const CODE_STYLE = {
+  fontFamily: FONT_FAMILIES.strong,
+  fontSize: TEXT_VARIANTS.title.fontSize,
+  letterSpacing: 8,
+  textAlign: 'center',
+};
 
 export function SignInCodeScreen({ route }) {
   const { email } = route.params;
@@ -53,6 +60,7 @@ export function SignInCodeScreen({ route }) {
         hint="It works for 10 minutes. If you cannot see it, look in your spam folder."
         error={isComplete && verification.error && getErrorMessage(verification.error)}
         value={code}
+        style={CODE_STYLE}
         onChange={handleCodeChange}
         inputMode="numeric"
         autoComplete="one-time-code"

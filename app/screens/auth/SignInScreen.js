@@ -1,6 +1,7 @@
 import { Mail } from '@tamagui/lucide-icons/icons/Mail';
 import { useForm } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
+import { YStack } from 'tamagui';
 
 import { WelcomeHero } from './WelcomeHero';
 import { Button } from '../../components/Button';
@@ -43,8 +44,14 @@ export function SignInScreen({ navigation }) {
   });
   const submitForm = handleSubmit(runAction);
 
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      <Button label="Send code" isBusy={isRunning} onPress={submitForm} />
+    </>
+  );
   return (
-    <Screen footer={<Button label="Send code" isBusy={isRunning} onPress={submitForm} />}>
+    <Screen footer={footer}>
       <WelcomeHero />
       <ScreenTitle
         title="Every step from your visa to settled"
@@ -67,8 +74,9 @@ export function SignInScreen({ navigation }) {
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
-      <ErrorNotice error={error} />
-      <Disclaimer />
+      <YStack marginTop="auto">
+        <Disclaimer />
+      </YStack>
     </Screen>
   );
 }

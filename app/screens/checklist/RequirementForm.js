@@ -58,7 +58,7 @@ export function RequirementForm({ requirement }) {
             name="title"
             rules={TITLE_RULES}
             label="Name"
-            placeholder="For example, TB test certificate"
+            hint="For example, TB test certificate."
           />
           <FormField
             component={SelectField}

@@ -77,7 +77,7 @@ export const RequirementRow = memo(function RequirementRow({ requirement, onAtta
             personName={personName}
             onPress={openDetails}
           />
-          {isTextLarge && <XStack>{evidenceButton}</XStack>}
+          {isTextLarge && <XStack paddingBottom="$sm">{evidenceButton}</XStack>}
         </YStack>
       </XStack>
       <RecordSyncStatus recordId={id} onEdit={openDetails} />

@@ -10,7 +10,7 @@ import { selectCosts } from '../../store/route/costSelectors';
 export function CostsCard() {
   const navigation = useNavigation();
   const { totalPence, people } = useSelector(selectCosts);
-  const summary = `${formatPence(totalPence)} for ${formatCount(people.length, 'person', 'people')}, by date`;
+  const summary = `${formatPence(totalPence)} for ${formatCount(people.length, 'person', 'people')}`;
   return (
     <ListCard>
       <ListRow

@@ -36,7 +36,6 @@ export function DashboardScreen() {
       <SyncBanner />
       <RefusedPhotoNotices />
       {plan ? <RouteOverview plan={plan} /> : <NoRouteState />}
-      <NotificationsBanner />
       <PermissionRationaleSheet />
     </Screen>
   );
@@ -48,6 +47,7 @@ function RouteOverview({ plan }) {
       <>
         <StatusHero plan={plan} />
         <FamilyExpiryNotices />
+        <NotificationsBanner />
         <NextStepsCard plan={plan} />
         {plan.currentVisa.visaType === 'ilr' && (
           <XStack>
@@ -65,6 +65,7 @@ function RouteOverview({ plan }) {
       {isVisaExpired(plan) && !findPendingSubmission(plan.application) && <ExpiredVisaCard />}
       <RouteNotices notices={listDeadlineNotices(plan)} />
       <FamilyExpiryNotices />
+      <NotificationsBanner />
       <NextStepsCard plan={plan} />
       {plan.nextStage.outcomes.length > 1 && <PossibleDatesCard plan={plan} />}
       <XStack flexWrap="wrap" gap="$md">

@@ -70,7 +70,7 @@ function NextStepRow({ today }) {
     <ListRow
       icon={isLocked ? Lock : Flag}
       title={`Next: ${title}`}
-      subtitle={`Step ${number} of ${steps.length} · ${describeStepTiming(currentStep, today)}`}
+      subtitle={`Step ${number} of ${steps.length}\n${describeStepTiming(currentStep, today)}`}
       onPress={() => openStep(currentStep)}
     />
   );

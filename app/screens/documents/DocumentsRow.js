@@ -17,9 +17,7 @@ export function DocumentsRow() {
     <ListRow
       icon={FolderOpen}
       title="Documents"
-      subtitle={
-        fileCount > 0 ? `${formatCount(fileCount, 'file')} in all` : 'All your files in one place'
-      }
+      subtitle={fileCount > 0 ? formatCount(fileCount, 'file') : 'All your files in one place'}
       onPress={() => navigation.navigate('Documents')}
     >
       {unassignedCount > 0 && (

@@ -18,8 +18,13 @@ export function EligibilityHero({ stage, plan }) {
       <Text variant="strong" color="$onHero">
         {subject} for {planned.pathway.stage} on
       </Text>
-      {outcomes.map((outcome) => (
+      {outcomes.map((outcome, index) => (
         <YStack key={outcome.eligibilityDate}>
+          {index > 0 && (
+            <Text variant="strong" color="$onHero" marginTop="$xs">
+              or on
+            </Text>
+          )}
           <HeroFigure>{formatDate(outcome.eligibilityDate)}</HeroFigure>
           {outcomes.length > 1 && (
             <Text variant="label" color="$onHero">

@@ -25,7 +25,7 @@ export function OutcomeExplanation({ outcome, plan, isConditional }) {
         {rows.map(({ title, detail, value }, index) => (
           <ListRow
             key={title}
-            leading={<IconTile tone="neutral" size={30} borderRadius="$pill" text={index + 1} />}
+            tile={<IconTile tone="neutral" size={30} borderRadius="$pill" text={index + 1} />}
             title={title}
             subtitle={detail}
             value={value}

@@ -33,7 +33,7 @@ export function DependantCard({ plan }) {
   return (
     <Card paddingVertical={0} gap={0}>
       <ListRow
-        leading={<IconTile text={initial} tone={tone} borderRadius="$pill" />}
+        tile={<IconTile text={initial} tone={tone} borderRadius="$pill" />}
         title={name}
         subtitle={describeDependant(dependant, today)}
         onPress={editDependant}

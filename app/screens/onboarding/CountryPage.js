@@ -20,7 +20,14 @@ export function CountryPage() {
     return {
       value: code,
       title: name,
-      leading: <IconTile tone="neutral" text={flag} />,
+      leading: (
+        <IconTile
+          tone="neutral"
+          text={flag}
+          textVariant="heading"
+          opacity={isAvailable ? 1 : 0.5}
+        />
+      ),
       badge: !isAvailable && <Chip tone="info" label="Coming soon" />,
       disabled: !isAvailable,
     };

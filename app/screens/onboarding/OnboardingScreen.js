@@ -11,6 +11,7 @@ import { VisaDatesPage } from './VisaDatesPage';
 import { VisaTypePage } from './VisaTypePage';
 import { Button } from '../../components/Button';
 import { FormExitGuard } from '../../components/forms/FormExitGuard';
+import { showInvalidFormToast } from '../../components/forms/showInvalidFormToast';
 import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
@@ -45,9 +46,13 @@ export function OnboardingScreen({ navigation, route }) {
 
   async function openNextPage() {
     if (await form.trigger()) setPageIndex(pageIndex + 1);
+    else showInvalidFormToast();
   }
 
-  const submitForm = form.handleSubmit((answers) => dispatch(saveRoute(answers)));
+  const submitForm = form.handleSubmit(
+    (answers) => dispatch(saveRoute(answers)),
+    showInvalidFormToast,
+  );
   useHardwareBack(goBack);
 
   const Page = PAGES[pageIndex];

@@ -21,8 +21,8 @@ export function VisaTypePage() {
   return (
     <>
       <ScreenTitle
-        title="What do you hold now?"
-        subtitle="Your eVisa shows the name of your visa or status."
+        title="Which visa or status do you have now?"
+        subtitle="You can find its name in your eVisa, your online record on GOV.UK."
       />
       <NewVisaNotice />
       <FormField
@@ -32,7 +32,7 @@ export function VisaTypePage() {
         label="Visa type"
         options={OPTIONS}
       />
-      <Notice text="EU settled status, 10-year Long Residence and visas granted before 11 Jan 2018 have different rules, which Stayward does not calculate." />
+      <Notice text="EU settled status, 10-year Long Residence and visas granted before 11&nbsp;Jan&nbsp;2018 have different rules, which Stayward does not calculate." />
     </>
   );
 }

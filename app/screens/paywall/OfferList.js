@@ -3,8 +3,8 @@ import { ChoiceField } from '../../components/forms/ChoiceField';
 import { Text } from '../../components/Text';
 
 const OFFER_TEXTS = {
-  monthly: { title: 'Monthly', description: 'Renews every month until you cancel' },
-  yearly: { title: 'Yearly', description: 'Renews every year until you cancel' },
+  monthly: { title: 'Monthly', description: 'Renews every month' },
+  yearly: { title: 'Yearly', description: 'Renews every year' },
   lifetime: { title: 'Lifetime', description: 'Pay once' },
 };
 

@@ -25,8 +25,8 @@ export function PremiumHero() {
   const navigation = useNavigation();
   return (
     <HeroCard paddingTop="$md" gap="$md">
-      <XStack marginRight={-12} alignItems="center">
-        <Heading flex={1} fontSize={24} lineHeight={30} color="$onHero">
+      <XStack marginRight={-12} alignItems="flex-start">
+        <Heading flex={1} paddingTop={7} fontSize={24} lineHeight={30} color="$onHero">
           Stayward Premium
         </Heading>
         <IconButton icon={X} label="Close" tone="hero" onPress={() => navigation.goBack()} />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
+import { CurrentPlanNotice } from './CurrentPlanNotice';
 import { OfferList } from './OfferList';
 import { PremiumHero } from './PremiumHero';
 import { Button } from '../../components/Button';
@@ -8,52 +9,45 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/states/Skeleton';
+import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toasts';
-import { describePlan } from '../../domain/premium';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useAutoClose } from '../../hooks/useAutoClose';
-import { selectToday } from '../../store/device/slice';
 import { useGetOffersQuery } from '../../store/purchases/queries';
 import { purchaseOffer, restorePurchase } from '../../store/purchases/thunks';
-import { selectIsPremium, selectProfile } from '../../store/session/slice';
 
-export function PurchaseFlow() {
+const PAYMENT_TERMS = {
+  monthly: 'a month, until you cancel',
+  yearly: 'a year, until you cancel',
+  lifetime: 'once',
+};
+
+export function PurchaseFlow({ onPurchased }) {
   const dispatch = useDispatch();
-  const profile = useSelector(selectProfile);
-  const isPremium = useSelector(selectIsPremium);
-  const today = useSelector(selectToday);
-  const offersQuery = useGetOffersQuery();
-  const offerIds = offersQuery.data?.map(({ id }) => id) ?? [];
-  const [preferredOfferId, setPreferredOfferId] = useState('yearly');
-  const offerId = offerIds.includes(preferredOfferId) ? preferredOfferId : offerIds[0];
-  const [isPurchased, setIsPurchased] = useState(false);
-  useAutoClose(isPurchased);
+  const { data: offers = [], isFetching, refetch } = useGetOffersQuery();
+  const [offerId, setOfferId] = useState('yearly');
+  const offer = offers.find(({ id }) => id === offerId) ?? offers[0];
 
   const { runAction, isRunning, error } = useAsyncAction(async (thunk) => {
     const isCompleted = await dispatch(thunk);
     if (!isCompleted) return;
     showToast('Premium is on. Thank you.');
-    setIsPurchased(true);
+    onPurchased();
   });
 
-  if (profile?.premiumTier === 'lifetime') {
-    return (
-      <Screen>
-        <PremiumHero />
-        <Notice tone="primary" text="You have Premium for life. There is nothing more to pay." />
-      </Screen>
-    );
-  }
-
-  const canPurchase = offerId !== undefined;
   const footer = (
     <>
       <ErrorNotice error={error} />
+      {offer && !error && (
+        <Text
+          variant="caption"
+          textAlign="center"
+        >{`You pay ${offer.formattedPrice} ${PAYMENT_TERMS[offer.id]}.`}</Text>
+      )}
       <Button
         label="Continue"
-        disabled={!canPurchase}
+        disabled={!offer}
         isBusy={isRunning}
-        onPress={() => runAction(purchaseOffer(offerId))}
+        onPress={() => runAction(purchaseOffer(offer.id))}
       />
       <Button
         variant="text"
@@ -66,18 +60,16 @@ export function PurchaseFlow() {
   return (
     <Screen footer={footer}>
       <PremiumHero />
-      {isPremium && <Notice tone="primary" text={`You have ${describePlan(profile, today)}.`} />}
-      {!canPurchase && offersQuery.isFetching && <Skeleton />}
-      {!canPurchase && !offersQuery.isFetching && (
+      <CurrentPlanNotice />
+      {offer && <OfferList offers={offers} value={offer.id} onChange={setOfferId} />}
+      {!offer && isFetching && <Skeleton />}
+      {!offer && !isFetching && (
         <Notice
           tone="danger"
           text="We could not get the prices from the store."
           actionLabel="Retry"
-          onPress={offersQuery.refetch}
+          onPress={refetch}
         />
-      )}
-      {canPurchase && (
-        <OfferList offers={offersQuery.data} value={offerId} onChange={setPreferredOfferId} />
       )}
     </Screen>
   );

@@ -12,6 +12,12 @@ import { hasExpiry } from '../../domain/route/visas';
 import { useEditedRecord } from '../../hooks/useEditedRecord';
 import { deleteEarlierVisa, saveEarlierVisa } from '../../store/route/visaThunks';
 
+const TYPE_DESCRIPTIONS = {
+  other_work:
+    'Only Global Talent, Innovator Founder, Scale-up, Minister of Religion, Sportsperson, Overseas Business Representative, or Tier 1 except Graduate Entrepreneur',
+  other: 'Any other visa, including a work visa that is not named above',
+};
+
 const NEW_VISA = {
   type: 'visa',
   visaType: null,
@@ -53,7 +59,7 @@ function EarlierVisaForm({ visa, plan }) {
         name="visaType"
         rules={{ required: 'Choose the type of visa.' }}
         label="Visa type"
-        hint="“Other work” is Global Talent, Innovator Founder, Scale-up, Minister of Religion, Sportsperson, Overseas Business Representative, or Tier 1 except Graduate Entrepreneur. For any other work visa, choose “Other”."
+        optionDescriptions={TYPE_DESCRIPTIONS}
         optionLabels={Object.fromEntries(typeEntries)}
       />
       <VisaDateFields validateStart={(date) => validateEarlierVisaStart(date, visa.id, plan)} />

@@ -42,7 +42,7 @@ export function VisaHistoryScreen({ navigation, plan }) {
         onPress={() => navigation.navigate('EarlierVisa')}
       />
       <Text variant="caption" textAlign="center">
-        Add every UK visa that you have lived here on. Earlier time can bring your date forward.
+        Add every UK visa that you have lived here on. That time may let you settle sooner.
       </Text>
       <RestoreVisaButton plan={plan} />
     </Screen>

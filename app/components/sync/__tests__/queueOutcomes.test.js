@@ -2,8 +2,8 @@
 
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
-import { AppState } from 'react-native';
 
+import { mockAppState } from '../../../../test/appState';
 import { buildApplication, buildProfile } from '../../../../test/builders';
 import { fillField, pressButton, pressControl, renderApp } from '../../../../test/renderApp';
 import { createHttpError } from '../../../../test/server-fake';
@@ -11,10 +11,10 @@ import { createHttpError } from '../../../../test/server-fake';
 const PUT_RECORD = 'PUT /records/{type}/{id}';
 const FIRST_ITEM = 'Current passport';
 
-let server, adapters;
+let server, adapters, setAppState;
 
 beforeEach(async () => {
-  AppState.addEventListener.mockClear();
+  setAppState = mockAppState();
   ({ server, adapters } = await renderApp({ records: [buildApplication()] }));
   await pressButton(/^Next: Save your visa records/);
 });
@@ -41,21 +41,27 @@ async function signIn() {
 }
 
 describe('a temporary failure', () => {
-  test.each([
+  describe.each([
     ['a network error', new AxiosError('Network Error', AxiosError.ERR_NETWORK)],
     ['a timeout', new AxiosError('timeout', AxiosError.ETIMEDOUT)],
     ['429', createHttpError(429, 'too_many_requests')],
     ['503', createHttpError(503, 'database_unavailable')],
-  ])('shows the change as waiting after %s, and retries it', async (name, error) => {
-    await tickItemAndFail(error);
+  ])('%s', (name, error) => {
+    beforeEach(() => tickItemAndFail(error));
 
-    expect(screen.getByRole('checkbox', { name: FIRST_ITEM })).toBeChecked();
-    expect(await screen.findByText('Waiting to sync')).toBeOnTheScreen();
-    expect(
-      screen.getByText('We cannot reach Stayward. 1 change will sync later.'),
-    ).toBeOnTheScreen();
-    await waitForServerTicks([FIRST_ITEM]);
-    expect(screen.queryByText(/Waiting to sync|cannot reach/)).toBeNull();
+    test('shows the change as waiting', async () => {
+      expect(screen.getByRole('checkbox', { name: FIRST_ITEM })).toBeChecked();
+      expect(await screen.findByText('Waiting to sync')).toBeOnTheScreen();
+      expect(
+        screen.getByText('We cannot reach Stayward. 1 change will sync later.'),
+      ).toBeOnTheScreen();
+    });
+
+    test('retries the change', async () => {
+      await waitForServerTicks([FIRST_ITEM]);
+
+      expect(screen.queryByText(/Waiting to sync|cannot reach/)).toBeNull();
+    });
   });
 
   test('retries on reconnection, without the backoff delay', async () => {
@@ -72,9 +78,7 @@ describe('a temporary failure', () => {
     await tickItemAndFail(new AxiosError());
     expect(listServerTicks()).toEqual([]);
 
-    await act(() =>
-      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
-    );
+    await setAppState('active');
 
     expect(listServerTicks()).toEqual([FIRST_ITEM]);
   });

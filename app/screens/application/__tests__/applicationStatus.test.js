@@ -61,3 +61,13 @@ test('a submitted switch requires the new visa', async () => {
 
   expect(await screen.findByText('Choose your new visa.')).toBeOnTheScreen();
 });
+
+test('a grant continues to its own form without a question about changes', async () => {
+  await renderDashboard(PENDING);
+  await pressButton(/^Your application/);
+  await pressControl('radio', /Decided/);
+
+  await pressButton('Continue');
+
+  expect(await screen.findByText('What were you granted?')).toBeOnTheScreen();
+});

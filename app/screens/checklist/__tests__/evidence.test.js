@@ -96,18 +96,27 @@ test('removes a requirement from Coverage once it has a file', async () => {
   expect(screen.queryByRole('checkbox', { name: 'Current passport' })).toBeNull();
 });
 
-test('counts a file that is not uploaded in the banner and the sign-out warning', async () => {
-  await openChecklist();
-  await act(() => adapters.network.setOnline(false));
-  await attachToPassport(PDF_FILE);
-  await screen.findByText('You are offline. 1 file will sync later.');
+describe('a file that is not uploaded', () => {
+  beforeEach(async () => {
+    await openChecklist();
+    await act(() => adapters.network.setOnline(false));
+    await attachToPassport(PDF_FILE);
+    await screen.findByLabelText(/^1 file for Current passport/);
+  });
 
-  await closeChecklist();
-  await openTab('More');
-  await pressButton(/^Settings/);
-  await pressButton('Sign out');
+  test('is counted in the banner', () => {
+    expect(screen.getByText('You are offline. 1 file will sync later.')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText(/You will lose 1 file/)).toBeOnTheScreen();
+  test('is counted in the sign-out warning', async () => {
+    await closeChecklist();
+    await openTab('More');
+    await pressButton(/^Settings/);
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/You will lose 1 file/)).toBeOnTheScreen();
+  });
 });
 
 test('names the dependant whom a requirement is for', async () => {

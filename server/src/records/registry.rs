@@ -12,6 +12,13 @@ pub trait StoredRecord: Sized {
 
     fn upsert_row(&self, scope: &mut AccountScope) -> impl Future<Output = ApiResult<()>>;
 
+    /// Checks rules that span the account's rows, after a transaction has written all of its rows.
+    fn validate_rows(_scope: &mut AccountScope) -> impl Future<Output = ApiResult<()>> {
+        async { Ok(()) }
+    }
+
+    /// Must look up each id by key, which a `LATERAL` subquery with `LIMIT 1` forces. The planner
+    /// assumes an account of average size, so it answers `id = ANY(ids)` by reading all its rows.
     fn fetch_rows(
         scope: &mut AccountScope,
         ids: &[Uuid],
@@ -45,6 +52,12 @@ macro_rules! declare_record_types {
             pub fn parse_record(self, json: &str) -> ApiResult<Record> {
                 match self {
                     $(Self::$name => parse_fields(json).map(Record::$name),)+
+                }
+            }
+
+            pub async fn validate_rows(self, scope: &mut AccountScope) -> ApiResult<()> {
+                match self {
+                    $(Self::$name => types::$module::$name::validate_rows(scope).await,)+
                 }
             }
 

@@ -62,10 +62,12 @@ impl RecordWriter {
                 updated_at: versioned.updated_at,
             })
             .collect();
-        for index in self.upsert_versions(&versions, false).await? {
-            records[index].record.upsert_row(&mut self.scope).await?;
-        }
-        Ok(())
+        let stored_indexes = self.upsert_versions(&versions, false).await?;
+        let newer_records: Vec<_> = stored_indexes
+            .into_iter()
+            .map(|index| &records[index].record)
+            .collect();
+        self.scope.upsert_rows(&newer_records).await
     }
 
     /// Deletes each record and its children unless its stored version is at least as recent.

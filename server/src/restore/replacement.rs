@@ -13,15 +13,11 @@ pub async fn replace_records(scope: &mut AccountScope, mut records: Vec<Record>)
     // Phones compare edit times in whole milliseconds.
     let restored_at = OffsetDateTime::now_utc().truncate_to_millisecond();
     suppress_past_reminders(scope, &records, restored_at).await?;
-    // Updating in place would check each restored trip or file against rows that are yet to go.
     delete_all_records(scope, restored_at).await?;
 
     insert_versions(scope, &records, restored_at).await?;
     records.sort_by_key(Record::record_type);
-    for record in &records {
-        record.upsert_row(scope).await?;
-    }
-    Ok(())
+    scope.upsert_rows(&Vec::from_iter(&records)).await
 }
 
 /// Records a delivery for each past reminder that the account lacks, so that it is not sent late.

@@ -48,47 +48,45 @@ impl StoredRecord for Absence {
         )
         .execute(&mut *scope.transaction)
         .await?;
-        self.reject_overlap(scope).await
+        Ok(())
+    }
+
+    /// Trips that share only a travel day do not overlap, which a `daterange` constraint cannot express.
+    async fn validate_rows(scope: &mut AccountScope) -> ApiResult<()> {
+        let overlap = sqlx::query!(
+            r#"SELECT id, previous_id AS "previous_id!"
+               FROM (
+                   SELECT id, exit_date, lag(id) OVER trips AS previous_id,
+                       lag(COALESCE(return_date::date, 'infinity')) OVER trips AS previous_return_date
+                   FROM absences WHERE account_id = $1
+                   WINDOW trips AS (PARTITION BY person_id ORDER BY exit_date, return_date)
+               ) AS pairs
+               WHERE exit_date < previous_return_date LIMIT 1"#,
+            scope.account_id,
+        )
+        .fetch_optional(&mut *scope.transaction)
+        .await?;
+
+        match overlap {
+            None => Ok(()),
+            Some(pair) => Err(ApiError::Conflict {
+                code: "absence_overlap",
+                message: format!("absence {} overlaps absence {}", pair.id, pair.previous_id),
+            }),
+        }
     }
 
     async fn fetch_rows(scope: &mut AccountScope, ids: &[Uuid]) -> ApiResult<Vec<Self>> {
         let rows = sqlx::query_as!(
             Self,
             "SELECT id, person_id, exit_date, return_date, country, reason, permitted_reason
-             FROM absences WHERE account_id = $1 AND id = ANY($2)",
+             FROM unnest($2::uuid[]) AS record_id,
+                 LATERAL (SELECT * FROM absences WHERE account_id = $1 AND id = record_id LIMIT 1) AS record",
             scope.account_id,
             ids,
         )
         .fetch_all(&mut *scope.transaction)
         .await?;
         Ok(rows)
-    }
-}
-
-impl Absence {
-    /// Trips that share only a travel day do not overlap, which a `daterange` constraint cannot express.
-    async fn reject_overlap(&self, scope: &mut AccountScope) -> ApiResult<()> {
-        let overlapping_id = sqlx::query_scalar!(
-            "SELECT id FROM absences
-             WHERE account_id = $1 AND person_id = $2 AND id <> $3
-                 AND exit_date < COALESCE($5::date, 'infinity')
-                 AND $4::date < COALESCE(return_date::date, 'infinity')
-             LIMIT 1",
-            scope.account_id,
-            self.person_id,
-            self.id,
-            self.exit_date,
-            self.return_date,
-        )
-        .fetch_optional(&mut *scope.transaction)
-        .await?;
-
-        match overlapping_id {
-            None => Ok(()),
-            Some(other_id) => Err(ApiError::Conflict {
-                code: "absence_overlap",
-                message: format!("absence {} overlaps absence {other_id}", self.id),
-            }),
-        }
     }
 }

@@ -124,7 +124,8 @@ impl StoredRecord for Application {
                    submission_kind AS "submission_kind: _", submitted_date,
                    refused_settlement_date, next_visa_months, is_health_and_care,
                    submitted_visa_type AS "submitted_visa_type: _"
-               FROM applications WHERE account_id = $1 AND id = ANY($2)"#,
+               FROM unnest($2::uuid[]) AS record_id,
+                   LATERAL (SELECT * FROM applications WHERE account_id = $1 AND id = record_id LIMIT 1) AS record"#,
             scope.account_id,
             ids,
         )

@@ -63,6 +63,10 @@ impl StoredRecord for Attachment {
                 ),
             });
         }
+        Ok(())
+    }
+
+    async fn validate_rows(scope: &mut AccountScope) -> ApiResult<()> {
         enforce_storage_quota(&mut scope.transaction, scope.account_id, 0).await
     }
 
@@ -70,7 +74,8 @@ impl StoredRecord for Attachment {
         let rows = sqlx::query_as!(
             Self,
             "SELECT id, requirement_id, file_name, storage_key, mime_type, size_bytes, uploaded_at
-             FROM attachments WHERE account_id = $1 AND id = ANY($2)",
+             FROM unnest($2::uuid[]) AS record_id,
+                 LATERAL (SELECT * FROM attachments WHERE account_id = $1 AND id = record_id LIMIT 1) AS record",
             scope.account_id,
             ids,
         )

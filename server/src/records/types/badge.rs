@@ -47,7 +47,9 @@ impl StoredRecord for Badge {
     async fn fetch_rows(scope: &mut AccountScope, ids: &[Uuid]) -> ApiResult<Vec<Self>> {
         let rows = sqlx::query_as!(
             Self,
-            r#"SELECT id, kind AS "kind: _", earned_at FROM badges WHERE account_id = $1 AND id = ANY($2)"#,
+            r#"SELECT id, kind AS "kind: _", earned_at
+               FROM unnest($2::uuid[]) AS record_id,
+                   LATERAL (SELECT * FROM badges WHERE account_id = $1 AND id = record_id LIMIT 1) AS record"#,
             scope.account_id,
             ids,
         )

@@ -87,7 +87,8 @@ impl StoredRecord for CvDoc {
                    analysis_method AS "analysis_method: _", match_score, matched_skills, gaps,
                    gap_details AS "gap_details: _", generation_method AS "generation_method: _",
                    generated_text
-               FROM cv_docs WHERE account_id = $1 AND id = ANY($2)"#,
+               FROM unnest($2::uuid[]) AS record_id,
+                   LATERAL (SELECT * FROM cv_docs WHERE account_id = $1 AND id = record_id LIMIT 1) AS record"#,
             scope.account_id,
             ids,
         )

@@ -72,7 +72,8 @@ impl StoredRecord for Dependant {
             r#"SELECT id, name, relationship AS "relationship: Relationship", dob, encrypted_passport_number,
                    passport_expiry, visa_type AS "visa_type: VisaType", visa_start, visa_expiry, first_entry_date,
                    residence_start_date, pathway_key
-               FROM dependants WHERE account_id = $1 AND id = ANY($2)"#,
+               FROM unnest($2::uuid[]) AS record_id,
+                   LATERAL (SELECT * FROM dependants WHERE account_id = $1 AND id = record_id LIMIT 1) AS record"#,
             scope.account_id,
             ids,
         )

@@ -75,7 +75,8 @@ impl StoredRecord for JobApplication {
             Self,
             r#"SELECT id, job_id, state AS "state: _", title, employer, city, salary_min, apply_url,
                    description, notes
-               FROM job_applications WHERE account_id = $1 AND id = ANY($2)"#,
+               FROM unnest($2::uuid[]) AS record_id,
+                   LATERAL (SELECT * FROM job_applications WHERE account_id = $1 AND id = record_id LIMIT 1) AS record"#,
             scope.account_id,
             ids,
         )

@@ -87,7 +87,8 @@ impl StoredRecord for Reminder {
             Self,
             r#"SELECT id, kind AS "kind: _", fire_at, fire_date AS "fire_date?", topic, title, body,
                       event_date, person_id, target_id, read, sent
-               FROM reminders WHERE account_id = $1 AND id = ANY($2)"#,
+               FROM unnest($2::uuid[]) AS record_id,
+                   LATERAL (SELECT * FROM reminders WHERE account_id = $1 AND id = record_id LIMIT 1) AS record"#,
             scope.account_id,
             ids,
         )

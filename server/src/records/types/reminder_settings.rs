@@ -41,7 +41,8 @@ impl StoredRecord for ReminderSettings {
         let rows = sqlx::query_as!(
             Self,
             r#"SELECT id, disabled_kinds AS "disabled_kinds: _", lead_days, email_enabled
-               FROM reminder_settings WHERE account_id = $1 AND id = ANY($2)"#,
+               FROM unnest($2::uuid[]) AS record_id,
+                   LATERAL (SELECT * FROM reminder_settings WHERE account_id = $1 AND id = record_id LIMIT 1) AS record"#,
             scope.account_id,
             ids,
         )

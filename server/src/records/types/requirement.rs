@@ -61,7 +61,8 @@ impl StoredRecord for Requirement {
             Self,
             r#"SELECT id, step_id, category AS "category: _", title, done, notes, key,
                    person_id
-               FROM requirements WHERE account_id = $1 AND id = ANY($2)"#,
+               FROM unnest($2::uuid[]) AS record_id,
+                   LATERAL (SELECT * FROM requirements WHERE account_id = $1 AND id = record_id LIMIT 1) AS record"#,
             scope.account_id,
             ids,
         )

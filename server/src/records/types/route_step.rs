@@ -54,7 +54,8 @@ impl StoredRecord for RouteStep {
         let rows = sqlx::query_as!(
             Self,
             r#"SELECT id, application_id, title, due_date, status AS "status: _"
-               FROM route_steps WHERE account_id = $1 AND id = ANY($2)"#,
+               FROM unnest($2::uuid[]) AS record_id,
+                   LATERAL (SELECT * FROM route_steps WHERE account_id = $1 AND id = record_id LIMIT 1) AS record"#,
             scope.account_id,
             ids,
         )

@@ -69,7 +69,8 @@ impl StoredRecord for SavedItem {
         let rows = sqlx::query_as!(
             Self,
             r#"SELECT id, kind AS "kind: _", item_id, title, summary, url, phone, email, tags, body, source_date
-               FROM saved_items WHERE account_id = $1 AND id = ANY($2)"#,
+               FROM unnest($2::uuid[]) AS record_id,
+                   LATERAL (SELECT * FROM saved_items WHERE account_id = $1 AND id = record_id LIMIT 1) AS record"#,
             scope.account_id,
             ids,
         )

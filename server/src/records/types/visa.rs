@@ -69,7 +69,8 @@ impl StoredRecord for Visa {
             Self,
             r#"SELECT id, visa_type AS "visa_type: _", start_date, expiry_date,
                    first_entry_date, applied_before_expiry, dependant_visas AS "dependant_visas: _"
-               FROM visas WHERE account_id = $1 AND id = ANY($2)"#,
+               FROM unnest($2::uuid[]) AS record_id,
+                   LATERAL (SELECT * FROM visas WHERE account_id = $1 AND id = record_id LIMIT 1) AS record"#,
             scope.account_id,
             ids,
         )

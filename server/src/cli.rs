@@ -9,9 +9,10 @@ use clap::Parser;
 use tracing_subscriber::EnvFilter;
 
 use crate::{
-    accounts::{PremiumTier, verify_master_key},
+    accounts::{PremiumTier, rotate_master_key, verify_master_key},
     auth::EmailAddress,
-    config::{DatabaseConfig, ServerConfig},
+    config::{DatabaseConfig, KeyRotationConfig, ServerConfig},
+    crypto::Cipher,
     cv::extraction::print_extracted_text,
     database, http,
     import::{ImportKind, ImportOptions, import_file},
@@ -50,6 +51,8 @@ pub enum Command {
         #[command(flatten)]
         database: DatabaseConfig,
     },
+    /// Replace OLD_ENCRYPTION_KEY with ENCRYPTION_KEY. Stop every instance first
+    RotateKey(KeyRotationConfig),
 }
 
 impl Command {
@@ -78,6 +81,7 @@ impl Command {
                 purchases::grant_premium(&pool, &email, tier).await?;
                 println!("{email} now has the tier {tier:?}");
             }
+            Self::RotateKey(config) => run_key_rotation(&config).await?,
         }
         Ok(())
     }
@@ -98,6 +102,15 @@ async fn run_server(config: &ServerConfig, smtp: SmtpConfig) -> anyhow::Result<(
         &state,
     )
     .await
+}
+
+async fn run_key_rotation(config: &KeyRotationConfig) -> anyhow::Result<()> {
+    let old_cipher = Cipher::from_setting("OLD_ENCRYPTION_KEY", &config.old_encryption_key)?;
+    let new_cipher = Cipher::from_setting("ENCRYPTION_KEY", &config.encryption_key)?;
+    let pool = database::connect_pool(&config.database).await?;
+    let account_count = rotate_master_key(&pool, &old_cipher, &new_cipher).await?;
+    println!("accounts changed to ENCRYPTION_KEY: {account_count}");
+    Ok(())
 }
 
 /// Logs to standard error, at the level in `RUST_LOG`.

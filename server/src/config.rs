@@ -38,3 +38,17 @@ pub struct ServerConfig {
     #[arg(long, env, default_value = "ConnectInfo")]
     pub client_ip_source: ClientIpSource,
 }
+
+#[derive(Args)]
+pub struct KeyRotationConfig {
+    #[command(flatten)]
+    pub database: DatabaseConfig,
+
+    /// The key that wraps the accounts' data keys now
+    #[arg(long, env, hide_env_values = true)]
+    pub old_encryption_key: String,
+
+    /// The key that replaces it
+    #[arg(long, env, hide_env_values = true)]
+    pub encryption_key: String,
+}

@@ -13,9 +13,14 @@ const NONCE_BYTES: usize = 12;
 pub struct Cipher(Aes256Gcm);
 
 impl Cipher {
-    pub fn from_base64(encoded_key: &str) -> Option<Self> {
-        let key = BASE64_STANDARD.decode(encoded_key).ok()?;
-        Aes256Gcm::new_from_slice(&key).ok().map(Self)
+    /// The error names `setting_name`, and never quotes `encoded_key`.
+    pub fn from_setting(setting_name: &str, encoded_key: &str) -> anyhow::Result<Self> {
+        BASE64_STANDARD
+            .decode(encoded_key)
+            .ok()
+            .and_then(|key| Aes256Gcm::new_from_slice(&key).ok())
+            .map(Self)
+            .with_context(|| format!("{setting_name} must be {KEY_BYTES} bytes in base64"))
     }
 
     pub fn encrypt(&self, plaintext: &[u8], owner_id: Uuid) -> anyhow::Result<Vec<u8>> {
@@ -57,7 +62,7 @@ mod tests {
     use super::*;
 
     fn create_cipher() -> Cipher {
-        Cipher::from_base64(&BASE64_STANDARD.encode([7; KEY_BYTES])).unwrap()
+        Cipher::from_setting("KEY", &BASE64_STANDARD.encode([7; KEY_BYTES])).unwrap()
     }
 
     #[test]
@@ -80,6 +85,6 @@ mod tests {
 
     #[test]
     fn short_key_is_rejected() {
-        assert!(Cipher::from_base64(&BASE64_STANDARD.encode([7; 16])).is_none());
+        assert!(Cipher::from_setting("KEY", &BASE64_STANDARD.encode([7; 16])).is_err());
     }
 }

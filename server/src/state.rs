@@ -1,6 +1,5 @@
 use std::sync::Arc;
 
-use anyhow::Context;
 use axum_client_ip::ClientIpSource;
 use sqlx::PgPool;
 
@@ -35,8 +34,7 @@ pub struct AppState {
 
 impl AppState {
     pub fn new(config: &ServerConfig, pool: PgPool, adapters: Adapters) -> anyhow::Result<Self> {
-        let master_cipher = Cipher::from_base64(&config.encryption_key)
-            .context("ENCRYPTION_KEY must be 32 bytes in base64")?;
+        let master_cipher = Cipher::from_setting("ENCRYPTION_KEY", &config.encryption_key)?;
         Ok(Self {
             pool,
             live: LiveHub::default(),

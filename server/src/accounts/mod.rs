@@ -1,10 +1,13 @@
-use anyhow::Context;
+mod master_key;
+
 use clap::ValueEnum;
 use serde::{Deserialize, Serialize};
 use sqlx::PgExecutor;
 use time::{Date, OffsetDateTime};
 use utoipa::ToSchema;
 use uuid::Uuid;
+
+pub use master_key::{rotate_master_key, verify_master_key};
 
 use crate::{
     auth::EmailAddress,
@@ -71,23 +74,6 @@ pub async fn find_or_create_account(
     .fetch_one(executor)
     .await?;
     Ok(profile)
-}
-
-/// Stops an instance with the wrong key from creating accounts that the others cannot decrypt.
-pub async fn verify_master_key(
-    executor: impl PgExecutor<'_>,
-    master_cipher: &Cipher,
-) -> anyhow::Result<()> {
-    let oldest_account =
-        sqlx::query!("SELECT id, wrapped_key FROM accounts ORDER BY created_at LIMIT 1")
-            .fetch_optional(executor)
-            .await?;
-    if let Some(account) = oldest_account {
-        master_cipher
-            .unwrap_key(&account.wrapped_key, account.id)
-            .context("ENCRYPTION_KEY is not the key of the accounts at DATABASE_URL")?;
-    }
-    Ok(())
 }
 
 pub async fn fetch_profile(executor: impl PgExecutor<'_>, account_id: Uuid) -> ApiResult<Profile> {

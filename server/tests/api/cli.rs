@@ -1,13 +1,20 @@
-use std::{env, process::Stdio};
+use std::{
+    env,
+    process::{Output, Stdio},
+    sync::Arc,
+};
 
 use sqlx::PgPool;
+use stayward_server::crypto::Cipher;
 use tokio::{
     io::{AsyncBufReadExt, BufReader},
     process::Command,
 };
 use url::Url;
 
-use crate::support::{ENCRYPTION_KEY, STORAGE_URL, TestApp};
+use crate::support::{ENCRYPTION_KEY, STORAGE_URL, TestApp, TestUser, fixtures::build_dependant};
+
+const NEW_ENCRYPTION_KEY: &str = "AQEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQE=";
 
 /// Returns the production binary with a valid configuration.
 fn build_command(pool: &PgPool) -> Command {
@@ -23,6 +30,16 @@ fn build_command(pool: &PgPool) -> Command {
         ("MAIL_FROM", "hello@example.com"),
     ]);
     command
+}
+
+async fn rotate_key(pool: &PgPool, old_key: &str) -> Output {
+    build_command(pool)
+        .arg("rotate-key")
+        .env("OLD_ENCRYPTION_KEY", old_key)
+        .env("ENCRYPTION_KEY", NEW_ENCRYPTION_KEY)
+        .output()
+        .await
+        .unwrap()
 }
 
 #[sqlx::test]
@@ -98,4 +115,44 @@ async fn grant_premium_fails_for_an_unknown_address(pool: PgPool) {
         .unwrap();
 
     assert!(!output.status.success());
+}
+
+#[sqlx::test]
+async fn new_key_decrypts_records_after_rotation(pool: PgPool) {
+    let app = TestApp::new(pool.clone());
+    let user = app.create_premium_user().await;
+    let dependant = build_dependant();
+    user.put_record(&dependant).await;
+
+    rotate_key(&pool, ENCRYPTION_KEY).await;
+
+    let new_cipher = Cipher::from_setting("ENCRYPTION_KEY", NEW_ENCRYPTION_KEY).unwrap();
+    let new_app = TestApp::with_state(pool, |state| state.master_cipher = Arc::new(new_cipher));
+    let user = TestUser {
+        server: &new_app.server,
+        ..user
+    };
+    assert_eq!(user.fetch_records().await, [dependant]);
+}
+
+#[sqlx::test]
+async fn repeated_rotation_changes_only_accounts_under_the_old_key(pool: PgPool) {
+    let app = TestApp::new(pool.clone());
+    app.create_user().await;
+    rotate_key(&pool, ENCRYPTION_KEY).await;
+    app.create_user().await;
+
+    let output = rotate_key(&pool, ENCRYPTION_KEY).await;
+
+    assert_eq!(output.stdout, b"accounts changed to ENCRYPTION_KEY: 1\n");
+}
+
+#[sqlx::test]
+async fn rotation_fails_with_a_wrong_old_key(pool: PgPool) {
+    TestApp::new(pool.clone()).create_user().await;
+
+    let output = rotate_key(&pool, NEW_ENCRYPTION_KEY).await;
+
+    assert!(!output.status.success());
+    assert!(String::from_utf8_lossy(&output.stderr).contains("OLD_ENCRYPTION_KEY"));
 }

@@ -15,11 +15,7 @@ const EXPECTED_OUTAGE_CODES = ['purchases_unavailable', 'mail_unavailable'];
 
 const deployment = setUpDeployment();
 
-beforeAll(() => {
-  for (const kind of ['sponsors', 'occupations', 'jobs', 'solicitors']) {
-    deployment.server.runSubcommand('import', kind, `server/dev/samples/${kind}.csv`);
-  }
-});
+beforeAll(() => deployment.server.importSamples());
 
 const isServerError = ({ status, body }) =>
   status >= 500 && !EXPECTED_OUTAGE_CODES.includes(body.code);

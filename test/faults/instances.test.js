@@ -1,7 +1,8 @@
 import { Client } from './support/Client';
-import { createEncryptionKey, setUpDeployment } from './support/Deployment';
+import { setUpDeployment } from './support/Deployment';
 import { buildJobApplication } from './support/records';
 import { countReminderMails, saveDueReminder } from './support/reminders';
+import { createEncryptionKey } from './support/ServerEnvironment';
 import { waitUntil } from './support/waitUntil';
 import { selectIsSignedIn, selectSessionEndCode } from '../../app/store/session/slice';
 import { buildPdf, hashContent, MEBIBYTE } from '../uploads';

@@ -2,8 +2,9 @@ import { NIL } from 'uuid';
 
 import { buildPdf, MEBIBYTE } from '../uploads';
 import { Client } from './support/Client';
-import { createEmail, setUpDeployment } from './support/Deployment';
+import { setUpDeployment } from './support/Deployment';
 import { buildJobApplication, buildJobApplications } from './support/records';
+import { createEmail } from './support/ServerEnvironment';
 
 const CV_REQUEST = { sourceText: 'Developer with Python', advertText: 'Python is essential' };
 

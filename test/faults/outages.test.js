@@ -1,7 +1,8 @@
 import { buildPdf, hashContent, MEBIBYTE } from '../uploads';
 import { Client } from './support/Client';
-import { createEmail, setUpDeployment } from './support/Deployment';
+import { setUpDeployment } from './support/Deployment';
 import { countReminderMails, saveDueReminder } from './support/reminders';
+import { createEmail } from './support/ServerEnvironment';
 import { waitUntil } from './support/waitUntil';
 
 // Larger than the socket buffers, so that the failure comes while the client is still sending.

@@ -48,6 +48,19 @@ export class Database {
     return runSql(this.url, sql);
   }
 
+  dumpToFile(dumpPath) {
+    readOutput(`${BINARY_DIRECTORY}/pg_dump`, '--format=custom', `--file=${dumpPath}`, this.url);
+  }
+
+  /** Replaces the database with an empty one, and restores dumpPath into it. */
+  restoreFromFile(dumpPath) {
+    runSql(
+      new URL('template1', this.url).href,
+      'DROP DATABASE postgres WITH (FORCE); CREATE DATABASE postgres',
+    );
+    readOutput(`${BINARY_DIRECTORY}/pg_restore`, `--dbname=${this.url}`, dumpPath);
+  }
+
   /** @param {string} source The text after FROM. */
   countRows(source) {
     return Number(this.runSql(`SELECT count(*) FROM ${source}`));

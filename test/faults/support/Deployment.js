@@ -1,16 +1,12 @@
-import { randomBytes, randomUUID } from 'node:crypto';
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { pathToFileURL } from 'node:url';
+import { readdirSync } from 'node:fs';
 
 import { Client } from './Client';
 import { Database } from './Database';
-import { MailServer } from './MailServer';
 import { ObjectStore } from './ObjectStore';
 import { Phone } from './Phone';
 import { findFreePort } from './ports';
 import { Server } from './Server';
+import { createEmail, ServerEnvironment } from './ServerEnvironment';
 
 const FATAL_LOG_PATTERN = /panicked|internal_error|memory allocation/;
 
@@ -25,44 +21,19 @@ export function setUpDeployment(options) {
   return deployment;
 }
 
-export const createEmail = () => `${randomUUID()}@example.com`;
-export const createEncryptionKey = () => randomBytes(32).toString('base64');
-
-class Deployment {
-  #directories = [];
-  #services = [];
-
-  get logLines() {
-    return this.#services.flatMap((service) => service.logLines ?? []);
-  }
-
+class Deployment extends ServerEnvironment {
   async start({ hasObjectStore = false } = {}) {
-    this.database = await this.#startService(await Database.create(this.#createDirectory()));
-    this.mailServer = await this.#startService(new MailServer(await findFreePort()));
+    this.database = await this.startService(await Database.create(this.createDirectory()));
+    await this.prepareSettings(this.database.url);
     if (hasObjectStore) {
-      this.objectStore = await this.#startService(
-        await ObjectStore.create(this.#createDirectory()),
-      );
+      this.objectStore = await this.startService(await ObjectStore.create(this.createDirectory()));
+      Object.assign(this.settings, this.objectStore.settings);
     }
-    this.storageDirectory = this.#createDirectory();
-    this.settings = {
-      DATABASE_URL: this.database.url,
-      ENCRYPTION_KEY: createEncryptionKey(),
-      MAIL_FROM: 'hello@example.com',
-      SMTP_URL: this.mailServer.url,
-      STORAGE_URL: pathToFileURL(this.storageDirectory).href,
-      ...this.objectStore?.settings,
-    };
     this.server = await this.startServer();
   }
 
-  async stop() {
-    for (const service of this.#services.toReversed()) await service.stop();
-    for (const directory of this.#directories) rmSync(directory, { recursive: true });
-  }
-
   async startServer(settings) {
-    return this.#startService(new Server(await findFreePort(), { ...this.settings, ...settings }));
+    return this.startService(new Server(await findFreePort(), { ...this.settings, ...settings }));
   }
 
   /** Resolves to the client of a new premium account. */
@@ -76,7 +47,7 @@ class Deployment {
   /** Resolves to a phone that is signed in to client's account, on client's server. */
   async startPhone(client) {
     const credentials = await this.#requestCode(client.profile.email);
-    return this.#startService(new Phone(client.server.url, credentials));
+    return this.startService(new Phone(client.server.url, credentials));
   }
 
   countStoredChunks({ profile }) {
@@ -88,16 +59,5 @@ class Deployment {
   async #requestCode(email) {
     await new Client(this.server).fetchBody('POST /auth/code', { body: { email } });
     return { email, code: this.mailServer.getLatestCode(email) };
-  }
-
-  async #startService(service) {
-    this.#services.push(service);
-    await service.start();
-    return service;
-  }
-
-  #createDirectory() {
-    this.#directories.push(mkdtempSync(path.join(tmpdir(), 'stayward-faults-')));
-    return this.#directories.at(-1);
   }
 }

@@ -1,11 +1,10 @@
 import { execFileSync } from 'node:child_process';
-import path from 'node:path';
 
 import { HOST } from './ports';
+import { getBinaryPath } from './ServerEnvironment';
 import { startProcess } from '../../../scripts/start-process';
 
-const TARGET_DIRECTORY = process.env.CARGO_TARGET_DIR ?? 'server/target';
-const BINARY_PATH = path.resolve(TARGET_DIRECTORY, 'debug/stayward-server');
+const BINARY_PATH = getBinaryPath('debug');
 const MAX_MEMORY_KIBIBYTES = 512 * 1024;
 
 /** One instance of the production binary. It keeps its address across restarts. */
@@ -41,5 +40,11 @@ export class Server {
 
   runSubcommand(...commandArguments) {
     execFileSync(BINARY_PATH, commandArguments, { env: this.settings });
+  }
+
+  importSamples() {
+    for (const kind of ['sponsors', 'occupations', 'jobs', 'solicitors']) {
+      this.runSubcommand('import', kind, `server/dev/samples/${kind}.csv`);
+    }
   }
 }

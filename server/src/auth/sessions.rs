@@ -39,8 +39,8 @@ impl Session {
         let (id, secret) = parse_token(token).ok_or(ApiError::Unauthorized)?;
         let row = sqlx::query!(
             r#"SELECT secret_hash, last_used_at, accounts.id, email, country AS "country: Country",
-                   premium_tier AS "premium_tier: PremiumTier", premium_until, created_at, revision, wrapped_key,
-                   (SELECT id FROM account_revisions WHERE account_id = accounts.id AND revision = accounts.revision) AS revision_id
+                   premium_tier AS "premium_tier: PremiumTier", premium_until, created_at, revision, revision_id,
+                   wrapped_key
                FROM sessions JOIN accounts ON accounts.id = account_id
                WHERE sessions.id = $1"#,
             id,

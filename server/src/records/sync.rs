@@ -101,7 +101,7 @@ async fn fetch_latest_revision_id(
     }
     let history = sqlx::query!(
         r#"SELECT
-               (SELECT id FROM account_revisions WHERE account_id = $1 ORDER BY revision DESC LIMIT 1) AS latest_id,
+               (SELECT revision_id FROM accounts WHERE id = $1) AS latest_id,
                $3::uuid IS NULL OR EXISTS (
                    SELECT FROM account_revisions WHERE account_id = $1 AND revision >= $2 AND id = $3
                ) AS "is_known!""#,

@@ -15,6 +15,7 @@ mod erasure;
 mod imports;
 mod jobs;
 mod live;
+mod migrations;
 mod purchases;
 mod record_validation;
 mod records;

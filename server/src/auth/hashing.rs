@@ -4,7 +4,6 @@ use argon2::{
 };
 use tokio::{sync::Semaphore, task::spawn_blocking};
 
-/// glibc returns an allocation over 32 MiB to the system. It retains the default cost's 19 MiB blocks.
 const CODE_HASH_KIBIBYTES: u32 = 46 * 1024;
 const CODE_HASH_PASS_COUNT: u32 = 1;
 

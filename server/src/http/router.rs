@@ -2,11 +2,13 @@ use anyhow::anyhow;
 use axum::{
     Router,
     extract::Request,
-    http::{StatusCode, header::CACHE_CONTROL},
-    middleware::map_response,
-    response::{IntoResponse, Response},
+    http::{HeaderValue, StatusCode, header::CACHE_CONTROL},
+    middleware::from_fn,
+    response::IntoResponse,
 };
-use tower_http::{catch_panic::CatchPanicLayer, trace::TraceLayer};
+use tower_http::{
+    catch_panic::CatchPanicLayer, set_header::SetResponseHeaderLayer, trace::TraceLayer,
+};
 use tracing::Span;
 use utoipa::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
@@ -39,25 +41,25 @@ pub fn build_openapi() -> utoipa::openapi::OpenApi {
 }
 
 pub fn build_router(state: AppState) -> Router {
+    // Outermost first. Each call of `Router::layer` would box and clone the route once more.
+    let middleware = (
+        TraceLayer::new_for_http().make_span_with(create_request_span),
+        // A phone's HTTP cache is not encrypted, and outlives signing out.
+        SetResponseHeaderLayer::overriding(CACHE_CONTROL, HeaderValue::from_static("no-store")),
+        CatchPanicLayer::custom(|_| {
+            ApiError::Internal(anyhow!("handler panicked")).into_response()
+        }),
+        from_fn(drain_request_body),
+        state.client_ip_source.clone().into_extension(),
+    );
     Router::from(collect_routes())
         .fallback(async || ApiError::NotFound("route"))
         .method_not_allowed_fallback(async || ApiError::Rejected {
             status: StatusCode::METHOD_NOT_ALLOWED,
             message: "method is not allowed on this route".to_owned(),
         })
-        .layer(state.client_ip_source.clone().into_extension())
-        .layer(axum::middleware::from_fn(drain_request_body))
-        .layer(CatchPanicLayer::custom(|_| {
-            ApiError::Internal(anyhow!("handler panicked")).into_response()
-        }))
-        .layer(map_response(forbid_caching))
-        .layer(TraceLayer::new_for_http().make_span_with(create_request_span))
+        .layer(middleware)
         .with_state(state)
-}
-
-/// A phone's HTTP cache is not encrypted, and outlives signing out.
-async fn forbid_caching(response: Response) -> impl IntoResponse {
-    ([(CACHE_CONTROL, "no-store")], response)
 }
 
 /// Omits the query string, which can hold what a user searched for.

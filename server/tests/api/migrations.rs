@@ -25,3 +25,22 @@ async fn account_keeps_its_revision_id_from_schema_13(pool: PgPool) {
         json!(expected_id)
     );
 }
+
+#[sqlx::test(migrations = false)]
+async fn visa_from_schema_13_has_no_application_fields(pool: PgPool) {
+    sqlx::migrate!().run_to(13, &pool).await.unwrap();
+    let app = TestApp::new(pool.clone());
+    let user = app.create_user().await;
+    app.execute_sql(
+        "UPDATE accounts SET revision = 1;
+         INSERT INTO visas SELECT id, id, 'student', '2021-09-01', '2024-01-09' FROM accounts;
+         INSERT INTO record_versions SELECT id, 'visa', id, 1, now() FROM accounts",
+    )
+    .await;
+
+    run_migrations(&pool).await.unwrap();
+
+    let visa = &user.fetch_records().await[0];
+    assert_eq!(visa["expiryDate"], "2024-01-09");
+    assert_eq!(visa.get("applicationFields"), Some(&json!(null)));
+}

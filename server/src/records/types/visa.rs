@@ -4,6 +4,7 @@ use time::Date;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::application::{ApplicationStatus, SubmissionKind};
 use crate::{
     content::VisaType,
     error::ApiResult,
@@ -26,6 +27,24 @@ pub struct Visa {
     #[serde(default)]
     #[schema(value_type = Vec<DependantVisa>)]
     pub dependant_visas: Json<Vec<DependantVisa>>,
+    /// The values that the same grant reset. Undoing the grant restores them.
+    #[schema(value_type = Option<ApplicationFields>)]
+    pub application_fields: Option<Json<ApplicationFields>>,
+}
+
+/// The fields of an `Application` that a grant can reset.
+#[derive(Deserialize, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct ApplicationFields {
+    pub status: ApplicationStatus,
+    pub submission_kind: Option<SubmissionKind>,
+    pub submitted_date: Option<Date>,
+    pub submitted_visa_type: Option<VisaType>,
+    pub pathway_key: Option<String>,
+    pub switch_date: Option<Date>,
+    pub next_visa_months: Option<i32>,
+    #[serde(default)]
+    pub is_health_and_care: bool,
 }
 
 /// The visa fields of the `Dependant` with this `id`.
@@ -44,12 +63,13 @@ impl StoredRecord for Visa {
         sqlx::query!(
             "INSERT INTO visas (
                  account_id, id, visa_type, start_date, expiry_date,
-                 first_entry_date, applied_before_expiry, dependant_visas
+                 first_entry_date, applied_before_expiry, dependant_visas, application_fields
              )
-             VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
              ON CONFLICT (account_id, id) DO UPDATE SET
                  visa_type = $3, start_date = $4, expiry_date = $5,
-                 first_entry_date = $6, applied_before_expiry = $7, dependant_visas = $8",
+                 first_entry_date = $6, applied_before_expiry = $7, dependant_visas = $8,
+                 application_fields = $9",
             scope.account_id,
             self.id,
             self.visa_type as _,
@@ -58,6 +78,7 @@ impl StoredRecord for Visa {
             self.first_entry_date as _,
             self.applied_before_expiry,
             self.dependant_visas as _,
+            self.application_fields as _,
         )
         .execute(&mut *scope.transaction)
         .await?;
@@ -68,7 +89,8 @@ impl StoredRecord for Visa {
         let rows = sqlx::query_as!(
             Self,
             r#"SELECT id, visa_type AS "visa_type: _", start_date, expiry_date,
-                   first_entry_date, applied_before_expiry, dependant_visas AS "dependant_visas: _"
+                   first_entry_date, applied_before_expiry, dependant_visas AS "dependant_visas: _",
+                   application_fields AS "application_fields: _"
                FROM unnest($2::uuid[]) AS record_id,
                    LATERAL (SELECT * FROM visas WHERE account_id = $1 AND id = record_id LIMIT 1) AS record"#,
             scope.account_id,

@@ -58,6 +58,16 @@ pub fn build_visa() -> Value {
             "visaExpiry": "2024-01-09",
             "firstEntryDate": "2021-10-15",
         }],
+        "applicationFields": {
+            "status": "submitted",
+            "submissionKind": "switch",
+            "submittedDate": "2023-12-01",
+            "submittedVisaType": "skilled_worker",
+            "pathwayKey": "work_high_salary",
+            "switchDate": "2024-01-01",
+            "nextVisaMonths": 36,
+            "isHealthAndCare": true,
+        },
     });
     build_record("visa", fields)
 }

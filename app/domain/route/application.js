@@ -3,7 +3,7 @@ import { findTemplate, findTemplateById } from './content';
 import { NO_SUBMISSION } from './submission';
 import { hasExpiry } from './visas';
 
-const NO_ROUTE_CHOICES = { pathwayKey: null, nextVisaMonths: null, isHealthAndCare: false };
+export const NO_ROUTE_CHOICES = { pathwayKey: null, nextVisaMonths: null, isHealthAndCare: false };
 
 const NEW_APPLICATION = {
   type: 'application',

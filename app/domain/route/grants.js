@@ -1,10 +1,13 @@
 /** The record changes that follow from a granted extension, switch, settlement or citizenship. */
 
-import { getVisaTypeResets } from './application';
+import { getVisaTypeResets, NO_ROUTE_CHOICES } from './application';
 import { findTemplate } from './content';
 import { findGap } from './qualifyingPeriod';
 import { NO_SUBMISSION } from './submission';
 import { hasExpiry } from './visas';
+
+/** The Application fields that a grant can reset, and that undoing it restores. */
+const RESET_FIELDS = [...Object.keys({ ...NO_SUBMISSION, ...NO_ROUTE_CHOICES }), 'switchDate'];
 
 /**
  * @typedef {object} Grant
@@ -40,19 +43,17 @@ export function hasGapBefore(visaStart, currentVisa) {
 
 /** Returns the updated application and dependants, and the current visa as a record of the history. */
 export function applyGrant(plan, grant, dependants) {
-  const { application, content, currentVisa, template } = plan;
+  const { application, currentVisa } = plan;
   const grantedVisa = {
     visaType: getGrantedVisaType(grant, currentVisa),
     startDate: grant.visaStart,
     expiryDate: grant.visaExpiry,
     firstEntryDate: grant.firstEntryDate,
   };
-  const grantedTemplate = findTemplate(content, { ...template, visaType: grantedVisa.visaType });
   const hasGap = hasGapBefore(grant.visaStart, currentVisa);
   return {
     application: {
       ...replaceCurrentVisa(plan, grantedVisa),
-      ...pickUnofferedPathway(application, grantedTemplate),
       extensionCount: application.extensionCount + Number(grant.kind === 'extension'),
     },
     earlierVisa: {
@@ -60,6 +61,7 @@ export function applyGrant(plan, grant, dependants) {
       type: 'visa',
       expiryDate: currentVisa.expiryDate ?? grant.visaStart,
       appliedBeforeExpiry: hasGap ? grant.appliedBeforeExpiry : null,
+      applicationFields: Object.fromEntries(RESET_FIELDS.map((name) => [name, application[name]])),
       dependantVisas: dependants.map(toDependantVisa),
     },
     dependants: dependants.map((dependant) => applyDependantGrant(dependant, grant)),
@@ -97,7 +99,7 @@ export function revertGrant(plan, visa) {
   const wasExtension = visa.visaType === plan.currentVisa.visaType;
   return {
     ...replaceCurrentVisa(plan, visa),
-    ...pickUnofferedPathway(plan.application, plan.template),
+    ...visa.applicationFields,
     extensionCount: Math.max(0, plan.application.extensionCount - Number(wasExtension)),
   };
 }
@@ -108,11 +110,6 @@ export function revertDependantGrants(dependants, { dependantVisas = [] }) {
     const dependantVisa = dependantVisas.find(({ id }) => id === dependant.id);
     return dependantVisa ? [{ ...dependant, ...dependantVisa }] : [];
   });
-}
-
-/** A pathwayKey that grantedTemplate lacks has no effect on it, so it is kept for an undo. */
-function pickUnofferedPathway({ pathwayKey }, grantedTemplate) {
-  return grantedTemplate.pathwayKeys.includes(pathwayKey) ? {} : { pathwayKey };
 }
 
 function replaceCurrentVisa({ application, template, content }, visa) {

@@ -158,15 +158,36 @@ test('a switch back to an earlier route asks for its pathway again', async () =>
   expect(getPlan().settlement.isPathwayChosen).toBe(false);
 });
 
-test('undoing a switch drops a pathway that was chosen for the deleted visa', async () => {
+test('undoing a switch replaces a pathway that was chosen for the deleted visa', async () => {
   await createRouteStore({ visaType: 'family', pathwayKey: 'parent_five_year' });
   store.dispatch(recordGrant(SWITCH));
   store.dispatch(choosePathway(getPlan(), 'family_ten_year'));
 
   store.dispatch(restoreVisa(getPlan().visaHistory[0]));
 
-  expect(getPlan().settlement.isPathwayChosen).toBe(false);
+  expect(getPlan().application.pathwayKey).toBe('parent_five_year');
 });
+
+test.each([EXTENSION, SWITCH, SETTLEMENT])(
+  'undoing $kind restores the application',
+  async (grant) => {
+    await createRouteStore({
+      nextVisaMonths: 36,
+      isHealthAndCare: true,
+      switchDate: '2028-01-01',
+      status: 'submitted',
+      submissionKind: grant.kind,
+      submittedDate: '2026-12-01',
+      submittedVisaType: grant.visaType,
+    });
+    const { updatedAt, ...expectedFields } = getPlan().application;
+    store.dispatch(recordGrant(grant));
+
+    store.dispatch(restoreVisa(getPlan().visaHistory[0]));
+
+    expect(getPlan().application).toMatchObject(expectedFields);
+  },
+);
 
 test('correcting the visa type clears a pending application', async () => {
   await createRouteStore({

@@ -4,7 +4,7 @@ import { XStack, YStack } from 'tamagui';
 import { AbsenceChart } from './AbsenceChart';
 import { STATUS_TONES } from './statusTones';
 import { AbsenceStatusChip } from '../../components/AbsenceStatusChip';
-import { Card } from '../../components/Card';
+import { Card, Divider } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { RouteNotices } from '../../components/RouteNotices';
@@ -55,6 +55,7 @@ function RuleTotals({ evaluation, plan, hasChart }) {
     const caption = describeWindow(total, rule);
     return (
       <YStack key={total.kind} gap="$sm">
+        {index > 0 && <Divider marginVertical="$xs" />}
         <TotalHeadline
           dayCount={total.dayCount}
           unit={`of ${total.maxDays} days`}

@@ -98,6 +98,24 @@ test('updates an edited trip in place', async () => {
   await waitForServerTrips(server, [{ id: trip.id, returnDate: '2025-03-20' }]);
 });
 
+test('names the trip that a new one overlaps', async () => {
+  await openAbsences({ records: [buildAbsence()] });
+
+  await startTripToTurkey('2025-03-05');
+
+  expect(await screen.findByText('India, 1 – 10 Mar 2025')).toBeOnTheScreen();
+});
+
+test('names the family member whose trip is edited', async () => {
+  const partner = buildDependant();
+  await openAbsences({ records: [partner, buildAbsence({ personId: partner.id })] });
+  await pressControl('tab', 'Amara');
+
+  await pressButton(/India/);
+
+  expect(await screen.findByText('Amara · 8 days away')).toBeOnTheScreen();
+});
+
 test('says that a trip with an invalid field is not saved', async () => {
   await openAbsences();
   await pressButton('New trip');

@@ -5,6 +5,7 @@ import { XStack, YStack } from 'tamagui';
 import { DateField } from '../../../components/forms/DateField';
 import { FormField } from '../../../components/forms/FormField';
 import { SwitchField } from '../../../components/forms/SwitchField';
+import { Text } from '../../../components/Text';
 import { useColumnStyle } from '../../../hooks/useColumnStyle';
 import { selectToday } from '../../../store/device/slice';
 
@@ -47,6 +48,9 @@ export function TripDateFields({ control }) {
           </YStack>
         )}
       </XStack>
+      <Text variant="caption" marginTop={6}>
+        The days you leave and return are days in the UK.
+      </Text>
       {(!isPlanned || isStillAbroad) && (
         <FormField
           component={SwitchField}

@@ -38,7 +38,7 @@ export function TripForm({ trip }) {
     <FormScreen
       form={form}
       submitLabel="Save trip"
-      notice={dateError && <Notice role="alert" tone="danger" title={dateError} />}
+      notice={dateError && <Notice role="alert" tone="danger" {...dateError} />}
       deletion={trip.id && deletion}
       onSubmit={requirePremium(submitForm)}
     >
@@ -57,15 +57,15 @@ export function TripForm({ trip }) {
             trip={draft}
             hasReturn={hasReturn}
             isSponsorTravelling={travellers.some((other) => other.plan === plan.sponsorPlan)}
-            personName={travellers.length > 1 ? name : null}
+            personName={travellers.length > 1 || plan.dependant ? name : null}
           />
         ))}
       <FormField
         component={TextField}
         name="reason"
         rules={REASON_RULES}
-        label="Reason"
-        placeholder="For example, family visit"
+        label="Reason (optional)"
+        placeholder="Such as a holiday"
       />
       <FormField component={PermittedReasonField} name="permittedReason" />
     </FormScreen>

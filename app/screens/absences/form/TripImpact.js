@@ -43,7 +43,7 @@ export const TripImpact = memo(function TripImpact({
         borderRadius="$field"
         backgroundColor={background}
       >
-        <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between">
+        <XStack flexWrap="wrap" gap="$xs" alignItems="center" justifyContent="space-between">
           <Text variant="strong" color={color} flexShrink={1}>
             {[personName, title].filter(Boolean).join(' · ')}
           </Text>

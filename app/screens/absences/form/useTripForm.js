@@ -6,6 +6,7 @@ import { showInvalidFormToast } from '../../../components/forms/showInvalidFormT
 import {
   findOpenTripError,
   findTripError,
+  formatTripDates,
   isTripOverlapping,
   OVERLAP_MESSAGE,
 } from '../../../domain/absences/trips';
@@ -15,7 +16,7 @@ import { saveRecords } from '../../../store/records/thunks';
 
 /**
  * @returns draft is the trip as far as it is entered, or null without an exit date. Until
- *   hasReturn, it returns on its exit date. dateError says why it cannot be saved.
+ *   hasReturn, it returns on its exit date. dateError is a { title, text } if it cannot be saved.
  */
 export function useTripForm(trip) {
   const dispatch = useDispatch();
@@ -39,14 +40,10 @@ export function useTripForm(trip) {
     if (!exitDate || isSubmitSuccessful) return null;
     return { id: trip.id, exitDate, returnDate: isStillAbroad ? null : (returnDate ?? exitDate) };
   }, [trip.id, exitDate, returnDate, isStillAbroad, isSubmitSuccessful]);
-  const dateError =
-    draft &&
-    (findTripError(draft) ??
-      findOpenTripError(draft, today) ??
-      findOverlapError(draft, travellers));
+  const dateError = draft && findDateError(draft, travellers, today);
 
   const submitForm = handleSubmit(({ country, reason, permittedReason }) => {
-    if (dateError) return setError('root', { message: dateError });
+    if (dateError) return setError('root', { message: dateError.title });
     const fields = { ...trip, ...draft, country, reason: reason.trim(), permittedReason };
     dispatch(saveRecords(travellers.map(({ id }) => ({ ...fields, personId: id }))));
   }, showInvalidFormToast);
@@ -55,12 +52,15 @@ export function useTripForm(trip) {
   return { form, travellers, draft, hasReturn, dateError, submitForm };
 }
 
-function findOverlapError(draft, travellers) {
-  const names = travellers
-    .filter(({ trips }) =>
-      trips.some((other) => other.id !== draft.id && isTripOverlapping(draft, other)),
-    )
-    .map(({ name }) => name);
-  if (names.length === 0) return null;
-  return travellers.length > 1 ? `${OVERLAP_MESSAGE} (${names.join(', ')})` : OVERLAP_MESSAGE;
+function findDateError(draft, travellers, today) {
+  const title = findTripError(draft) ?? findOpenTripError(draft, today);
+  if (title) return { title };
+
+  const overlapLines = travellers.flatMap(({ name, trips }) => {
+    const trip = trips.find((other) => other.id !== draft.id && isTripOverlapping(draft, other));
+    if (!trip) return [];
+    const description = [trip.country, formatTripDates(trip)].filter(Boolean).join(', ');
+    return travellers.length > 1 ? `${name}: ${description}` : description;
+  });
+  return overlapLines.length > 0 ? { title: OVERLAP_MESSAGE, text: overlapLines.join('\n') } : null;
 }

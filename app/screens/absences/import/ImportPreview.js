@@ -5,9 +5,9 @@ import { ImportRow } from './ImportRow';
 import { RowCorrectionSheet } from './RowCorrectionSheet';
 import { useImportRows } from './useImportRows';
 import { Button } from '../../../components/Button';
+import { FieldError } from '../../../components/forms/FieldError';
 import { FormField } from '../../../components/forms/FormField';
 import { ListScreen } from '../../../components/ListScreen';
-import { Text } from '../../../components/Text';
 import { formatCount } from '../../../domain/format';
 import { TravellerTabs } from '../TravellerTabs';
 
@@ -35,9 +35,9 @@ export function ImportPreview({ form, source, onChangeSource }) {
   const footer = (
     <>
       {invalidCount > 0 && (
-        <Text role="alert" variant="caption" color="$danger" textAlign="center">
-          {formatCount(invalidCount, 'row needs', 'rows need')} fixing and will not be added.
-        </Text>
+        <FieldError
+          message={`${formatCount(invalidCount, 'row needs', 'rows need')} fixing and will not be added.`}
+        />
       )}
       <Button
         label={readyCount > 0 ? `Add ${formatCount(readyCount, 'trip')}` : 'No trips to add'}

@@ -31,7 +31,7 @@ export function RowCorrectionSheet({ row: { status, message, ...fields }, onSave
       <Notice role="alert" tone="danger" title={formState.errors.root?.message ?? message} />
       <TripDateFields control={control} />
       <FormField component={TextField} control={control} name="country" label="Country" />
-      <FormField component={TextField} control={control} name="reason" label="Reason" />
+      <FormField component={TextField} control={control} name="reason" label="Reason (optional)" />
     </BottomSheet>
   );
 }

@@ -16,7 +16,7 @@ test('creating a backup', async ({ device, openAccount, captureScreen }) => {
 
   await stallRequests(device, '/attachments/*');
   await device.tapButton('Create backup');
-  await captureScreen('progress', 'Cancel');
+  await captureScreen('progress', 'File 1 of 10');
 
   await device.tapButton('Cancel');
   await failRequests(device, '/attachments/*', { status: 503, code: 'storage_unavailable' });
@@ -26,6 +26,9 @@ test('creating a backup', async ({ device, openAccount, captureScreen }) => {
   await device.page.unrouteAll();
   await device.tapButton('Create backup');
   await captureScreen('created', 'Your backup is ready');
+
+  await device.tapButton('Done');
+  await captureScreen('menu-unconfirmed', /^We cannot tell if you kept that file/);
 });
 
 test('restoring a backup', async ({ device, openAccount, captureScreen }) => {

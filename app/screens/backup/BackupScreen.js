@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { ListCard } from '../../components/Card';
 import { HeroCard } from '../../components/HeroCard';
+import { HeroFigure } from '../../components/HeroFigure';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -33,9 +34,7 @@ export function BackupScreen({ navigation }) {
         <Text variant="strong" color="$onHero">
           Last backup made on this phone
         </Text>
-        <Text variant="title" color="$onHero">
-          {lastBackupDate ? formatDate(lastBackupDate) : 'None yet'}
-        </Text>
+        <HeroFigure>{lastBackupDate ? formatDate(lastBackupDate) : 'None yet'}</HeroFigure>
         <Text variant="caption" color="$onHero">
           {DESCRIPTION}
         </Text>

@@ -1,55 +1,45 @@
-import { XStack, YStack } from 'tamagui';
+import { XStack } from 'tamagui';
 
 import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 
-const describeCounts = ({ currentCount, backupCount }) =>
-  `${currentCount} now, ${backupCount} in the backup`;
-
-const getGroupProps = (row) => ({
-  accessible: true,
-  role: 'group',
-  'aria-label': `${row.label}: ${describeCounts(row)}`,
-});
-
-/** rows is the result of compareContents. Large text gets a list, as three columns do not fit. */
+/** rows is the result of compareContents. */
 export function ContentsTable({ rows }) {
-  const isTextLarge = useIsTextLarge();
-  if (isTextLarge) {
-    return (
-      <ListCard>
-        {rows.map((row) => (
-          <YStack key={row.label} {...getGroupProps(row)}>
-            <ListRow title={row.label} subtitle={describeCounts(row)} />
-          </YStack>
-        ))}
-      </ListCard>
-    );
-  }
   return (
     <ListCard>
       <TableRow aria-hidden variant="caption" cells={['', 'Now', 'Backup']} />
-      {rows.map((row) => (
+      {rows.map(({ label, currentCount, backupCount }) => (
         <TableRow
-          key={row.label}
-          {...getGroupProps(row)}
-          cells={[row.label, row.currentCount, row.backupCount]}
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${currentCount} now, ${backupCount} in the backup`}
+          cells={[label, currentCount, backupCount]}
         />
       ))}
     </ListCard>
   );
 }
 
+/** At large text sizes, the label has its own line above the two values. */
 function TableRow({ cells: [label, currentValue, backupValue], variant, ...props }) {
+  const isTextLarge = useIsTextLarge();
+  const labelWidth = isTextLarge ? '100%' : '50%';
+  const [currentWidth, backupWidth] = isTextLarge ? ['50%', '50%'] : ['20%', '30%'];
   return (
-    <XStack paddingVertical="$md" gap="$sm" alignItems="center" {...props}>
-      <Text flex={1}>{label}</Text>
-      <Text variant={variant ?? 'body'} color="$muted" width="18%" textAlign="right">
+    <XStack
+      flexWrap={isTextLarge ? 'wrap' : 'nowrap'}
+      paddingVertical="$md"
+      alignItems="center"
+      justifyContent="flex-end"
+      {...props}
+    >
+      {label ? <Text width={labelWidth}>{label}</Text> : null}
+      <Text variant={variant ?? 'body'} color="$muted" width={currentWidth} textAlign="right">
         {currentValue}
       </Text>
-      <Text variant={variant ?? 'strong'} width="30%" textAlign="right">
+      <Text variant={variant ?? 'strong'} width={backupWidth} textAlign="right">
         {backupValue}
       </Text>
     </XStack>

@@ -3,7 +3,7 @@ import { FileLock2 } from '@tamagui/lucide-icons/icons/FileLock2';
 import { FolderDown } from '@tamagui/lucide-icons/icons/FolderDown';
 import { Share } from '@tamagui/lucide-icons/icons/Share';
 import { ShieldCheck } from '@tamagui/lucide-icons/icons/ShieldCheck';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { Button } from '../../components/Button';
@@ -12,7 +12,6 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
-import { showToast } from '../../components/Toasts';
 import { formatFileSize } from '../../domain/fileSizes';
 import { formatCount } from '../../domain/format';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -22,9 +21,10 @@ import { saveBackup, shareBackup } from '../../store/backup/thunks';
 export function CreatedBackup({ file }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const [isSaved, setIsSaved] = useState(false);
   const sharing = useAsyncAction(() => dispatch(shareBackup(file)));
   const saving = useAsyncAction(async () => {
-    if (await dispatch(saveBackup(file))) showToast('Backup saved');
+    if (await dispatch(saveBackup(file))) setIsSaved(true);
   });
 
   const openShareSheet = useEffectEvent(() => sharing.runAction());
@@ -32,15 +32,36 @@ export function CreatedBackup({ file }) {
     openShareSheet();
   }, []);
 
+  const footer = (
+    <>
+      <ErrorNotice error={saving.error ?? sharing.error} />
+      <Button
+        variant={isSaved ? 'soft' : 'primary'}
+        icon={FolderDown}
+        label="Save to a folder"
+        isBusy={saving.isRunning}
+        onPress={saving.runAction}
+      />
+      <Button
+        variant="soft"
+        icon={Share}
+        label="Share"
+        isBusy={sharing.isRunning}
+        onPress={sharing.runAction}
+      />
+      <Button
+        variant={isSaved ? 'primary' : 'text'}
+        label="Done"
+        disabled={saving.isRunning}
+        onPress={() => navigation.goBack()}
+      />
+    </>
+  );
   return (
-    <Screen
-      footer={
-        <Button label="Done" disabled={saving.isRunning} onPress={() => navigation.goBack()} />
-      }
-    >
+    <Screen footer={footer}>
       <EmptyState
         icon={ShieldCheck}
-        title="Your backup is ready"
+        title={isSaved ? 'Your backup is saved' : 'Your backup is ready'}
         text="Stayward does not keep this file. Save it away from this phone, such as in your cloud drive."
       >
         <ListCard>
@@ -51,21 +72,6 @@ export function CreatedBackup({ file }) {
             subtitle={`Your data and ${formatCount(file.attachmentCount, 'file')} · ${formatFileSize(file.sizeBytes)}`}
           />
         </ListCard>
-        <ErrorNotice error={saving.error ?? sharing.error} />
-        <Button
-          variant="soft"
-          icon={FolderDown}
-          label="Save to a folder"
-          isBusy={saving.isRunning}
-          onPress={saving.runAction}
-        />
-        <Button
-          variant="soft"
-          icon={Share}
-          label="Share"
-          isBusy={sharing.isRunning}
-          onPress={sharing.runAction}
-        />
       </EmptyState>
     </Screen>
   );

@@ -19,6 +19,7 @@ export function PasswordField({ label, ...props }) {
           icon={isVisible ? EyeOff : Eye}
           label={`${isVisible ? 'Hide' : 'Show'} ${label.toLowerCase()}`}
           tone="neutral"
+          style={{ marginRight: -10 }}
           onPress={() => setIsVisible(!isVisible)}
         />
       }

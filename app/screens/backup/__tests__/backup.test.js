@@ -76,6 +76,15 @@ test('does not claim that a backup was kept after only the share sheet', async (
   expect(await screen.findByText(/^We cannot tell if you kept that file/)).toBeOnTheScreen();
 });
 
+test('confirms a backup that is saved to a directory', async () => {
+  await openBackup();
+  await submitPasswords('correcthorse1');
+
+  await pressButton('Save to a folder');
+
+  expect(await screen.findByText('Your backup is saved')).toBeOnTheScreen();
+});
+
 describe('cancelling a backup', () => {
   beforeEach(async () => {
     await openBackup();

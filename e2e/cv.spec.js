@@ -51,7 +51,7 @@ test('the built-in matcher scores a CV and quotes its gaps', async ({ device, br
   await analyseNurseCv(device, browser);
 
   await expect(device.getText('Strong match')).toBeVisible();
-  await expect(device.getText('Made by the built-in keyword matcher.')).toBeVisible();
+  await expect(device.getText('Made by matching words with the advert.')).toBeVisible();
   await expect(device.getText('“Knowledge of safeguarding”')).toBeVisible();
 });
 

@@ -82,4 +82,7 @@ test('a draft with facts that the CV lacks', async ({ device, openAccount, captu
   await editor.fill(`${await editor.inputValue()}\n- Cut costs by 73% with Kubernetes`);
   await device.tapButton('Save');
   await captureScreen('new-facts', /not in your CV/);
+
+  await device.setOffline(true);
+  await captureScreen('draft-offline', 'Retry');
 });

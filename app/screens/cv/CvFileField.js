@@ -6,9 +6,11 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Field } from '../../components/forms/Field';
 import { ListRow } from '../../components/ListRow';
 import { MAX_CV_FILE_BYTES } from '../../domain/cv/cvDocs';
+import { formatFileSize } from '../../domain/fileSizes';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 
+const LIMIT_TEXT = formatFileSize(MAX_CV_FILE_BYTES);
 const MIME_TYPES = [
   'application/pdf',
   'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
@@ -17,7 +19,7 @@ const MIME_TYPES = [
 export function validateCvFile(file) {
   if (!file) return 'Choose your CV, or paste its text.';
   if (file.sizeBytes > MAX_CV_FILE_BYTES) {
-    return 'This file is over the limit of 10 MB. Choose a smaller one, or paste the text.';
+    return `This file is over the limit of ${LIMIT_TEXT}. Choose a smaller one, or paste the text.`;
   }
   return true;
 }
@@ -44,7 +46,7 @@ export function CvFileField({ value, previousFile, error, onChange }) {
           <ListRow
             icon={FileUp}
             title="Choose a file"
-            subtitle="PDF or DOCX, up to 10 MB"
+            subtitle={`PDF or DOCX, up to ${LIMIT_TEXT}`}
             onPress={picking.runAction}
           />
         )}

@@ -50,7 +50,7 @@ export function CvJobPickerScreen({ navigation }) {
           {tabs}
           <SearchField
             label="Search jobs"
-            placeholder="Job title or employer"
+            placeholder="Job or employer"
             value={query}
             onChange={setQuery}
           />

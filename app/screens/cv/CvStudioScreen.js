@@ -7,15 +7,19 @@ import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { LockedState } from '../../components/states/LockedState';
+import { Text } from '../../components/Text';
 import { formatCount } from '../../domain/format';
 import { selectCvDocs } from '../../store/cv/selectors';
 import { selectIsPremium } from '../../store/session/slice';
+
+const DESCRIPTION =
+  'See how well your CV fits a job, then export a tailored CV that recruiters’ software can read.';
 
 /** route.params.job is an optional job from the board or the tracked list. */
 export function CvStudioScreen({ navigation, route }) {
   const isPremium = useSelector(selectIsPremium);
   const cvDocs = useSelector(selectCvDocs);
-  const header = cvDocs.length > 0 && (
+  const draftsCard = cvDocs.length > 0 && (
     <ListCard>
       <ListRow
         icon={Files}
@@ -27,15 +31,14 @@ export function CvStudioScreen({ navigation, route }) {
     </ListCard>
   );
 
-  if (isPremium) return <AnalysisForm header={header} job={route.params?.job} />;
+  if (isPremium) {
+    const header = draftsCard || <Text color="$muted">{DESCRIPTION}</Text>;
+    return <AnalysisForm header={header} job={route.params?.job} />;
+  }
   return (
     <Screen>
-      {header}
-      <LockedState
-        icon={Sparkles}
-        title="Match your CV to a job"
-        text="See your score and your gaps, then export a tailored CV that recruiters’ software can read."
-      />
+      {draftsCard}
+      <LockedState icon={Sparkles} title="Match your CV to a job" text={DESCRIPTION} />
     </Screen>
   );
 }

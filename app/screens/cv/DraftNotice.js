@@ -3,7 +3,7 @@ import { Sparkles } from '@tamagui/lucide-icons/icons/Sparkles';
 import { Notice } from '../../components/Notice';
 
 const METHOD_DESCRIPTIONS = {
-  keyword_matcher: 'Made by the built-in keyword matcher.',
+  keyword_matcher: 'Made by matching words with the advert.',
   language_model: 'Made by an AI language model.',
 };
 

@@ -1,9 +1,20 @@
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
 import { formatCount } from '../../domain/format';
+import { getErrorMessage } from '../../services/errorMessages';
 
 export function FactCheckNotice({ factCheck: { openFacts, isCleared, error, retryCheck } }) {
-  if (error) return <ErrorNotice error={error} onRetry={retryCheck} />;
+  if (error) {
+    return (
+      <Notice
+        role="alert"
+        tone="danger"
+        title="We must check this draft before you export it"
+        text={getErrorMessage(error)}
+        actionLabel="Retry"
+        onPress={retryCheck}
+      />
+    );
+  }
   if (isCleared) {
     return (
       <Notice

@@ -17,13 +17,21 @@ export function JobField({ job }) {
           tone="neutral"
           title={job.title}
           subtitle={job.employer}
-          trailing={<IconButton icon={X} tone="neutral" label="Clear job" onPress={clearJob} />}
+          trailing={
+            <IconButton
+              icon={X}
+              tone="neutral"
+              label="Clear job"
+              style={{ marginRight: -10 }}
+              onPress={clearJob}
+            />
+          }
         />
       ) : (
         <ListRow
           icon={BriefcaseBusiness}
           title="Choose a job"
-          subtitle="From the board or your tracked jobs"
+          subtitle="Search, or pick a tracked job"
           onPress={() => navigation.navigate('CvJobPicker')}
         />
       )}

@@ -40,7 +40,7 @@ function RegenerateSheet({ cvDocId, onClose }) {
   );
   return (
     <BottomSheet title="Generate again?" footer={footer} onClose={onClose}>
-      <Text color="$muted">A new draft replaces this one, with any edits that you made.</Text>
+      <Text color="$muted">A new draft replaces this one. Any edits that you made are lost.</Text>
     </BottomSheet>
   );
 }

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { showToast } from '../../components/Toasts';
 import { toJobFields } from '../../domain/cv/cvDocs';
 import { useCancellableAction } from '../../hooks/useCancellableAction';
 import { selectCvDocs } from '../../store/cv/selectors';
@@ -34,7 +35,9 @@ export function useAnalysisForm(job) {
   }, [getFieldState, previousText, resetField]);
 
   const analysis = useCancellableAction(async (signal) => {
-    if (!(await trigger())) return;
+    if (!(await trigger())) {
+      return showToast('Not analysed yet. Check the answers marked in red.', 'danger');
+    }
     const values = getValues();
     const source = cvInput === 'file' ? (values.file ?? previousFile) : values;
     const { uri: fileUri, fileName = null, pageCount = null, sourceText } = source;

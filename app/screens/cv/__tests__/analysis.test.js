@@ -61,7 +61,7 @@ test('shows the score, the method and the sentence of each gap', async () => {
 
   expect(await screen.findByText('Good match')).toBeOnTheScreen();
   expect(screen.getByText('AI draft – review before use')).toBeOnTheScreen();
-  expect(screen.getByText('Made by the built-in keyword matcher.')).toBeOnTheScreen();
+  expect(screen.getByText('Made by matching words with the advert.')).toBeOnTheScreen();
   expect(screen.getByText('“You will lead triage.”')).toBeOnTheScreen();
 });
 
@@ -133,6 +133,14 @@ test('offers pasting for a scanned file', async () => {
   await pressButton('Analyse');
 
   expect(await screen.findByText('Pasted text')).toBeOnTheScreen();
+});
+
+test('says that an incomplete form is not analysed', async () => {
+  await openCvStudio();
+
+  await pressButton('Analyse');
+
+  expect(await screen.findByText(/^Not analysed yet/)).toBeOnTheScreen();
 });
 
 test('refuses pasted text over the limit', async () => {

@@ -5,11 +5,10 @@ import { SearchX } from '@tamagui/lucide-icons/icons/SearchX';
 import { SlidersHorizontal } from '@tamagui/lucide-icons/icons/SlidersHorizontal';
 import { useState } from 'react';
 
+import { FilterChips } from './FilterChips';
 import { JobCard } from './JobCard';
 import { JobFilterSheet } from './JobFilterSheet';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { ChipGroup } from '../../components/ChipGroup';
 import { SearchField } from '../../components/forms/SearchField';
 import { IconButton } from '../../components/IconButton';
 import { SearchResultsScreen } from '../../components/SearchResultsScreen';
@@ -24,7 +23,7 @@ export function JobSearch({ header, criteria, onChange }) {
   const navigation = useNavigation();
   const [isFiltering, setIsFiltering] = useState(false);
   const search = usePagedSearch(useSearchJobsInfiniteQuery, criteria);
-  const filterLabels = listFilterLabels(criteria);
+  const activeFilters = listActiveFilters(criteria);
 
   function applyFilters(filters) {
     setIsFiltering(false);
@@ -32,7 +31,7 @@ export function JobSearch({ header, criteria, onChange }) {
   }
 
   const emptyState =
-    search.query || filterLabels.length > 0 ? (
+    search.query || activeFilters.length > 0 ? (
       <EmptyState
         icon={SearchX}
         tone="info"
@@ -60,25 +59,22 @@ export function JobSearch({ header, criteria, onChange }) {
             {header}
             <SearchField
               label="Search jobs"
-              placeholder="Job title or employer"
+              placeholder="Job or employer"
               value={criteria.q}
               trailing={
                 <IconButton
                   icon={SlidersHorizontal}
                   label="Filters"
-                  isFilled={filterLabels.length > 0}
+                  isFilled={activeFilters.length > 0}
                   onPress={() => setIsFiltering(true)}
                 />
               }
               onChange={(q) => onChange({ ...criteria, q })}
             />
-            {filterLabels.length > 0 && (
-              <ChipGroup>
-                {filterLabels.map((label) => (
-                  <Chip key={label} tone="info" label={label} />
-                ))}
-              </ChipGroup>
-            )}
+            <FilterChips
+              filters={activeFilters}
+              onRemove={(name) => onChange({ ...criteria, [name]: EMPTY_JOB_CRITERIA[name] })}
+            />
           </>
         }
         renderItem={(job) => (
@@ -98,10 +94,10 @@ export function JobSearch({ header, criteria, onChange }) {
   );
 }
 
-function listFilterLabels({ city, minSalary, licensedOnly }) {
+function listActiveFilters({ city, minSalary, licensedOnly }) {
   return [
-    city && `In ${city}`,
-    minSalary && `${formatPounds(minSalary)} or more`,
-    licensedOnly && 'Licensed sponsors only',
+    city && { name: 'city', label: `In ${city}` },
+    minSalary && { name: 'minSalary', label: `${formatPounds(minSalary)} or more` },
+    licensedOnly && { name: 'licensedOnly', label: 'Licensed sponsors only' },
   ].filter(Boolean);
 }

@@ -1,3 +1,4 @@
+import { Banknote } from '@tamagui/lucide-icons/icons/Banknote';
 import { CircleAlert } from '@tamagui/lucide-icons/icons/CircleAlert';
 import { CircleCheck } from '@tamagui/lucide-icons/icons/CircleCheck';
 import { CircleHelp } from '@tamagui/lucide-icons/icons/CircleHelp';
@@ -13,6 +14,7 @@ import { SourceLink } from '../../components/SourceLink';
 import { Text } from '../../components/Text';
 import { formatPounds } from '../../domain/directory/jobs';
 import { checkSalary, listSalaryCaveats } from '../../domain/directory/salaryCheck';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { selectSalaryThresholds } from '../../store/directory/selectors';
 import { TONES } from '../../theme/colors';
 
@@ -35,7 +37,14 @@ export function SalaryCheck({ job }) {
   return (
     <Section title="Salary check">
       <ListCard>
-        {job.salaryText ? <ListRow title="The advert says" subtitle={job.salaryText} /> : null}
+        {job.salaryText ? (
+          <ListRow
+            icon={Banknote}
+            tone="neutral"
+            title="The advert says"
+            subtitle={job.salaryText}
+          />
+        ) : null}
         {checkSalary(job, thresholds).map((result) => (
           <ThresholdRow key={result.key} result={result} />
         ))}
@@ -48,6 +57,7 @@ export function SalaryCheck({ job }) {
 function ThresholdRow({ result }) {
   const { title, amount, description, status, sourceUrl } = result;
   const { icon, tone, label } = STATUS_STYLES[status];
+  const isTextLarge = useIsTextLarge();
   return (
     <ListRow icon={icon} tone={tone} title={amount ? `${title}: ${formatPounds(amount)}` : title}>
       <Text variant="label" color={TONES[tone].color}>
@@ -55,7 +65,7 @@ function ThresholdRow({ result }) {
       </Text>
       <Text variant="caption">{description}</Text>
       {sourceUrl && (
-        <YStack alignItems="flex-start" marginVertical={-10}>
+        <YStack alignItems="flex-start" marginVertical={isTextLarge ? 0 : -10}>
           <SourceLink source={result} label="Source" />
         </YStack>
       )}

@@ -23,7 +23,7 @@ export function SponsorCard({ sponsor }) {
             <Chip
               icon={rating === 'A' ? BadgeCheck : TriangleAlert}
               tone={rating === 'A' ? 'primary' : 'warning'}
-              label={`${rating} rating`}
+              label={`Licensed: ${rating} rating`}
             />
             {licences.map(({ route }) => (
               <Chip key={route} tone="neutral" label={route} />

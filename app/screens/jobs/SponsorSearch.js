@@ -28,7 +28,7 @@ export function SponsorSearch({ header, query, onChange }) {
           {header}
           <SearchField
             label="Search sponsors"
-            placeholder="Employer or trading name"
+            placeholder="Employer’s name"
             value={query}
             onChange={onChange}
           />

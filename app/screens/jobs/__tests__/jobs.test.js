@@ -86,6 +86,21 @@ describe('search', () => {
       }),
     );
   });
+
+  test('removes only the filter whose chip is tapped', async () => {
+    const { server } = await openJobs();
+    await pressButton('Filters');
+    await fillField('Town or city', 'York');
+    await fillField('Lowest yearly salary', '41700');
+    await pressButton('Show jobs');
+
+    await pressButton('Remove filter: In York');
+
+    await waitFor(() => {
+      const { params } = server.requests.findLast(({ line }) => line === 'GET /jobs');
+      expect(params).toMatchObject({ city: '', minSalary: 41_700 });
+    });
+  });
 });
 
 describe('job page', () => {

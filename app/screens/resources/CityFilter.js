@@ -5,6 +5,7 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { CityField } from '../../components/forms/CityField';
 import { FieldBox } from '../../components/forms/Field';
+import { InlineIcon } from '../../components/InlineIcon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 
@@ -22,7 +23,7 @@ export function CityFilter({ city, onChange }) {
     <>
       <Touchable
         aria-label={`City: ${city || 'Anywhere'}`}
-        style={{ maxWidth: '40%' }}
+        style={{ maxWidth: '100%' }}
         onPress={() => setDraftCity(city)}
       >
         <FieldBox
@@ -30,8 +31,8 @@ export function CityFilter({ city, onChange }) {
           isFocused={Boolean(city)}
           backgroundColor={city ? '$primarySoft' : '$surface'}
         >
-          <MapPin size={18} color={color} flexShrink={0} />
-          <Text variant="strong" color={color} flexShrink={1} numberOfLines={1}>
+          <InlineIcon icon={MapPin} size={18} color={color} />
+          <Text variant="strong" color={color} flexShrink={1}>
             {city || 'City'}
           </Text>
         </FieldBox>

@@ -10,15 +10,18 @@ import { SearchField } from '../../components/forms/SearchField';
 import { SearchResultsScreen } from '../../components/SearchResultsScreen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { toSavedSolicitor } from '../../domain/directory/savedItems';
+import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { usePagedSearch } from '../../hooks/usePagedSearch';
 import { useSearchSolicitorsInfiniteQuery } from '../../store/directory/queries';
 
+const MIN_SEARCH_WIDTH = 190;
 const ADVISER_REGISTER_URL = 'https://www.gov.uk/find-an-immigration-adviser';
 
 export function SolicitorSearch({ header, criteria, onChange }) {
   const openUrl = useOpenUrl();
   const search = usePagedSearch(useSearchSolicitorsInfiniteQuery, criteria);
+  const searchColumnStyle = useColumnStyle(MIN_SEARCH_WIDTH);
 
   const emptyState =
     search.query || criteria.city ? (
@@ -46,8 +49,8 @@ export function SolicitorSearch({ header, criteria, onChange }) {
       header={
         <>
           {header}
-          <XStack gap="$sm" alignItems="center">
-            <YStack flex={1}>
+          <XStack flexWrap="wrap" gap="$sm" alignItems="center">
+            <YStack {...searchColumnStyle}>
               <SearchField
                 label="Search solicitors"
                 placeholder="Firm or specialty"

@@ -33,9 +33,10 @@ export function ReminderRow({ reminder }) {
   );
 }
 
-function describeTiming({ fireDate, eventDate }) {
-  if (!eventDate) return formatDate(fireDate);
+/** A reminder that is not due has its fireDate in the title of its section. */
+function describeTiming({ isDue, fireDate, eventDate }) {
+  if (isDue) return `Sent on ${formatDate(fireDate)}`;
+  if (!eventDate) return null;
   if (eventDate === fireDate) return 'On the day';
-  const leadTime = formatCount(countDaysBetween(fireDate, eventDate), 'day');
-  return `${leadTime} before, on ${formatDate(fireDate)}`;
+  return `${formatCount(countDaysBetween(fireDate, eventDate), 'day')} before`;
 }

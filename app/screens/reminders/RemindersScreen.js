@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { SyncBanner } from '../../components/sync/SyncBanner';
+import { formatDate } from '../../domain/format';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectReminderFeed, selectUnreadReminderIds } from '../../store/reminders/selectors';
 import { markRemindersRead } from '../../store/reminders/thunks';
@@ -38,7 +39,9 @@ export function RemindersScreen({ navigation }) {
       variant="rows"
       items={reminders}
       renderItem={(reminder) => <ReminderRow reminder={reminder} />}
-      getSectionTitle={({ isDue }) => (isDue ? 'Recent' : 'Coming up')}
+      getSectionTitle={({ isDue, fireDate }) =>
+        isDue ? 'Recent' : `We remind you on ${formatDate(fireDate)}`
+      }
       header={header}
       emptyState={
         <EmptyState

@@ -37,6 +37,14 @@ test('the bell counts a due reminder until it is read', async () => {
   expect(screen.queryByText('New')).toBeNull();
 });
 
+test('lists a future reminder under the day on which it fires', async () => {
+  await renderHome();
+
+  await pressButton(/^Reminders/);
+
+  expect(await screen.findByText('We remind you on 12 Oct 2028')).toBeOnTheScreen();
+});
+
 test('a tap on a step’s notification opens its checklist', async () => {
   const { notifications } = (await renderHome()).adapters;
   const { id } = notifications.listScheduled().find(({ title }) => title.startsWith('Build your'));

@@ -54,7 +54,7 @@ export function DeleteAccountScreen() {
           icon={Smartphone}
           tone="info"
           title="Every phone is signed out"
-          subtitle="Backups and PDFs that you saved elsewhere stay."
+          subtitle="Backups and PDFs that you saved elsewhere are not deleted."
         />
         <ListRow
           icon={CreditCard}

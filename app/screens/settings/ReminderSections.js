@@ -10,12 +10,10 @@ import { showToast } from '../../components/Toasts';
 import { LEAD_DAY_OPTIONS } from '../../domain/reminders/settings';
 import { selectReminderSettings } from '../../store/reminders/selectors';
 import { updateReminderSettings } from '../../store/reminders/thunks';
-import { selectProfile } from '../../store/session/slice';
 import { REMINDER_KINDS } from '../reminders/reminderKinds';
 
 export function ReminderSections() {
   const dispatch = useDispatch();
-  const email = useSelector((state) => selectProfile(state)?.email);
   const { disabledKinds, leadDays, emailEnabled } = useSelector(selectReminderSettings);
   const updateSettings = (fields) => dispatch(updateReminderSettings(fields));
 
@@ -60,7 +58,7 @@ export function ReminderSections() {
         <ListCard>
           <SwitchField
             label="E-mail reminders"
-            hint={`Also send them to ${email}`}
+            hint="Also send them to your sign-in address"
             value={emailEnabled}
             onChange={(value) => updateSettings({ emailEnabled: value })}
           />

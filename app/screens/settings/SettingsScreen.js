@@ -23,6 +23,8 @@ export function SettingsScreen({ navigation }) {
       <Section title="Privacy">
         <ListCard>
           <AppLockSwitch />
+        </ListCard>
+        <ListCard>
           <ListRow
             icon={Database}
             tone="info"

@@ -2,8 +2,8 @@
 
 import path from 'node:path';
 
+import { buildPdf, hashContent } from '../uploads';
 import { setUpDeployment } from './support/Deployment';
-import { buildPdf, hashContent } from './support/files';
 import { buildJobApplication, buildRecordOfEachType, listSortedIds } from './support/records';
 import { waitUntil } from './support/waitUntil';
 

@@ -4,6 +4,7 @@ use axum_client_ip::ClientIpSource;
 use sqlx::PgPool;
 
 use crate::{
+    auth::SessionLoader,
     config::ServerConfig,
     crypto::Cipher,
     cv::{extraction::TextExtractor, provider::AiProvider},
@@ -22,6 +23,7 @@ pub struct Adapters {
 #[derive(Clone)]
 pub struct AppState {
     pub pool: PgPool,
+    pub session_loader: SessionLoader,
     pub live: LiveHub,
     pub master_cipher: Arc<Cipher>,
     pub storage: Storage,
@@ -36,6 +38,7 @@ impl AppState {
     pub fn new(config: &ServerConfig, pool: PgPool, adapters: Adapters) -> anyhow::Result<Self> {
         let master_cipher = Cipher::from_setting("ENCRYPTION_KEY", &config.encryption_key)?;
         Ok(Self {
+            session_loader: SessionLoader::start(pool.clone()),
             pool,
             live: LiveHub::default(),
             master_cipher: Arc::new(master_cipher),

@@ -9,8 +9,7 @@ use uuid::Uuid;
 
 use super::hashing;
 use crate::{
-    accounts::{PremiumTier, Profile},
-    content::Country,
+    accounts::Profile,
     crypto::Cipher,
     error::{ApiError, ApiResult},
     state::AppState,
@@ -35,20 +34,10 @@ pub struct Session {
 pub struct PremiumSession(pub Session);
 
 impl Session {
-    pub async fn from_token(pool: &PgPool, token: &str) -> ApiResult<Self> {
+    pub async fn from_token(state: &AppState, token: &str) -> ApiResult<Self> {
         let (id, secret) = parse_token(token).ok_or(ApiError::Unauthorized)?;
-        let row = sqlx::query!(
-            r#"SELECT secret_hash, last_used_at, accounts.id, email, country AS "country: Country",
-                   premium_tier AS "premium_tier: PremiumTier", premium_until, created_at, revision, revision_id,
-                   wrapped_key
-               FROM sessions JOIN accounts ON accounts.id = account_id
-               WHERE sessions.id = $1"#,
-            id,
-        )
-        .fetch_optional(pool)
-        .await?;
-        let Some(row) = row else {
-            return Err(explain_missing_account(pool, id, secret).await?);
+        let Some(row) = state.session_loader.fetch_row(id).await? else {
+            return Err(explain_missing_account(&state.pool, id, secret).await?);
         };
 
         let idle_duration = OffsetDateTime::now_utc() - row.last_used_at;
@@ -57,12 +46,12 @@ impl Session {
         }
         if idle_duration > RENEWAL_INTERVAL {
             sqlx::query!("UPDATE sessions SET last_used_at = now() WHERE id = $1", id)
-                .execute(pool)
+                .execute(&state.pool)
                 .await?;
         }
 
         let profile = Profile {
-            id: row.id,
+            id: row.account_id,
             email: row.email,
             country: row.country,
             premium_tier: row.premium_tier,
@@ -91,7 +80,7 @@ impl FromRequestParts<AppState> for Session {
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
         let token = find_bearer_token(&parts.headers).ok_or(ApiError::Unauthorized)?;
-        Self::from_token(&state.pool, token).await
+        Self::from_token(state, token).await
     }
 }
 

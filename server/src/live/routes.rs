@@ -38,7 +38,7 @@ async fn open_live_socket(
         .or_else(|| find_protocol_token(&headers))
         .ok_or(ApiError::Unauthorized)?
         .to_owned();
-    let account_id = Session::from_token(&state.pool, &token).await?.profile.id;
+    let account_id = Session::from_token(&state, &token).await?.profile.id;
     let tracker = state.live.tracker.clone();
     Ok(upgrade?
         .protocols([PROTOCOL])

@@ -45,9 +45,7 @@ async fn stream_events(
             Signal::Event(event) => event,
             // Boxed, so that an idle socket does not reserve the memory of a query.
             Signal::Revalidate => LiveEvent::Changed {
-                revision: Box::pin(Session::from_token(&state.pool, token))
-                    .await?
-                    .revision,
+                revision: Box::pin(Session::from_token(state, token)).await?.revision,
             },
         };
         send_event(socket, event).await?;

@@ -1,4 +1,5 @@
 use axum::http::StatusCode;
+use futures_util::future::join_all;
 use sqlx::PgPool;
 
 use crate::support::{TestApp, assert_error};
@@ -84,4 +85,17 @@ async fn database_outage_returns_503_instead_of_401(pool: PgPool) {
         StatusCode::SERVICE_UNAVAILABLE,
         "database_unavailable",
     );
+}
+
+#[sqlx::test]
+async fn simultaneous_requests_each_get_their_own_account(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let users = join_all((0..10).map(|_| app.create_user())).await;
+    let callers: Vec<_> = users.iter().cycle().take(150).collect();
+
+    let pages = join_all(callers.iter().map(|user| user.fetch_changes(0))).await;
+
+    for (user, page) in callers.iter().zip(pages) {
+        assert_eq!(page["profile"]["email"], user.email.as_str());
+    }
 }

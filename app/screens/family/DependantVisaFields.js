@@ -11,6 +11,7 @@ import { findPassportNotice } from '../../domain/family/dependantNotices';
 import { VISA_TYPE_LABELS } from '../../domain/labels';
 import { validateResidenceStartDate, validateVisaStart } from '../../domain/route/validation';
 import { hasExpiry } from '../../domain/route/visas';
+import { VISA_TYPE_DESCRIPTIONS } from '../visas/visaTypeDescriptions';
 
 const { dependant, skilled_worker: skilledWorker, ...OTHER_LABELS } = VISA_TYPE_LABELS;
 const TYPE_LABELS = {
@@ -33,6 +34,7 @@ export function DependantVisaFields({ goal, today }) {
         name="visaType"
         label="Visa type"
         optionLabels={TYPE_LABELS}
+        optionDescriptions={VISA_TYPE_DESCRIPTIONS}
       />
       {hasOwnPeriod && (
         <FormField

@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 
+import { VISA_TYPE_DESCRIPTIONS } from './visaTypeDescriptions';
 import { FormField } from '../../components/forms/FormField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectField } from '../../components/forms/SelectField';
@@ -11,12 +12,6 @@ import { validateEarlierVisaStart } from '../../domain/route/validation';
 import { hasExpiry } from '../../domain/route/visas';
 import { useEditedRecord } from '../../hooks/useEditedRecord';
 import { deleteEarlierVisa, saveEarlierVisa } from '../../store/route/visaThunks';
-
-const TYPE_DESCRIPTIONS = {
-  other_work:
-    'Only Global Talent, Innovator Founder, Scale-up, Minister of Religion, Sportsperson, Overseas Business Representative, or Tier 1 except Graduate Entrepreneur',
-  other: 'Any other visa, including a work visa that is not named above',
-};
 
 const NEW_VISA = {
   type: 'visa',
@@ -59,7 +54,7 @@ function EarlierVisaForm({ visa, plan }) {
         name="visaType"
         rules={{ required: 'Choose the type of visa.' }}
         label="Visa type"
-        optionDescriptions={TYPE_DESCRIPTIONS}
+        optionDescriptions={VISA_TYPE_DESCRIPTIONS}
         optionLabels={Object.fromEntries(typeEntries)}
       />
       <VisaDateFields validateStart={(date) => validateEarlierVisaStart(date, visa.id, plan)} />

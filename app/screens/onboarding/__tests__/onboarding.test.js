@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { buildApplication } from '../../../../test/builders';
 import {
@@ -55,15 +56,45 @@ test('offers set-up on the Dashboard after leaving without a route', async () =>
   expect(await screen.findByRole('button', { name: 'Set up your route' })).toBeOnTheScreen();
 });
 
-test('asks before discarding a correction to the route', async () => {
-  await renderApp({ records: [buildApplication()] });
-  await openTab('More');
-  await pressButton(/^Your route/);
-  await pressButton('Continue');
-  await pressControl('radio', /^Student/);
+describe('the second page of a correction', () => {
+  let adapters, backListeners;
 
-  await pressButton('Back');
-  await pressButton('Back');
+  /** Calls the newest listener first, until one handles the press, as Android does. */
+  const pressHardwareBack = () =>
+    act(async () => [...backListeners].findLast((listener) => listener()));
 
-  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  beforeEach(async () => {
+    backListeners = new Set();
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((eventName, listener) => {
+      backListeners.add(listener);
+      return { remove: () => backListeners.delete(listener) };
+    });
+    ({ adapters } = await renderApp({ records: [buildApplication()] }));
+    await openTab('More');
+    await pressButton(/^Your route/);
+    await pressButton('Continue');
+  });
+
+  test('asks before discarding an edit', async () => {
+    await pressControl('radio', /^Student/);
+
+    await pressButton('Back');
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('returns to the first page on the hardware back button', async () => {
+    await pressHardwareBack();
+
+    expect(screen.getByText('1 of 4')).toBeOnTheScreen();
+  });
+
+  test('leaves the hardware back button to a screen that a notification opened', async () => {
+    await act(async () => adapters.notifications.tapNotification('deleted-reminder'));
+
+    await pressHardwareBack();
+
+    expect(screen.getByText('2 of 4')).toBeOnTheScreen();
+  });
 });

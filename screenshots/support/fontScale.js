@@ -1,14 +1,20 @@
 /** Runs in the page. Scales text as a phone does, within each element's React Native props. */
 export function applyFontScale(fontScale) {
-  function getMaxScale(element) {
-    // The props do not reach the DOM, so they are read from React's tree.
-    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
-    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
-      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
-      if (allowFontScaling === false) return 1;
-      if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
-    }
-    return Infinity;
+  const maxScales = new Map();
+
+  // The props do not reach the DOM, so they are read from React's tree. The walk starts at the
+  // root, because the fiber that an element points to can hold the previous render's props.
+  function collectMaxScales(fiber, inheritedScale) {
+    const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+    const maxScale = allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? inheritedScale);
+    maxScales.set(fiber.stateNode, maxScale);
+    for (let child = fiber.child; child; child = child.sibling) collectMaxScales(child, maxScale);
+  }
+
+  function getRootFiber() {
+    const container = document.getElementById('root');
+    const fiberKey = Object.keys(container).find((key) => key.startsWith('__reactContainer'));
+    return container[fiberKey].stateNode.current;
   }
 
   const hasText = (element) =>
@@ -16,7 +22,7 @@ export function applyFontScale(fontScale) {
     [...element.childNodes].some(({ nodeType }) => nodeType === Node.TEXT_NODE);
 
   function createRule(element, index) {
-    const scale = Math.min(fontScale, getMaxScale(element));
+    const scale = Math.min(fontScale, maxScales.get(element) ?? Infinity);
     const { fontSize, lineHeight } = getComputedStyle(element);
     element.dataset.textIndex = index;
     return `[data-text-index="${index}"] {
@@ -28,6 +34,7 @@ export function applyFontScale(fontScale) {
   document.documentElement.dataset.fontScale = fontScale;
   document.adoptedStyleSheets = [];
   if (fontScale !== 1) {
+    collectMaxScales(getRootFiber(), Infinity);
     const elements = [...document.querySelectorAll('body :not(svg *)')].filter(hasText);
     const styleSheet = new CSSStyleSheet();
     styleSheet.replaceSync(elements.map(createRule).join('\n'));

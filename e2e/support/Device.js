@@ -121,10 +121,12 @@ export class Device {
     return { Authorization: `Bearer ${JSON.parse(credentials).token}` };
   }
 
-  /** Reads the account's records of one type from the server. */
+  /** Reads the account's records of one type, sorted by id because a sync page is unordered. */
   async fetchServerRecords(type) {
     const headers = await this.getAuthHeaders();
     const { records } = await (await fetch(`${API_URL}/sync`, { headers })).json();
-    return records.filter((record) => record.type === type);
+    return records
+      .filter((record) => record.type === type)
+      .sort((left, right) => left.id.localeCompare(right.id));
   }
 }

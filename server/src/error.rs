@@ -10,9 +10,10 @@ use serde::Serialize;
 use sqlx::error::DatabaseError;
 use utoipa::ToSchema;
 
-const SQLSTATE_CHARACTER_NOT_IN_REPERTOIRE: &str = "22021";
-const SQLSTATE_DATETIME_FIELD_OVERFLOW: &str = "22008";
-const SQLSTATE_UNTRANSLATABLE_CHARACTER: &str = "22P05";
+/// A NUL character in text, or in JSON.
+const INVALID_TEXT_SQLSTATES: [&str; 2] = ["22021", "22P05"];
+/// A negative year, year 0, or a UTC offset of 16 hours or more.
+const INVALID_DATE_SQLSTATES: [&str; 3] = ["22007", "22008", "22009"];
 /// Connection failures, a read-only standby, deadlocks, exhausted resources, lock timeouts, shutdowns and I/O errors.
 const TRANSIENT_SQLSTATE_PREFIXES: [&str; 7] = ["08", "25006", "40", "53", "55P03", "57", "58"];
 
@@ -158,10 +159,12 @@ fn is_transient_error(error: &sqlx::Error) -> bool {
 /// Maps database errors that the request's values caused. A constraint named `column__rule` becomes a field error.
 fn map_client_error(error: &dyn DatabaseError) -> Option<ApiError> {
     let (code, message) = match error.code()?.as_ref() {
-        SQLSTATE_CHARACTER_NOT_IN_REPERTOIRE | SQLSTATE_UNTRANSLATABLE_CHARACTER => {
+        sqlstate if INVALID_TEXT_SQLSTATES.contains(&sqlstate) => {
             ("invalid_text", "text must not contain NUL characters")
         }
-        SQLSTATE_DATETIME_FIELD_OVERFLOW => ("validation_failed", "date is out of range"),
+        sqlstate if INVALID_DATE_SQLSTATES.contains(&sqlstate) => {
+            ("validation_failed", "date is out of range")
+        }
         _ => {
             let (column, rule) = error.constraint()?.split_once("__")?;
             let reason = format!("must be {}", rule.replace('_', " "));

@@ -4,8 +4,8 @@ mod list;
 mod registry;
 mod routes;
 mod scope;
+mod stored_record;
 mod sync;
-mod timestamp;
 pub mod types;
 mod version;
 mod writer;
@@ -13,8 +13,9 @@ mod writer;
 use utoipa_axum::router::OpenApiRouter;
 
 pub use list::RecordList;
-pub use registry::{Record, RecordType, StoredRecord};
+pub use registry::{Record, RecordType};
 pub use scope::AccountScope;
+pub use stored_record::{StoredRecord, encode_rows};
 pub use version::{RecordVersion, VersionedRecord};
 pub use writer::RecordWriter;
 

@@ -2,28 +2,8 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{AccountScope, types, version::parse_fields};
+use super::{AccountScope, StoredRecord, types, version::parse_fields};
 use crate::error::ApiResult;
-
-/// The SQL of one record type. Table constraints validate the fields.
-pub trait StoredRecord: Sized {
-    /// Applies to creating and editing. Reading and deleting never need premium.
-    const REQUIRES_PREMIUM: bool = false;
-
-    fn upsert_row(&self, scope: &mut AccountScope) -> impl Future<Output = ApiResult<()>>;
-
-    /// Checks rules that span the account's rows, after a transaction has written all of its rows.
-    fn validate_rows(_scope: &mut AccountScope) -> impl Future<Output = ApiResult<()>> {
-        async { Ok(()) }
-    }
-
-    /// Must look up each id by key, which a `LATERAL` subquery with `LIMIT 1` forces. The planner
-    /// assumes an account of average size, so it answers `id = ANY(ids)` by reading all its rows.
-    fn fetch_rows(
-        scope: &mut AccountScope,
-        ids: &[Uuid],
-    ) -> impl Future<Output = ApiResult<Vec<Self>>>;
-}
 
 /// Declares `RecordType` and `Record`, and forwards their methods to each type's `StoredRecord`.
 macro_rules! declare_record_types {
@@ -52,12 +32,6 @@ macro_rules! declare_record_types {
             pub fn parse_record(self, json: &str) -> ApiResult<Record> {
                 match self {
                     $(Self::$name => parse_fields(json).map(Record::$name),)+
-                }
-            }
-
-            pub async fn validate_rows(self, scope: &mut AccountScope) -> ApiResult<()> {
-                match self {
-                    $(Self::$name => types::$module::$name::validate_rows(scope).await,)+
                 }
             }
 
@@ -100,10 +74,17 @@ macro_rules! declare_record_types {
                 }
             }
 
-            pub async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
-                match self {
-                    $(Self::$name(record) => record.upsert_row(scope).await,)+
+            pub async fn upsert_rows(scope: &mut AccountScope, records: &[&Self]) -> ApiResult<()> {
+                $(let mut $module = Vec::new();)+
+                for record in records {
+                    match record {
+                        $(Self::$name(record) => $module.push(record),)+
+                    }
                 }
+                $(if !$module.is_empty() {
+                    types::$module::$name::upsert_rows(scope, &$module).await?;
+                })+
+                Ok(())
             }
         }
     };

@@ -60,7 +60,7 @@ async fn put_record(
 ) -> ApiResult<Json<WriteResponse>> {
     let json = merge_path(fields, &path).context("cannot serialize the record")?;
     let record = VersionedRecord::from_json(&json)?;
-    write_changes(&state, &session, vec![record], &[]).await
+    write_changes(&state, &session, &[record], &[]).await
 }
 
 fn merge_path(mut fields: RawFields, path: &RecordPath) -> serde_json::Result<String> {
@@ -105,7 +105,7 @@ async fn delete_record(
         id: path.id,
         updated_at: query.updated_at,
     };
-    write_changes(&state, &session, Vec::new(), &[tombstone]).await
+    write_changes(&state, &session, &[], &[tombstone]).await
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -136,13 +136,13 @@ async fn write_batch(
         });
     }
     let records = batch.records.parse_records()?;
-    write_changes(&state, &session, records, &batch.tombstones).await
+    write_changes(&state, &session, &records, &batch.tombstones).await
 }
 
 async fn write_changes(
     state: &AppState,
     session: &Session,
-    mut records: Vec<VersionedRecord>,
+    records: &[VersionedRecord],
     tombstones: &[RecordVersion],
 ) -> ApiResult<Json<WriteResponse>> {
     if records
@@ -151,11 +151,10 @@ async fn write_changes(
     {
         session.profile.require_premium()?;
     }
-    records.sort_by_key(|versioned| versioned.record.record_type());
 
     let mut writer = RecordWriter::begin(state, session, records.len()).await?;
     writer.delete_records(tombstones).await?;
-    writer.put_records(&records).await?;
+    writer.put_records(records).await?;
     Ok(Json(WriteResponse {
         revision: writer.commit().await?,
     }))

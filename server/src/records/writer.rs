@@ -1,10 +1,10 @@
 use std::collections::BTreeMap;
 
-use sqlx::PgPool;
+use sqlx::{Connection, PgPool};
 use time::{Duration, OffsetDateTime};
 use uuid::Uuid;
 
-use super::{AccountScope, RecordType, RecordVersion, VersionedRecord};
+use super::{AccountScope, Record, RecordType, RecordVersion, VersionedRecord};
 use crate::{
     auth::Session,
     error::{ApiError, ApiResult},
@@ -52,7 +52,7 @@ impl RecordWriter {
         })
     }
 
-    /// Writes each record, in order, unless its stored version or tombstone is at least as recent.
+    /// Writes each record unless its stored version or tombstone is at least as recent.
     pub async fn put_records(&mut self, records: &[VersionedRecord]) -> ApiResult<()> {
         let versions: Vec<_> = records
             .iter()
@@ -67,7 +67,7 @@ impl RecordWriter {
             .into_iter()
             .map(|index| &records[index].record)
             .collect();
-        self.scope.upsert_rows(&newer_records).await
+        Record::upsert_rows(&mut self.scope, &newer_records).await
     }
 
     /// Deletes each record and its children unless its stored version is at least as recent.
@@ -87,6 +87,8 @@ impl RecordWriter {
         if self.may_exceed_record_limit {
             self.enforce_record_limit().await?;
         }
+        // A pooled connection would keep a buffer as large as its largest statement.
+        self.scope.transaction.shrink_buffers();
         self.scope.transaction.commit().await?;
         // Transactions that notify commit one at a time, each with its own disk flush. If this step
         // fails, the client repeats its request, which notifies again.

@@ -9,15 +9,14 @@ use crate::{
 };
 
 /// `scope` must belong to a `RecordWriter`, which locks the account and advances its revision.
-pub async fn replace_records(scope: &mut AccountScope, mut records: Vec<Record>) -> ApiResult<()> {
+pub async fn replace_records(scope: &mut AccountScope, records: &[Record]) -> ApiResult<()> {
     // Phones compare edit times in whole milliseconds.
     let restored_at = OffsetDateTime::now_utc().truncate_to_millisecond();
-    suppress_past_reminders(scope, &records, restored_at).await?;
+    suppress_past_reminders(scope, records, restored_at).await?;
     delete_all_records(scope, restored_at).await?;
 
-    insert_versions(scope, &records, restored_at).await?;
-    records.sort_by_key(Record::record_type);
-    scope.upsert_rows(&Vec::from_iter(&records)).await
+    insert_versions(scope, records, restored_at).await?;
+    Record::upsert_rows(scope, &Vec::from_iter(records)).await
 }
 
 /// Records a delivery for each past reminder that the account lacks, so that it is not sent late.

@@ -54,7 +54,7 @@ async fn restore_records(
     let records = parse_records(body.records)?;
 
     let mut writer = RecordWriter::begin(&state, &session, records.len()).await?;
-    replace_records(&mut writer.scope, records).await?;
+    replace_records(&mut writer.scope, &records).await?;
     writer.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -5,7 +5,7 @@ use uuid::Uuid;
 
 use crate::{
     error::{ApiError, ApiResult},
-    records::{AccountScope, StoredRecord},
+    records::{AccountScope, StoredRecord, encode_rows},
 };
 
 /// One person's trip outside the country.
@@ -28,52 +28,23 @@ pub struct Absence {
 impl StoredRecord for Absence {
     const REQUIRES_PREMIUM: bool = true;
 
-    async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
+    async fn upsert_rows(scope: &mut AccountScope, records: &[&Self]) -> ApiResult<()> {
         sqlx::query!(
             "INSERT INTO absences (
                  account_id, id, person_id, exit_date, return_date, country, reason, permitted_reason
              )
-             VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+             SELECT $1, id, person_id, exit_date, return_date, country, reason, permitted_reason
+             FROM jsonb_populate_recordset(NULL::absences, $2)
              ON CONFLICT (account_id, id) DO UPDATE SET
-                 person_id = $3, exit_date = $4, return_date = $5, country = $6, reason = $7,
-                 permitted_reason = $8",
+                 person_id = excluded.person_id, exit_date = excluded.exit_date,
+                 return_date = excluded.return_date, country = excluded.country, reason = excluded.reason,
+                 permitted_reason = excluded.permitted_reason",
             scope.account_id,
-            self.id,
-            self.person_id as _,
-            self.exit_date as _,
-            self.return_date as _,
-            self.country,
-            self.reason,
-            self.permitted_reason,
+            encode_rows(records)? as _,
         )
         .execute(&mut *scope.transaction)
         .await?;
-        Ok(())
-    }
-
-    /// Trips that share only a travel day do not overlap, which a `daterange` constraint cannot express.
-    async fn validate_rows(scope: &mut AccountScope) -> ApiResult<()> {
-        let overlap = sqlx::query!(
-            r#"SELECT id, previous_id AS "previous_id!"
-               FROM (
-                   SELECT id, exit_date, lag(id) OVER trips AS previous_id,
-                       lag(COALESCE(return_date::date, 'infinity')) OVER trips AS previous_return_date
-                   FROM absences WHERE account_id = $1
-                   WINDOW trips AS (PARTITION BY person_id ORDER BY exit_date, return_date)
-               ) AS pairs
-               WHERE exit_date < previous_return_date LIMIT 1"#,
-            scope.account_id,
-        )
-        .fetch_optional(&mut *scope.transaction)
-        .await?;
-
-        match overlap {
-            None => Ok(()),
-            Some(pair) => Err(ApiError::Conflict {
-                code: "absence_overlap",
-                message: format!("absence {} overlaps absence {}", pair.id, pair.previous_id),
-            }),
-        }
+        reject_overlap(scope).await
     }
 
     async fn fetch_rows(scope: &mut AccountScope, ids: &[Uuid]) -> ApiResult<Vec<Self>> {
@@ -88,5 +59,30 @@ impl StoredRecord for Absence {
         .fetch_all(&mut *scope.transaction)
         .await?;
         Ok(rows)
+    }
+}
+
+/// Trips that share only a travel day do not overlap, which a `daterange` constraint cannot express.
+async fn reject_overlap(scope: &mut AccountScope) -> ApiResult<()> {
+    let overlap = sqlx::query!(
+        r#"SELECT id, previous_id AS "previous_id!"
+           FROM (
+               SELECT id, exit_date, lag(id) OVER trips AS previous_id,
+                   lag(COALESCE(return_date::date, 'infinity')) OVER trips AS previous_return_date
+               FROM absences WHERE account_id = $1
+               WINDOW trips AS (PARTITION BY person_id ORDER BY exit_date, return_date)
+           ) AS pairs
+           WHERE exit_date < previous_return_date LIMIT 1"#,
+        scope.account_id,
+    )
+    .fetch_optional(&mut *scope.transaction)
+    .await?;
+
+    match overlap {
+        None => Ok(()),
+        Some(pair) => Err(ApiError::Conflict {
+            code: "absence_overlap",
+            message: format!("absence {} overlaps absence {}", pair.id, pair.previous_id),
+        }),
     }
 }

@@ -6,7 +6,7 @@ use uuid::Uuid;
 use crate::{
     content::{Goal, VisaType},
     error::ApiResult,
-    records::{AccountScope, StoredRecord},
+    records::{AccountScope, StoredRecord, encode_rows},
 };
 
 #[derive(Clone, Copy, Deserialize, Serialize, ToSchema, sqlx::Type)]
@@ -70,44 +70,34 @@ pub struct Application {
 }
 
 impl StoredRecord for Application {
-    async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
+    async fn upsert_rows(scope: &mut AccountScope, records: &[&Self]) -> ApiResult<()> {
         sqlx::query!(
             "INSERT INTO applications (
-                 account_id, id, template_id, visa_start, visa_expiry, goal,
-                 dependant_ids, status, pathway_key, first_entry_date,
-                 residence_start_date, has_british_spouse, switch_date,
-                 extension_count, submission_kind, submitted_date,
-                 refused_settlement_date, next_visa_months, is_health_and_care,
-                 submitted_visa_type
+                 account_id, id, template_id, visa_start, visa_expiry, goal, dependant_ids, status,
+                 pathway_key, first_entry_date, residence_start_date, has_british_spouse, switch_date,
+                 extension_count, submission_kind, submitted_date, refused_settlement_date,
+                 next_visa_months, is_health_and_care, submitted_visa_type
              )
-             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20)
+             SELECT $1, id, template_id, visa_start, visa_expiry, goal, dependant_ids, status, pathway_key,
+                 first_entry_date, residence_start_date, has_british_spouse, switch_date, extension_count,
+                 submission_kind, submitted_date, refused_settlement_date, next_visa_months,
+                 is_health_and_care, submitted_visa_type
+             FROM jsonb_populate_recordset(NULL::applications, $2)
              ON CONFLICT (account_id, id) DO UPDATE SET
-                 template_id = $3, visa_start = $4, visa_expiry = $5, goal = $6,
-                 dependant_ids = $7, status = $8, pathway_key = $9,
-                 first_entry_date = $10, residence_start_date = $11,
-                 has_british_spouse = $12, switch_date = $13, extension_count = $14,
-                 submission_kind = $15, submitted_date = $16, refused_settlement_date = $17,
-                 next_visa_months = $18, is_health_and_care = $19, submitted_visa_type = $20",
+                 template_id = excluded.template_id, visa_start = excluded.visa_start,
+                 visa_expiry = excluded.visa_expiry, goal = excluded.goal,
+                 dependant_ids = excluded.dependant_ids, status = excluded.status,
+                 pathway_key = excluded.pathway_key, first_entry_date = excluded.first_entry_date,
+                 residence_start_date = excluded.residence_start_date,
+                 has_british_spouse = excluded.has_british_spouse, switch_date = excluded.switch_date,
+                 extension_count = excluded.extension_count, submission_kind = excluded.submission_kind,
+                 submitted_date = excluded.submitted_date,
+                 refused_settlement_date = excluded.refused_settlement_date,
+                 next_visa_months = excluded.next_visa_months,
+                 is_health_and_care = excluded.is_health_and_care,
+                 submitted_visa_type = excluded.submitted_visa_type",
             scope.account_id,
-            self.id,
-            self.template_id,
-            self.visa_start as _,
-            self.visa_expiry as _,
-            self.goal as _,
-            self.dependant_ids as _,
-            self.status as _,
-            self.pathway_key,
-            self.first_entry_date as _,
-            self.residence_start_date as _,
-            self.has_british_spouse,
-            self.switch_date as _,
-            self.extension_count,
-            self.submission_kind as _,
-            self.submitted_date as _,
-            self.refused_settlement_date as _,
-            self.next_visa_months,
-            self.is_health_and_care,
-            self.submitted_visa_type as _,
+            encode_rows(records)? as _,
         )
         .execute(&mut *scope.transaction)
         .await?;

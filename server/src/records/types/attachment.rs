@@ -1,3 +1,5 @@
+use std::collections::HashSet;
+
 use serde::{Deserialize, Serialize};
 use time::OffsetDateTime;
 use utoipa::ToSchema;
@@ -6,7 +8,7 @@ use uuid::Uuid;
 use crate::{
     attachments::enforce_storage_quota,
     error::{ApiError, ApiResult},
-    records::{AccountScope, StoredRecord},
+    records::{AccountScope, StoredRecord, encode_rows},
 };
 
 /// A file that is evidence for a requirement.
@@ -25,48 +27,33 @@ pub struct Attachment {
     #[serde(default)]
     #[schema(read_only)]
     pub size_bytes: i64,
-    #[serde(
-        default = "OffsetDateTime::now_utc",
-        with = "crate::records::timestamp"
-    )]
+    #[serde(default = "OffsetDateTime::now_utc", with = "time::serde::rfc3339")]
     pub uploaded_at: OffsetDateTime,
 }
 
 impl StoredRecord for Attachment {
-    async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
+    async fn upsert_rows(scope: &mut AccountScope, records: &[&Self]) -> ApiResult<()> {
         // The row lock excludes the collector.
-        let result = sqlx::query!(
+        let stored_keys = sqlx::query_scalar!(
             "INSERT INTO attachments (
                  account_id, id, requirement_id, file_name, uploaded_at, storage_key, mime_type, size_bytes
              )
-             SELECT account_id, $2, $3, $4, $5, storage_key, mime_type, size_bytes FROM uploads
-             WHERE account_id = $1 AND storage_key = $6 AND digest IS NOT NULL FOR NO KEY UPDATE
+             SELECT $1, id, requirement_id, file_name, uploaded_at, storage_key, uploads.mime_type,
+                 uploads.size_bytes
+             FROM jsonb_populate_recordset(NULL::attachments, $2) JOIN uploads USING (storage_key)
+             WHERE uploads.account_id = $1 AND digest IS NOT NULL FOR NO KEY UPDATE OF uploads
              ON CONFLICT (account_id, id) DO UPDATE SET
-                 requirement_id = $3, file_name = $4, uploaded_at = $5, storage_key = $6,
-                 mime_type = excluded.mime_type, size_bytes = excluded.size_bytes",
+                 requirement_id = excluded.requirement_id, file_name = excluded.file_name,
+                 uploaded_at = excluded.uploaded_at, storage_key = excluded.storage_key,
+                 mime_type = excluded.mime_type, size_bytes = excluded.size_bytes
+             RETURNING storage_key",
             scope.account_id,
-            self.id,
-            self.requirement_id,
-            self.file_name,
-            self.uploaded_at,
-            self.storage_key,
+            encode_rows(records)? as _,
         )
-        .execute(&mut *scope.transaction)
+        .fetch_all(&mut *scope.transaction)
         .await?;
 
-        if result.rows_affected() == 0 {
-            return Err(ApiError::Unprocessable {
-                code: "upload_not_found",
-                message: format!(
-                    "storageKey {} is no upload of this account",
-                    self.storage_key
-                ),
-            });
-        }
-        Ok(())
-    }
-
-    async fn validate_rows(scope: &mut AccountScope) -> ApiResult<()> {
+        reject_missing_upload(records, &HashSet::from_iter(stored_keys))?;
         enforce_storage_quota(&mut scope.transaction, scope.account_id, 0).await
     }
 
@@ -83,4 +70,16 @@ impl StoredRecord for Attachment {
         .await?;
         Ok(rows)
     }
+}
+
+fn reject_missing_upload(records: &[&Attachment], stored_keys: &HashSet<Uuid>) -> ApiResult<()> {
+    for Attachment { storage_key, .. } in records {
+        if !stored_keys.contains(storage_key) {
+            return Err(ApiError::Unprocessable {
+                code: "upload_not_found",
+                message: format!("storageKey {storage_key} is no upload of this account"),
+            });
+        }
+    }
+    Ok(())
 }

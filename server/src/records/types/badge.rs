@@ -5,7 +5,7 @@ use uuid::Uuid;
 
 use crate::{
     error::ApiResult,
-    records::{AccountScope, StoredRecord},
+    records::{AccountScope, StoredRecord, encode_rows},
 };
 
 #[derive(Clone, Copy, Debug, Deserialize, Serialize, ToSchema, sqlx::Type)]
@@ -25,19 +25,20 @@ pub enum BadgeKind {
 pub struct Badge {
     pub id: Uuid,
     pub kind: BadgeKind,
-    #[serde(with = "crate::records::timestamp")]
+    #[serde(with = "time::serde::rfc3339")]
     pub earned_at: OffsetDateTime,
 }
 
 impl StoredRecord for Badge {
-    async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
+    async fn upsert_rows(scope: &mut AccountScope, records: &[&Self]) -> ApiResult<()> {
         sqlx::query!(
-            "INSERT INTO badges (account_id, id, kind, earned_at) VALUES ($1, $2, $3, $4)
-             ON CONFLICT (account_id, id) DO UPDATE SET kind = $3, earned_at = $4",
+            "INSERT INTO badges (account_id, id, kind, earned_at)
+             SELECT $1, id, kind, earned_at
+             FROM jsonb_populate_recordset(NULL::badges, $2)
+             ON CONFLICT (account_id, id) DO UPDATE SET
+                 kind = excluded.kind, earned_at = excluded.earned_at",
             scope.account_id,
-            self.id,
-            self.kind as _,
-            self.earned_at,
+            encode_rows(records)? as _,
         )
         .execute(&mut *scope.transaction)
         .await?;

@@ -8,7 +8,7 @@ use uuid::Uuid;
 use crate::{
     cv::analysis::{CvMethod, GapDetail},
     error::ApiResult,
-    records::{AccountScope, StoredRecord},
+    records::{AccountScope, StoredRecord, encode_rows},
 };
 
 /// A CV's analysis and tailored draft for one job.
@@ -45,35 +45,27 @@ pub struct CvDoc {
 impl StoredRecord for CvDoc {
     const REQUIRES_PREMIUM: bool = true;
 
-    async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
+    async fn upsert_rows(scope: &mut AccountScope, records: &[&Self]) -> ApiResult<()> {
         sqlx::query!(
             "INSERT INTO cv_docs (
                  account_id, id, source_text, file_name, page_count, job_id, job_title, employer,
                  advert_text, analysis_method, match_score, matched_skills, gaps, gap_details,
                  generation_method, generated_text
              )
-             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)
+             SELECT $1, id, source_text, file_name, page_count, job_id, job_title, employer, advert_text,
+                 analysis_method, match_score, matched_skills, gaps, gap_details, generation_method,
+                 generated_text
+             FROM jsonb_populate_recordset(NULL::cv_docs, $2)
              ON CONFLICT (account_id, id) DO UPDATE SET
-                 source_text = $3, file_name = $4, page_count = $5, job_id = $6, job_title = $7,
-                 employer = $8, advert_text = $9, analysis_method = $10, match_score = $11,
-                 matched_skills = $12, gaps = $13, gap_details = $14, generation_method = $15,
-                 generated_text = $16",
+                 source_text = excluded.source_text, file_name = excluded.file_name,
+                 page_count = excluded.page_count, job_id = excluded.job_id, job_title = excluded.job_title,
+                 employer = excluded.employer, advert_text = excluded.advert_text,
+                 analysis_method = excluded.analysis_method, match_score = excluded.match_score,
+                 matched_skills = excluded.matched_skills, gaps = excluded.gaps,
+                 gap_details = excluded.gap_details, generation_method = excluded.generation_method,
+                 generated_text = excluded.generated_text",
             scope.account_id,
-            self.id,
-            self.source_text,
-            self.file_name,
-            self.page_count,
-            self.job_id,
-            self.job_title,
-            self.employer,
-            self.advert_text,
-            self.analysis_method as _,
-            self.match_score,
-            &self.matched_skills,
-            &self.gaps,
-            &self.gap_details as _,
-            self.generation_method as _,
-            self.generated_text,
+            encode_rows(records)? as _,
         )
         .execute(&mut *scope.transaction)
         .await?;

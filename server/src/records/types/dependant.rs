@@ -36,34 +36,11 @@ pub struct Dependant {
 impl StoredRecord for Dependant {
     const REQUIRES_PREMIUM: bool = true;
 
-    async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
-        validate_passport_number(&self.passport_number)?;
-        sqlx::query!(
-            "INSERT INTO dependants (
-                 account_id, id, name, relationship, dob, encrypted_passport_number, passport_expiry,
-                 visa_type, visa_start, visa_expiry, first_entry_date, residence_start_date, pathway_key
-             )
-             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
-             ON CONFLICT (account_id, id) DO UPDATE SET
-                 name = $3, relationship = $4, dob = $5, encrypted_passport_number = $6,
-                 passport_expiry = $7, visa_type = $8, visa_start = $9, visa_expiry = $10,
-                 first_entry_date = $11, residence_start_date = $12, pathway_key = $13",
-            scope.account_id,
-            self.id,
-            self.name,
-            self.relationship as _,
-            self.dob as _,
-            scope.cipher.encrypt(self.passport_number.as_bytes(), self.id)?,
-            self.passport_expiry as _,
-            self.visa_type as _,
-            self.visa_start as _,
-            self.visa_expiry as _,
-            self.first_entry_date as _,
-            self.residence_start_date as _,
-            self.pathway_key,
-        )
-        .execute(&mut *scope.transaction)
-        .await?;
+    /// Writes one row at a time, because `encode_rows` would send the plain passport number.
+    async fn upsert_rows(scope: &mut AccountScope, records: &[&Self]) -> ApiResult<()> {
+        for record in records {
+            record.upsert_row(scope).await?;
+        }
         Ok(())
     }
 
@@ -102,6 +79,39 @@ impl StoredRecord for Dependant {
                 })
             })
             .collect()
+    }
+}
+
+impl Dependant {
+    async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
+        validate_passport_number(&self.passport_number)?;
+        sqlx::query!(
+            "INSERT INTO dependants (
+                 account_id, id, name, relationship, dob, encrypted_passport_number, passport_expiry,
+                 visa_type, visa_start, visa_expiry, first_entry_date, residence_start_date, pathway_key
+             )
+             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
+             ON CONFLICT (account_id, id) DO UPDATE SET
+                 name = $3, relationship = $4, dob = $5, encrypted_passport_number = $6,
+                 passport_expiry = $7, visa_type = $8, visa_start = $9, visa_expiry = $10,
+                 first_entry_date = $11, residence_start_date = $12, pathway_key = $13",
+            scope.account_id,
+            self.id,
+            self.name,
+            self.relationship as _,
+            self.dob as _,
+            scope.cipher.encrypt(self.passport_number.as_bytes(), self.id)?,
+            self.passport_expiry as _,
+            self.visa_type as _,
+            self.visa_start as _,
+            self.visa_expiry as _,
+            self.first_entry_date as _,
+            self.residence_start_date as _,
+            self.pathway_key,
+        )
+        .execute(&mut *scope.transaction)
+        .await?;
+        Ok(())
     }
 }
 

@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use crate::{
     error::ApiResult,
-    records::{AccountScope, StoredRecord},
+    records::{AccountScope, StoredRecord, encode_rows},
 };
 
 #[derive(Clone, Copy, Deserialize, Serialize, ToSchema, sqlx::Type)]
@@ -44,26 +44,20 @@ pub struct JobApplication {
 impl StoredRecord for JobApplication {
     const REQUIRES_PREMIUM: bool = true;
 
-    async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
+    async fn upsert_rows(scope: &mut AccountScope, records: &[&Self]) -> ApiResult<()> {
         sqlx::query!(
             "INSERT INTO job_applications (
-                 account_id, id, job_id, state, title, employer, city, salary_min, apply_url, description, notes
+                 account_id, id, job_id, state, title, employer, city, salary_min, apply_url, description,
+                 notes
              )
-             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+             SELECT $1, id, job_id, state, title, employer, city, salary_min, apply_url, description, notes
+             FROM jsonb_populate_recordset(NULL::job_applications, $2)
              ON CONFLICT (account_id, id) DO UPDATE SET
-                 job_id = $3, state = $4, title = $5, employer = $6, city = $7, salary_min = $8,
-                 apply_url = $9, description = $10, notes = $11",
+                 job_id = excluded.job_id, state = excluded.state, title = excluded.title,
+                 employer = excluded.employer, city = excluded.city, salary_min = excluded.salary_min,
+                 apply_url = excluded.apply_url, description = excluded.description, notes = excluded.notes",
             scope.account_id,
-            self.id,
-            self.job_id,
-            self.state as _,
-            self.title,
-            self.employer,
-            self.city as _,
-            self.salary_min as _,
-            self.apply_url as _,
-            self.description,
-            self.notes,
+            encode_rows(records)? as _,
         )
         .execute(&mut *scope.transaction)
         .await?;

@@ -5,7 +5,7 @@ use uuid::Uuid;
 
 use crate::{
     error::ApiResult,
-    records::{AccountScope, StoredRecord},
+    records::{AccountScope, StoredRecord, encode_rows},
 };
 
 #[derive(Clone, Copy, Deserialize, Serialize, ToSchema, sqlx::Type)]
@@ -27,7 +27,7 @@ pub struct Reminder {
     pub id: Uuid,
     pub kind: ReminderKind,
     /// 09:00 on `fireDate`, in the time zone of the phone that wrote the record last.
-    #[serde(with = "crate::records::timestamp")]
+    #[serde(with = "time::serde::rfc3339")]
     pub fire_at: OffsetDateTime,
     /// The local day on which every phone notifies. Defaults to the date of `fireAt`.
     pub fire_date: Option<Date>,
@@ -51,31 +51,25 @@ pub struct Reminder {
 }
 
 impl StoredRecord for Reminder {
-    async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
+    async fn upsert_rows(scope: &mut AccountScope, records: &[&Self]) -> ApiResult<()> {
+        // The default is read from the text of `fire_at`, because a `timestamptz` loses its offset.
         sqlx::query!(
             "INSERT INTO reminders (
-                 account_id, id, kind, fire_at, fire_date, topic, title, body,
-                 event_date, person_id, target_id, read, sent
+                 account_id, id, kind, fire_at, fire_date, topic, title, body, event_date, person_id,
+                 target_id, read, sent
              )
-             VALUES (
-                 $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12,
-                 EXISTS (SELECT FROM reminder_deliveries WHERE account_id = $1 AND reminder_id = $2)
-             )
+             SELECT $1, id, kind, fire_at, COALESCE(fire_date, default_fire_date), topic, title, body,
+                 event_date, person_id, target_id, read,
+                 EXISTS (SELECT FROM reminder_deliveries WHERE account_id = $1 AND reminder_id = id)
+             FROM jsonb_array_elements($2), jsonb_populate_record(NULL::reminders, value),
+                 CAST(left(value->>'fire_at', 10) AS date) AS default_fire_date
              ON CONFLICT (account_id, id) DO UPDATE SET
-                 kind = $3, fire_at = $4, fire_date = $5, topic = $6, title = $7, body = $8,
-                 event_date = $9, person_id = $10, target_id = $11, read = $12",
+                 kind = excluded.kind, fire_at = excluded.fire_at, fire_date = excluded.fire_date,
+                 topic = excluded.topic, title = excluded.title, body = excluded.body,
+                 event_date = excluded.event_date, person_id = excluded.person_id,
+                 target_id = excluded.target_id, read = excluded.read",
             scope.account_id,
-            self.id,
-            self.kind as _,
-            self.fire_at,
-            self.fire_date.unwrap_or(self.fire_at.date()) as _,
-            self.topic,
-            self.title,
-            self.body,
-            self.event_date as _,
-            self.person_id as _,
-            self.target_id,
-            self.read,
+            encode_rows(records)? as _,
         )
         .execute(&mut *scope.transaction)
         .await?;

@@ -5,7 +5,7 @@ use uuid::Uuid;
 use super::reminder::ReminderKind;
 use crate::{
     error::ApiResult,
-    records::{AccountScope, StoredRecord},
+    records::{AccountScope, StoredRecord, encode_rows},
 };
 
 /// The reminder choices that an account's phones share. They all derive the same `id`.
@@ -20,17 +20,16 @@ pub struct ReminderSettings {
 }
 
 impl StoredRecord for ReminderSettings {
-    async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
+    async fn upsert_rows(scope: &mut AccountScope, records: &[&Self]) -> ApiResult<()> {
         sqlx::query!(
             "INSERT INTO reminder_settings (account_id, id, disabled_kinds, lead_days, email_enabled)
-             VALUES ($1, $2, $3, $4, $5)
+             SELECT $1, id, disabled_kinds, lead_days, email_enabled
+             FROM jsonb_populate_recordset(NULL::reminder_settings, $2)
              ON CONFLICT (account_id, id) DO UPDATE SET
-                 disabled_kinds = $3, lead_days = $4, email_enabled = $5",
+                 disabled_kinds = excluded.disabled_kinds, lead_days = excluded.lead_days,
+                 email_enabled = excluded.email_enabled",
             scope.account_id,
-            self.id,
-            &self.disabled_kinds as _,
-            &self.lead_days,
-            self.email_enabled,
+            encode_rows(records)? as _,
         )
         .execute(&mut *scope.transaction)
         .await?;

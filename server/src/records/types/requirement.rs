@@ -5,7 +5,7 @@ use uuid::Uuid;
 use crate::{
     content::RequirementCategory,
     error::ApiResult,
-    records::{AccountScope, StoredRecord},
+    records::{AccountScope, StoredRecord, encode_rows},
 };
 
 fn get_main_applicant_id() -> String {
@@ -31,25 +31,19 @@ pub struct Requirement {
 }
 
 impl StoredRecord for Requirement {
-    async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
+    async fn upsert_rows(scope: &mut AccountScope, records: &[&Self]) -> ApiResult<()> {
         sqlx::query!(
             "INSERT INTO requirements (
-                 account_id, id, step_id, category, title, done, notes, key,
-                 person_id
+                 account_id, id, step_id, category, title, done, notes, key, person_id
              )
-             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+             SELECT $1, id, step_id, category, title, done, notes, key, person_id
+             FROM jsonb_populate_recordset(NULL::requirements, $2)
              ON CONFLICT (account_id, id) DO UPDATE SET
-                 step_id = $3, category = $4, title = $5, done = $6, notes = $7,
-                 key = $8, person_id = $9",
+                 step_id = excluded.step_id, category = excluded.category, title = excluded.title,
+                 done = excluded.done, notes = excluded.notes, key = excluded.key,
+                 person_id = excluded.person_id",
             scope.account_id,
-            self.id,
-            self.step_id,
-            self.category as _,
-            self.title,
-            self.done,
-            self.notes,
-            self.key,
-            self.person_id as _,
+            encode_rows(records)? as _,
         )
         .execute(&mut *scope.transaction)
         .await?;

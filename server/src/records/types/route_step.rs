@@ -5,7 +5,7 @@ use uuid::Uuid;
 
 use crate::{
     error::ApiResult,
-    records::{AccountScope, StoredRecord},
+    records::{AccountScope, StoredRecord, encode_rows},
 };
 
 #[derive(Clone, Copy, Deserialize, Serialize, ToSchema, sqlx::Type)]
@@ -30,20 +30,16 @@ pub struct RouteStep {
 }
 
 impl StoredRecord for RouteStep {
-    async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
+    async fn upsert_rows(scope: &mut AccountScope, records: &[&Self]) -> ApiResult<()> {
         sqlx::query!(
-            "INSERT INTO route_steps (
-                 account_id, id, application_id, title, due_date, status
-             )
-             VALUES ($1, $2, $3, $4, $5, $6)
+            "INSERT INTO route_steps (account_id, id, application_id, title, due_date, status)
+             SELECT $1, id, application_id, title, due_date, status
+             FROM jsonb_populate_recordset(NULL::route_steps, $2)
              ON CONFLICT (account_id, id) DO UPDATE SET
-                 application_id = $3, title = $4, due_date = $5, status = $6",
+                 application_id = excluded.application_id, title = excluded.title,
+                 due_date = excluded.due_date, status = excluded.status",
             scope.account_id,
-            self.id,
-            self.application_id,
-            self.title,
-            self.due_date as _,
-            self.status as _,
+            encode_rows(records)? as _,
         )
         .execute(&mut *scope.transaction)
         .await?;

@@ -5,7 +5,7 @@ use uuid::Uuid;
 
 use crate::{
     error::ApiResult,
-    records::{AccountScope, StoredRecord},
+    records::{AccountScope, StoredRecord, encode_rows},
 };
 
 #[derive(Clone, Copy, Deserialize, Serialize, ToSchema, sqlx::Type)]
@@ -38,27 +38,20 @@ pub struct SavedItem {
 }
 
 impl StoredRecord for SavedItem {
-    async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
+    async fn upsert_rows(scope: &mut AccountScope, records: &[&Self]) -> ApiResult<()> {
         sqlx::query!(
             "INSERT INTO saved_items (
                  account_id, id, kind, item_id, title, summary, url, phone, email, tags, body, source_date
              )
-             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
+             SELECT $1, id, kind, item_id, title, summary, url, phone, email, tags, body, source_date
+             FROM jsonb_populate_recordset(NULL::saved_items, $2)
              ON CONFLICT (account_id, id) DO UPDATE SET
-                 kind = $3, item_id = $4, title = $5, summary = $6, url = $7, phone = $8, email = $9,
-                 tags = $10, body = $11, source_date = $12",
+                 kind = excluded.kind, item_id = excluded.item_id, title = excluded.title,
+                 summary = excluded.summary, url = excluded.url, phone = excluded.phone,
+                 email = excluded.email, tags = excluded.tags, body = excluded.body,
+                 source_date = excluded.source_date",
             scope.account_id,
-            self.id,
-            self.kind as _,
-            self.item_id,
-            self.title,
-            self.summary,
-            self.url as _,
-            self.phone,
-            self.email,
-            &self.tags,
-            self.body,
-            self.source_date as _,
+            encode_rows(records)? as _,
         )
         .execute(&mut *scope.transaction)
         .await?;

@@ -8,7 +8,7 @@ use super::application::{ApplicationStatus, SubmissionKind};
 use crate::{
     content::VisaType,
     error::ApiResult,
-    records::{AccountScope, StoredRecord},
+    records::{AccountScope, StoredRecord, encode_rows},
 };
 
 /// A visa that the main applicant held before the current one.
@@ -59,26 +59,23 @@ pub struct DependantVisa {
 }
 
 impl StoredRecord for Visa {
-    async fn upsert_row(&self, scope: &mut AccountScope) -> ApiResult<()> {
+    async fn upsert_rows(scope: &mut AccountScope, records: &[&Self]) -> ApiResult<()> {
         sqlx::query!(
             "INSERT INTO visas (
-                 account_id, id, visa_type, start_date, expiry_date,
-                 first_entry_date, applied_before_expiry, dependant_visas, application_fields
+                 account_id, id, visa_type, start_date, expiry_date, first_entry_date,
+                 applied_before_expiry, dependant_visas, application_fields
              )
-             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+             SELECT $1, id, visa_type, start_date, expiry_date, first_entry_date, applied_before_expiry,
+                 dependant_visas, application_fields
+             FROM jsonb_populate_recordset(NULL::visas, $2)
              ON CONFLICT (account_id, id) DO UPDATE SET
-                 visa_type = $3, start_date = $4, expiry_date = $5,
-                 first_entry_date = $6, applied_before_expiry = $7, dependant_visas = $8,
-                 application_fields = $9",
+                 visa_type = excluded.visa_type, start_date = excluded.start_date,
+                 expiry_date = excluded.expiry_date, first_entry_date = excluded.first_entry_date,
+                 applied_before_expiry = excluded.applied_before_expiry,
+                 dependant_visas = excluded.dependant_visas,
+                 application_fields = excluded.application_fields",
             scope.account_id,
-            self.id,
-            self.visa_type as _,
-            self.start_date as _,
-            self.expiry_date as _,
-            self.first_entry_date as _,
-            self.applied_before_expiry,
-            self.dependant_visas as _,
-            self.application_fields as _,
+            encode_rows(records)? as _,
         )
         .execute(&mut *scope.transaction)
         .await?;

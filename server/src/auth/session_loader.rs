@@ -1,12 +1,13 @@
 //! Reads the sessions of simultaneous requests with one query, because a round trip to PostgreSQL
 //! costs more than the rest of a small request.
 //!
-//! Nothing is cached or delayed: a query starts after each of its requests has arrived, and at once
+//! Nothing is cached: a query starts after each of its requests has arrived, and at once
 //! if no other is running.
 
 use std::time::Duration;
 
 use anyhow::anyhow;
+use futures_util::TryFutureExt;
 use sqlx::PgPool;
 use time::{Date, OffsetDateTime};
 use tokio::{
@@ -22,8 +23,8 @@ use crate::{
 };
 
 const MAX_BATCH_SIZE: usize = 100;
-/// Keeps one unresponsive connection from blocking every later request.
-const QUERY_TIMEOUT: Duration = Duration::from_secs(6);
+/// A slower query continues beside the next, so that a dead connection delays only its own batch.
+const MAX_QUERY_WAIT: Duration = Duration::from_millis(50);
 
 #[derive(Clone)]
 pub(super) struct SessionRow {
@@ -75,15 +76,15 @@ async fn serve_lookups(pool: PgPool, mut receiver: mpsc::UnboundedReceiver<Looku
         if receiver.recv_many(&mut lookups, MAX_BATCH_SIZE).await == 0 {
             return;
         }
-        if let Err(error) = answer_lookups(&pool, lookups).await {
-            tracing::error!("cannot read sessions: {error:#}");
-        }
+        let query = answer_lookups(pool.clone(), lookups)
+            .unwrap_or_else(|error| tracing::error!("cannot read sessions: {error}"));
+        timeout(MAX_QUERY_WAIT, tokio::spawn(query)).await.ok();
     }
 }
 
-async fn answer_lookups(pool: &PgPool, lookups: Vec<Lookup>) -> anyhow::Result<()> {
+async fn answer_lookups(pool: PgPool, lookups: Vec<Lookup>) -> sqlx::Result<()> {
     let ids: Vec<_> = lookups.iter().map(|lookup| lookup.id).collect();
-    let query = sqlx::query_as!(
+    let rows = sqlx::query_as!(
         SessionRow,
         r#"SELECT sessions.id, secret_hash, last_used_at, accounts.id AS account_id, email,
                country AS "country: _", premium_tier AS "premium_tier: _", premium_until, created_at,
@@ -91,8 +92,9 @@ async fn answer_lookups(pool: &PgPool, lookups: Vec<Lookup>) -> anyhow::Result<(
            FROM sessions JOIN accounts ON accounts.id = account_id
            WHERE sessions.id = ANY($1)"#,
         &ids,
-    );
-    let rows = timeout(QUERY_TIMEOUT, query.fetch_all(pool)).await??;
+    )
+    .fetch_all(&pool)
+    .await?;
     for Lookup { id, reply_sender } in lookups {
         let row = rows.iter().find(|row| row.id == id).cloned();
         // Fails if the client has disconnected.

@@ -3,9 +3,10 @@ use std::time::Duration;
 use anyhow::{Context, anyhow};
 use sqlx::{
     ConnectOptions, Connection, PgConnection, PgPool, PgTransaction,
+    migrate::MigrateError,
     postgres::{PgConnectOptions, PgPoolOptions},
 };
-use tokio::time::timeout;
+use tokio::time::{sleep, timeout};
 
 use crate::config::DatabaseConfig;
 
@@ -13,6 +14,8 @@ const CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
 const MAX_CONNECTIONS: u32 = 20;
 /// SQLx pings a connection on release, so a second ping this soon after would only add a round trip.
 const MAX_IDLE_WITHOUT_PING: Duration = Duration::from_millis(100);
+const MIGRATION_RETRY_DELAY: Duration = Duration::from_secs(3);
+const SQLSTATE_LOCK_NOT_AVAILABLE: &str = "55P03";
 
 pub async fn connect_pool(config: &DatabaseConfig) -> anyhow::Result<PgPool> {
     let options: PgConnectOptions = config
@@ -50,10 +53,39 @@ pub fn disable_statement_logging(pool: &PgPool) {
 }
 
 pub async fn run_migrations(pool: &PgPool) -> anyhow::Result<()> {
+    loop {
+        match apply_pending_migrations(pool).await {
+            Err(error) if is_lock_timeout(&error) => {
+                tracing::warn!("migration will be retried: {error}");
+                sleep(MIGRATION_RETRY_DELAY).await;
+            }
+            outcome => return outcome.context("cannot migrate the database at DATABASE_URL"),
+        }
+    }
+}
+
+async fn apply_pending_migrations(pool: &PgPool) -> Result<(), MigrateError> {
+    let mut connection = pool.acquire().await?;
+    connection.close_on_drop();
+    // While `ALTER TABLE` waits for a lock, as behind pg_dump, it blocks every instance's queries.
+    sqlx::raw_sql("SET lock_timeout = '1s'")
+        .execute(&mut *connection)
+        .await?;
+    // An instance must be able to restart while a later release is being rolled out.
     sqlx::migrate!()
-        .run(pool)
+        .set_ignore_missing(true)
+        .run(&mut *connection)
         .await
-        .context("cannot migrate the database at DATABASE_URL")
+}
+
+fn is_lock_timeout(error: &MigrateError) -> bool {
+    let (MigrateError::Execute(cause) | MigrateError::ExecuteMigration(cause, _)) = error else {
+        return false;
+    };
+    cause
+        .as_database_error()
+        .and_then(|cause| cause.code())
+        .is_some_and(|code| code == SQLSTATE_LOCK_NOT_AVAILABLE)
 }
 
 /// Begins a read-only transaction whose queries all see the same committed state.

@@ -7,7 +7,7 @@ const path = require('node:path');
 const OUTPUT_DIRECTORY = 'build/bundles';
 const PLATFORMS = ['ios', 'android'];
 const MAX_BUNDLE_BYTES = 6_500_000;
-const TAMAGUI_BUILD_DIRECTORY = /^.*\/node_modules\/(tamagui|@tamagui\/[^/]+)\/dist\/[^/]+\//;
+const TAMAGUI_DIRECTORY_PATTERN = /^.*\/node_modules\/(tamagui|@tamagui\/[^/]+)\/dist\/[^/]+\//;
 
 function readJson(relativePath) {
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8'));
@@ -28,7 +28,7 @@ function assertNoDevelopmentCode(platform, sources) {
 /** A second installation or module format of a package has its own, empty React contexts. */
 function assertSingleTamaguiCopy(platform, sources) {
   const directoriesByPackage = new Map();
-  const matches = sources.map((source) => source.match(TAMAGUI_BUILD_DIRECTORY)).filter(Boolean);
+  const matches = sources.map((source) => source.match(TAMAGUI_DIRECTORY_PATTERN)).filter(Boolean);
   for (const [directory, packageName] of matches) {
     const firstDirectory = directoriesByPackage.get(packageName) ?? directory;
     if (firstDirectory !== directory) {

@@ -10,13 +10,6 @@ async fn run_cleanup_after(app: &TestApp, aging_sql: &'static str) {
     delete_expired_rows(app.state.clone()).await.unwrap();
 }
 
-async fn fetch_column(app: &TestApp, sql: &'static str) -> Vec<String> {
-    sqlx::query_scalar(sql)
-        .fetch_all(&app.state.pool)
-        .await
-        .unwrap()
-}
-
 #[sqlx::test]
 async fn only_expired_codes_are_deleted(pool: PgPool) {
     let app = TestApp::new(pool);
@@ -30,7 +23,7 @@ async fn only_expired_codes_are_deleted(pool: PgPool) {
     .await;
 
     assert_eq!(
-        fetch_column(&app, "SELECT email FROM sign_in_codes").await,
+        app.fetch_column("SELECT email FROM sign_in_codes").await,
         ["new@example.com"]
     );
 }
@@ -47,7 +40,8 @@ async fn only_expired_rate_limits_are_deleted(pool: PgPool) {
     .await;
 
     assert_eq!(
-        fetch_column(&app, "SELECT name FROM rate_limits ORDER BY name").await,
+        app.fetch_column("SELECT name FROM rate_limits ORDER BY name")
+            .await,
         ["mails_per_address", "mails_per_network"]
     );
 }
@@ -56,21 +50,21 @@ async fn only_expired_rate_limits_are_deleted(pool: PgPool) {
 async fn session_is_deleted_after_90_idle_days(pool: PgPool) {
     let app = TestApp::new(pool);
     app.create_user().await;
-    let list_sessions = "SELECT id::text FROM sessions";
+    let session_ids_sql = "SELECT id::text FROM sessions";
 
     run_cleanup_after(
         &app,
         "UPDATE sessions SET last_used_at = now() - interval '89 days'",
     )
     .await;
-    assert_eq!(fetch_column(&app, list_sessions).await.len(), 1);
+    assert_eq!(app.fetch_column(session_ids_sql).await.len(), 1);
 
     run_cleanup_after(
         &app,
         "UPDATE sessions SET last_used_at = now() - interval '91 days'",
     )
     .await;
-    assert!(fetch_column(&app, list_sessions).await.is_empty());
+    assert!(app.fetch_column(session_ids_sql).await.is_empty());
 }
 
 #[sqlx::test]
@@ -78,16 +72,17 @@ async fn session_reports_a_deletion_for_30_days(pool: PgPool) {
     let app = TestApp::new(pool);
     let user = app.create_user().await;
     user.delete("/account").await;
-    let advance_20_days = "UPDATE sessions SET last_used_at = last_used_at - interval '20 days'";
+    let advance_20_days_sql =
+        "UPDATE sessions SET last_used_at = last_used_at - interval '20 days'";
 
-    run_cleanup_after(&app, advance_20_days).await;
+    run_cleanup_after(&app, advance_20_days_sql).await;
     assert_error(
         &user.get("/sync").await,
         StatusCode::UNAUTHORIZED,
         "account_deleted",
     );
 
-    run_cleanup_after(&app, advance_20_days).await;
+    run_cleanup_after(&app, advance_20_days_sql).await;
     assert_error(
         &user.get("/sync").await,
         StatusCode::UNAUTHORIZED,
@@ -109,7 +104,8 @@ async fn current_revision_is_kept_at_any_age(pool: PgPool) {
     .await;
 
     assert_eq!(
-        fetch_column(&app, "SELECT revision::text FROM account_revisions").await,
+        app.fetch_column("SELECT revision::text FROM account_revisions")
+            .await,
         ["2"]
     );
 }

@@ -115,6 +115,7 @@ async fn grant_premium_fails_for_an_unknown_address(pool: PgPool) {
         .unwrap();
 
     assert!(!output.status.success());
+    assert!(String::from_utf8_lossy(&output.stderr).contains("no account has the email"));
 }
 
 #[sqlx::test]

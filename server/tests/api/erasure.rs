@@ -4,17 +4,16 @@ use axum::{extract::ws::close_code, http::StatusCode};
 use serde_json::Value;
 use sqlx::{AssertSqlSafe, PgPool};
 use stayward_server::{
-    auth::create_session,
-    erasure::run_erasure_tasks,
-    live::start_relay,
-    reminders::deliver_due_reminders,
-    scheduler::Scheduler,
-    storage::{Storage, StorageConfig},
+    auth::create_session, erasure::run_erasure_tasks, live::start_relay,
+    reminders::deliver_due_reminders, scheduler::Scheduler, storage::Storage,
 };
 use tokio::time::{sleep, timeout};
 use wiremock::MockServer;
 
-use crate::support::{LiveSocket, TestApp, TestUser, assert_error, attachments::PDF};
+use crate::support::{
+    LiveSocket, TestApp, TestUser, assert_error,
+    attachments::{PDF, build_s3_config},
+};
 
 /// Returns the path of the file that the account had.
 async fn delete_account(user: &TestUser<'_>) -> PathBuf {
@@ -128,14 +127,7 @@ async fn task_is_repeated_after_a_storage_failure(pool: PgPool) {
         .await;
     let failing_store = MockServer::start().await;
     let mut failing_state = app.state.clone();
-    failing_state.storage = Storage::open(&StorageConfig {
-        storage_url: "s3://missing".to_owned(),
-        s3_endpoint: Some(failing_store.uri().parse().unwrap()),
-        s3_region: "local".to_owned(),
-        s3_access_key_id: Some("key".to_owned()),
-        s3_secret_access_key: Some("secret".to_owned()),
-    })
-    .unwrap();
+    failing_state.storage = Storage::open(&build_s3_config(&failing_store)).unwrap();
     run_erasure_tasks(failing_state).await.unwrap_err();
 
     app.execute_sql("UPDATE erasure_tasks SET due_at = due_at - interval '10 minutes'")

@@ -22,22 +22,22 @@ impl Mailer for FailingMailer {
     }
 }
 
-fn format_time(offset_hours: i64) -> String {
+fn format_time_from_now(offset_hours: i64) -> String {
     let time = OffsetDateTime::now_utc() + Duration::hours(offset_hours);
     time.format(&Rfc3339).unwrap()
 }
 
 fn build_reminder(offset_hours: i64) -> Value {
     json!({
-        "type": "reminder", "id": Uuid::new_v4(), "updatedAt": format_time(-100),
-        "kind": "expiry", "fireAt": format_time(offset_hours), "sent": false,
+        "type": "reminder", "id": Uuid::new_v4(), "updatedAt": format_time_from_now(-100),
+        "kind": "expiry", "fireAt": format_time_from_now(offset_hours), "sent": false,
         "title": "Your visa expires on 10 Jan 2029", "body": "That is in 30 days.",
     })
 }
 
 fn build_settings(email_enabled: bool) -> Value {
     json!({
-        "type": "reminder_settings", "id": Uuid::nil(), "updatedAt": format_time(0),
+        "type": "reminder_settings", "id": Uuid::nil(), "updatedAt": format_time_from_now(0),
         "disabledKinds": ["step_due"], "leadDays": [90, 30, 7], "emailEnabled": email_enabled,
     })
 }
@@ -128,8 +128,8 @@ async fn rewrite_from_another_time_zone_is_not_sent_again(pool: PgPool) {
     let user = create_subscriber(&app, &[&reminder]).await;
     run_pollers(&app).await;
 
-    reminder["fireAt"] = json!(format_time(-1));
-    reminder["updatedAt"] = json!(format_time(0));
+    reminder["fireAt"] = json!(format_time_from_now(-1));
+    reminder["updatedAt"] = json!(format_time_from_now(0));
     user.put_record(&reminder).await.assert_status_ok();
 
     assert_eq!(fetch_reminder(&user).await["sent"], true);
@@ -145,8 +145,10 @@ async fn recreated_reminder_is_not_sent_again(pool: PgPool) {
     run_pollers(&app).await;
 
     let deletion = user.delete_record(&reminder).expect_success();
-    deletion.add_query_param("updatedAt", format_time(-1)).await;
-    reminder["updatedAt"] = json!(format_time(0));
+    deletion
+        .add_query_param("updatedAt", format_time_from_now(-1))
+        .await;
+    reminder["updatedAt"] = json!(format_time_from_now(0));
     user.put_record(&reminder).await.assert_status_ok();
 
     assert_eq!(fetch_reminder(&user).await["sent"], true);
@@ -215,4 +217,16 @@ async fn invalid_lead_days_are_refused(pool: PgPool) {
         settings["leadDays"] = lead_days;
         assert_field_error(&user.put_record(&settings).await, "leadDays");
     }
+}
+
+#[sqlx::test]
+async fn fire_date_defaults_to_the_local_date_of_fire_at(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user().await;
+    let mut reminder = build_reminder(0);
+    reminder["fireAt"] = json!("2199-01-10T09:00:00+13:00");
+
+    user.put_record(&reminder).await;
+
+    assert_eq!(user.fetch_records().await[0]["fireDate"], "2199-01-10");
 }

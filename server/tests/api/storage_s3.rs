@@ -6,21 +6,14 @@ use wiremock::{
     matchers::{header_regex, method, path_regex},
 };
 
-use crate::support::{TestApp, assert_error, attachments::PDF};
-
-fn build_config(store: &MockServer) -> StorageConfig {
-    StorageConfig {
-        storage_url: "s3://evidence/production".to_owned(),
-        s3_endpoint: Some(store.uri().parse().unwrap()),
-        s3_region: "eu-west-2".to_owned(),
-        s3_access_key_id: Some("access-key".to_owned()),
-        s3_secret_access_key: Some("secret".to_owned()),
-    }
-}
+use crate::support::{
+    TestApp, assert_error,
+    attachments::{PDF, build_s3_config},
+};
 
 fn start_app(pool: PgPool, store: &MockServer) -> TestApp {
     TestApp::with_state(pool, |state| {
-        state.storage = Storage::open(&build_config(store)).unwrap()
+        state.storage = Storage::open(&build_s3_config(store)).unwrap()
     })
 }
 
@@ -65,7 +58,7 @@ async fn missing_keys_are_refused_by_name() {
     let config = StorageConfig {
         s3_access_key_id: None,
         s3_secret_access_key: None,
-        ..build_config(&MockServer::start().await)
+        ..build_s3_config(&MockServer::start().await)
     };
 
     let error = Storage::open(&config).err().unwrap();

@@ -80,7 +80,7 @@ async fn lapsed_account_is_refused_exactly_the_premium_operations(pool: PgPool) 
 }
 
 #[sqlx::test]
-async fn lapsed_account_can_read_download_and_delete_its_data(pool: PgPool) {
+async fn lapsed_account_can_read_its_records_and_files(pool: PgPool) {
     let app = TestApp::new(pool);
     let user = app.create_full_account().await;
     let records = user.fetch_records().await;
@@ -89,9 +89,18 @@ async fn lapsed_account_can_read_download_and_delete_its_data(pool: PgPool) {
 
     assert_eq!(user.fetch_records().await, records);
     assert_eq!(download_attachment(&user, &records).await, PDF);
-    for record in &records {
+}
+
+#[sqlx::test]
+async fn lapsed_account_can_delete_its_records(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_full_account().await;
+    app.expire_premium_plans().await;
+
+    for record in &user.fetch_records().await {
         user.delete_record(record).await.assert_status_ok();
     }
+
     assert!(user.fetch_records().await.is_empty());
 }
 

@@ -1,9 +1,11 @@
 use serde_json::{Value, json};
 use sqlx::PgPool;
-use uuid::Uuid;
 
 use super::{NURSE_CV, NURSING_ADVERT, facts::list_unsupported_facts, post_cv};
-use crate::support::TestApp;
+use crate::support::{
+    TestApp,
+    fixtures::{build_record, merge_fields},
+};
 
 async fn generate_draft(app: &TestApp, cv_text: &str) -> String {
     let response = post_cv(
@@ -103,14 +105,11 @@ async fn draft_adds_no_fact(pool: PgPool) {
 async fn cv_doc_syncs_with_its_analysis(pool: PgPool) {
     let app = TestApp::new(pool);
     let user = app.create_premium_user().await;
-    let mut cv_doc: Value = post_cv(&user, "/ai/analyse", NURSE_CV, NURSING_ADVERT)
+    let analysis: Value = post_cv(&user, "/ai/analyse", NURSE_CV, NURSING_ADVERT)
         .await
         .json();
-    cv_doc["type"] = json!("cv_doc");
-    cv_doc["id"] = json!(Uuid::new_v4());
-    cv_doc["updatedAt"] = json!("2025-01-01T00:00:00Z");
-    cv_doc["sourceText"] = json!(NURSE_CV);
-    cv_doc["generatedText"] = json!("Draft");
+    let texts = json!({ "sourceText": NURSE_CV, "generatedText": "Draft" });
+    let cv_doc = build_record("cv_doc", merge_fields(&analysis, texts));
 
     user.put_record(&cv_doc).await.assert_status_ok();
 

@@ -48,7 +48,7 @@ async fn reads_every_page_of_a_pdf(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn tells_letter_spacing_from_a_word_gap(pool: PgPool) {
+async fn distinguishes_letter_spacing_from_a_word_gap(pool: PgPool) {
     let page = format!(
         "BT /F1 10 Tf 50 820 Td [(K) -120 (EY) -280 (S) -120 (KILLS)] TJ ET {}",
         build_text_content(SENTENCE)

@@ -70,6 +70,13 @@ impl TestApp {
         sqlx::raw_sql(sql).execute(&self.state.pool).await.unwrap();
     }
 
+    pub async fn fetch_column(&self, sql: &'static str) -> Vec<String> {
+        sqlx::query_scalar(sql)
+            .fetch_all(&self.state.pool)
+            .await
+            .unwrap()
+    }
+
     pub async fn request_code(&self, email: &str) -> TestResponse {
         self.server
             .post("/auth/code")

@@ -5,8 +5,10 @@ use axum_test::{
     multipart::{MultipartForm, Part},
 };
 use serde_json::{Value, json};
+use stayward_server::storage::StorageConfig;
 use url::Url;
 use uuid::Uuid;
+use wiremock::MockServer;
 
 use super::{
     STORAGE_URL, TestUser,
@@ -29,6 +31,16 @@ pub fn build_attachment(upload: Value) -> Value {
         "uploadedAt": EDIT_TIME,
     });
     merge_fields(&build_record("attachment", fields), upload)
+}
+
+pub fn build_s3_config(store: &MockServer) -> StorageConfig {
+    StorageConfig {
+        storage_url: "s3://evidence/production".to_owned(),
+        s3_endpoint: Some(store.uri().parse().unwrap()),
+        s3_region: "eu-west-2".to_owned(),
+        s3_access_key_id: Some("access-key".to_owned()),
+        s3_secret_access_key: Some("secret".to_owned()),
+    }
 }
 
 impl TestUser<'_> {

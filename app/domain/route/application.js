@@ -31,13 +31,17 @@ function toApplicationFields(answers, content) {
   };
 }
 
+export function isVisaSwitch(previousVisaType, visaType) {
+  return previousVisaType !== visaType && hasExpiry(previousVisaType) && hasExpiry(visaType);
+}
+
 /**
  * Returns the Application fields that a change of visa type resets. Settling keeps the route's
  * choices, because a partner still follows them.
  */
 export function getVisaTypeResets(previousVisaType, visaType) {
   if (previousVisaType === visaType) return {};
-  const isSwitch = hasExpiry(previousVisaType) && hasExpiry(visaType);
+  const isSwitch = isVisaSwitch(previousVisaType, visaType);
   return { ...NO_SUBMISSION, ...(isSwitch && NO_ROUTE_CHOICES), switchDate: null };
 }
 

@@ -1,13 +1,16 @@
 /** The record changes that follow from a granted extension, switch, settlement or citizenship. */
 
-import { getVisaTypeResets, NO_ROUTE_CHOICES } from './application';
+import { getVisaTypeResets, isVisaSwitch, NO_ROUTE_CHOICES } from './application';
 import { findTemplate } from './content';
 import { findGap } from './qualifyingPeriod';
 import { NO_SUBMISSION } from './submission';
 import { hasExpiry } from './visas';
 
-/** The Application fields that a grant can reset, and that undoing it restores. */
-const RESET_FIELDS = [...Object.keys({ ...NO_SUBMISSION, ...NO_ROUTE_CHOICES }), 'switchDate'];
+/** The Application fields that every grant resets. */
+const GRANT_RESET_FIELDS = [...Object.keys(NO_SUBMISSION), 'switchDate'];
+const SWITCH_RESET_FIELDS = [...GRANT_RESET_FIELDS, ...Object.keys(NO_ROUTE_CHOICES)];
+
+const pickFields = (record, names) => Object.fromEntries(names.map((name) => [name, record[name]]));
 
 /**
  * @typedef {object} Grant
@@ -61,7 +64,7 @@ export function applyGrant(plan, grant, dependants) {
       type: 'visa',
       expiryDate: currentVisa.expiryDate ?? grant.visaStart,
       appliedBeforeExpiry: hasGap ? grant.appliedBeforeExpiry : null,
-      applicationFields: Object.fromEntries(RESET_FIELDS.map((name) => [name, application[name]])),
+      applicationFields: pickFields(application, SWITCH_RESET_FIELDS),
       dependantVisas: dependants.map(toDependantVisa),
     },
     dependants: dependants.map((dependant) => applyDependantGrant(dependant, grant)),
@@ -97,9 +100,11 @@ export function findRestorableVisa({ content, template, visaHistory }) {
 /** Returns the application with visa, the result of findRestorableVisa, as its current visa. */
 export function revertGrant(plan, visa) {
   const wasExtension = visa.visaType === plan.currentVisa.visaType;
+  const wasSwitch = isVisaSwitch(visa.visaType, plan.currentVisa.visaType);
+  const resetFields = wasSwitch ? SWITCH_RESET_FIELDS : GRANT_RESET_FIELDS;
   return {
     ...replaceCurrentVisa(plan, visa),
-    ...visa.applicationFields,
+    ...(visa.applicationFields && pickFields(visa.applicationFields, resetFields)),
     extensionCount: Math.max(0, plan.application.extensionCount - Number(wasExtension)),
   };
 }

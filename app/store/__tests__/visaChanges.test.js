@@ -189,6 +189,16 @@ test.each([EXTENSION, SWITCH, SETTLEMENT])(
   },
 );
 
+test.each([EXTENSION, SETTLEMENT])('undoing $kind keeps a pathway chosen since', async (grant) => {
+  await createRouteStore({ pathwayKey: 'work_standard' });
+  store.dispatch(recordGrant(grant));
+  store.dispatch(choosePathway(getPlan(), 'work_high_salary'));
+
+  store.dispatch(restoreVisa(getPlan().visaHistory[0]));
+
+  expect(getPlan().application.pathwayKey).toBe('work_high_salary');
+});
+
 test('correcting the visa type clears a pending application', async () => {
   await createRouteStore({
     status: 'submitted',

@@ -48,13 +48,19 @@ function listDataLocations() {
 }
 
 describe('signing in to a new account with the address of an expired session', () => {
-  test('erases the deleted account, with its unsent changes', async () => {
-    server.isReachable = false;
-    saveTrip();
-
+  test('erases the deleted account', async () => {
     await switchAccount(server.profile.email);
 
     expect(listDataLocations()).toEqual([]);
+  });
+
+  test('keeps an account with an unsent file, which a database restore may have removed', async () => {
+    server.isReachable = false;
+    await attachPdf();
+
+    await switchAccount(server.profile.email);
+
+    expect(listDataLocations()).toEqual(['cache', 'files', 'key']);
   });
 
   test('erases its notifications, also without the permission to schedule new ones', async () => {

@@ -10,17 +10,14 @@ import { isUnsentEdit } from '../records/queueSlice';
 import { eraseNotifications } from '../reminders/thunks';
 
 /**
- * Erases each cached account other than profile's, unless it has changes that can still be sent.
+ * Erases each cached account other than currentAccountId, unless it has unsent changes or files.
  * An account that cannot be read or erased is left for the next call.
  */
-export function eraseOtherAccounts(profile) {
+export function eraseOtherAccounts(currentAccountId) {
   return async (dispatch, getState, { adapters }) => {
     async function eraseIfObsolete(accountId) {
       const cache = await openAccountCache(adapters, accountId);
-      const tables = toTables(await cache.readEntries());
-      // An address belongs to one account, so another id with that address no longer exists.
-      const isDeleted = tables.account?.profile?.email === profile.email;
-      if (!isDeleted && hasUnsentData(tables)) return;
+      if (hasUnsentData(toTables(await cache.readEntries()))) return;
 
       await dispatch(eraseNotifications());
       await adapters.files.eraseAccountFiles(accountId);
@@ -29,7 +26,9 @@ export function eraseOtherAccounts(profile) {
     }
 
     const accountIds = await listCachedAccountIds(adapters);
-    await Promise.allSettled(accountIds.filter((id) => id !== profile.id).map(eraseIfObsolete));
+    await Promise.allSettled(
+      accountIds.filter((id) => id !== currentAccountId).map(eraseIfObsolete),
+    );
   };
 }
 

@@ -36,7 +36,7 @@ export function signIn({ email, code }) {
   return async (dispatch, getState, { adapters, api }) => {
     const { token, profile } = await verifyCode(api, { email, code });
     const credentials = { token, accountId: profile.id };
-    await dispatch(eraseOtherAccounts(profile));
+    await dispatch(eraseOtherAccounts(profile.id));
     await saveCredentials(adapters, credentials);
     await dispatch(openAccount(credentials, profile));
   };

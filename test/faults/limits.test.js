@@ -1,6 +1,8 @@
+import { once } from 'node:events';
+
 import { NIL } from 'uuid';
 
-import { buildPdf, MEBIBYTE } from '../uploads';
+import { buildPdf, encodeForm, MEBIBYTE } from '../uploads';
 import { Client } from './support/Client';
 import { setUpDeployment } from './support/Deployment';
 import { buildJobApplication, buildJobApplications } from './support/records';
@@ -31,6 +33,17 @@ test.each([
 ])('%s refuses a file of %i bytes', async (line, sizeBytes, code, limit) => {
   expectRefusal(await client.sendRequest(line, { file: buildPdf(sizeBytes) }), code, limit);
   expect(deployment.countStoredChunks(client)).toBe(0);
+});
+
+test('an upload that stalls for a minute gets 408', async () => {
+  const { contentType, content } = await encodeForm(buildPdf(MEBIBYTE));
+  const request = client.openRequest('POST', '/attachments', contentType);
+
+  request.write(content.subarray(0, -1000));
+  const [response] = await once(request, 'response');
+  response.destroy();
+
+  expect(response.statusCode).toBe(408);
 });
 
 test('an upload past 2 GiB of attachments is refused', async () => {

@@ -1,35 +1,24 @@
-//! Measures the keyword matcher's speed and, given a labelled file, its accuracy.
+//! Measures the keyword matcher's accuracy on a file of labelled adverts.
 
 use std::{
-    hint::black_box,
     ops::Range,
     path::{Path, PathBuf},
-    time::{Duration, Instant},
 };
 
 use clap::Parser;
 use serde::Deserialize;
-use sqlx::PgPool;
 use stayward_server::{
     config::DatabaseConfig,
-    cv::matcher::{SkillIndex, analyse_cv, extract_keywords},
+    cv::matcher::{SkillIndex, extract_keywords},
     database,
 };
-
-const CV_TEXT: &str = include_str!("../tests/fixtures/cv/nurse-cv.txt");
-const ADVERT_TEXT: &str = include_str!("../tests/fixtures/cv/nursing-advert.txt");
-const COPY_COUNT_FOR_TWO_PAGES: usize = 7;
-const RUN_COUNT: usize = 101;
 
 #[derive(Parser)]
 struct Arguments {
     /// A CSV file with the columns sentence_id, word and tag, in BIO format
-    labelled_file: Option<PathBuf>,
+    labelled_file: PathBuf,
     #[command(flatten)]
     database: DatabaseConfig,
-    /// Passed by `cargo bench`
-    #[arg(long, hide = true)]
-    bench: bool,
 }
 
 #[derive(Deserialize)]
@@ -43,39 +32,10 @@ struct LabelledWord {
 async fn main() -> anyhow::Result<()> {
     let arguments = Arguments::parse();
     let pool = database::connect_pool(&arguments.database).await?;
-    for scale in [1, 10] {
-        measure_speed(&pool, scale * COPY_COUNT_FOR_TWO_PAGES).await?;
-    }
-    if let Some(path) = arguments.labelled_file {
-        measure_accuracy(&SkillIndex::fetch_all(&pool).await?, &path)?;
-    }
-    Ok(())
-}
-
-async fn measure_speed(pool: &PgPool, copy_count: usize) -> anyhow::Result<()> {
-    let (cv_text, advert_text) = (CV_TEXT.repeat(copy_count), ADVERT_TEXT.repeat(copy_count));
-    let (mut load_times, mut analysis_times) = (Vec::new(), Vec::new());
-    for _ in 0..RUN_COUNT {
-        let load_start = Instant::now();
-        let skills = SkillIndex::fetch_all(pool).await?;
-        load_times.push(load_start.elapsed());
-        let analysis_start = Instant::now();
-        black_box(analyse_cv(&skills, &cv_text, &advert_text)?);
-        analysis_times.push(analysis_start.elapsed());
-    }
-    println!(
-        "CV {} bytes, advert {} bytes: skills table {:.1?}, analysis {:.1?} (medians of {RUN_COUNT})",
-        cv_text.len(),
-        advert_text.len(),
-        find_median(load_times),
-        find_median(analysis_times),
-    );
-    Ok(())
-}
-
-fn find_median(mut durations: Vec<Duration>) -> Duration {
-    durations.sort();
-    durations[durations.len() / 2]
+    measure_accuracy(
+        &SkillIndex::fetch_all(&pool).await?,
+        &arguments.labelled_file,
+    )
 }
 
 fn measure_accuracy(skills: &SkillIndex, path: &Path) -> anyhow::Result<()> {

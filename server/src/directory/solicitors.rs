@@ -49,13 +49,13 @@ async fn search_solicitors(
     _session: Session,
     Query(search): Query<SolicitorSearch>,
 ) -> ApiResult<Json<Page<Solicitor>>> {
+    // The subqueries normalize each parameter once, and not for each row.
     let rows = sqlx::query_as!(
         Solicitor,
         "SELECT id, firm_name, city, postcode, specialties, phone, email FROM solicitors
          WHERE approved AND NOT withdrawn
-             AND ($1::text IS NULL
-                 OR to_search_terms(concat_ws(' ', firm_name, city, postcode, specialties)) @@ to_prefix_query($1))
-             AND ($2::text IS NULL OR normalize_words(city) || ' ' LIKE normalize_words($2) || ' %')
+             AND ($1::text IS NULL OR terms @@ (SELECT to_prefix_query($1)))
+             AND ($2::text IS NULL OR city_key LIKE (SELECT normalize_words($2) || ' %'))
          ORDER BY lower(firm_name), city, id LIMIT $3 OFFSET $4",
         search.q.as_filter(),
         search.city.as_filter(),

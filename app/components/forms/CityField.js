@@ -1,14 +1,12 @@
 import { MapPin } from '@tamagui/lucide-icons/icons/MapPin';
-import { XStack, YStack } from 'tamagui';
+import { YStack } from 'tamagui';
 
 import { useGetCitiesQuery } from '../../store/directory/queries';
-import { SIZE } from '../../theme/metrics';
-import { Chip } from '../Chip';
-import { Touchable } from '../Touchable';
+import { ChipButton } from '../ChipButton';
+import { ChipGroup } from '../ChipGroup';
 import { TextField } from './TextField';
 
 const MAX_SUGGESTION_COUNT = 6;
-const SUGGESTION_STYLE = { minHeight: SIZE.touch, maxWidth: '100%', justifyContent: 'center' };
 
 /** Takes a city, and suggests those that occur in listing, which is 'jobs' or 'solicitors'. */
 export function CityField({ listing, value, onChange, onSelect = onChange }) {
@@ -29,17 +27,17 @@ export function CityField({ listing, value, onChange, onSelect = onChange }) {
         leading={<MapPin size={20} color="$muted" />}
         onChange={onChange}
       />
-      <XStack flexWrap="wrap" columnGap="$sm">
+      <ChipGroup>
         {suggestions.map((city) => (
-          <Touchable key={city} style={SUGGESTION_STYLE} onPress={() => onSelect(city)}>
-            <Chip
-              label={city}
-              tone={city === value ? 'primary' : 'neutral'}
-              paddingVertical="$sm"
-            />
-          </Touchable>
+          <ChipButton
+            key={city}
+            label={city}
+            tone={city === value ? 'primary' : 'neutral'}
+            paddingVertical="$sm"
+            onPress={() => onSelect(city)}
+          />
         ))}
-      </XStack>
+      </ChipGroup>
     </YStack>
   );
 }

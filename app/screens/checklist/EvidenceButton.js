@@ -3,13 +3,9 @@ import { Paperclip } from '@tamagui/lucide-icons/icons/Paperclip';
 import { Plus } from '@tamagui/lucide-icons/icons/Plus';
 import { useSelector } from 'react-redux';
 
-import { Chip } from '../../components/Chip';
-import { Touchable } from '../../components/Touchable';
+import { ChipButton } from '../../components/ChipButton';
 import { formatCount } from '../../domain/format';
 import { selectRequirementAttachments } from '../../store/attachments/selectors';
-import { SIZE } from '../../theme/metrics';
-
-const BUTTON_STYLE = { minWidth: SIZE.touch, minHeight: SIZE.touch, justifyContent: 'center' };
 
 /** Shows a requirement's attachment count, or Attach while it has none. */
 export function EvidenceButton({ requirementId, requirementLabel, onAttach, onOpenFiles }) {
@@ -17,29 +13,24 @@ export function EvidenceButton({ requirementId, requirementLabel, onAttach, onOp
 
   if (attachments.length === 0) {
     return (
-      <Touchable
+      <ChipButton
         aria-label={`Attach to ${requirementLabel}`}
-        style={BUTTON_STYLE}
+        icon={Plus}
+        label="Attach"
         onPress={onAttach}
-      >
-        <Chip icon={Plus} label="Attach" />
-      </Touchable>
+      />
     );
   }
 
   const isUploaded = attachments.every(({ storageKey }) => storageKey);
   const label = `${formatCount(attachments.length, 'file')} for ${requirementLabel}`;
   return (
-    <Touchable
+    <ChipButton
       aria-label={isUploaded ? label : `${label}, not all uploaded`}
-      style={BUTTON_STYLE}
+      tone={isUploaded ? 'info' : 'warning'}
+      icon={isUploaded ? Paperclip : CloudUpload}
+      label={attachments.length}
       onPress={onOpenFiles}
-    >
-      <Chip
-        tone={isUploaded ? 'info' : 'warning'}
-        icon={isUploaded ? Paperclip : CloudUpload}
-        label={attachments.length}
-      />
-    </Touchable>
+    />
   );
 }

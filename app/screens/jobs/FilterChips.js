@@ -1,11 +1,7 @@
 import { X } from '@tamagui/lucide-icons/icons/X';
 
-import { Chip } from '../../components/Chip';
+import { ChipButton } from '../../components/ChipButton';
 import { ChipGroup } from '../../components/ChipGroup';
-import { Touchable } from '../../components/Touchable';
-import { SIZE } from '../../theme/metrics';
-
-const BUTTON_STYLE = { minHeight: SIZE.touch, maxWidth: '100%', justifyContent: 'center' };
 
 /** filters are { name, label }. A tap passes the filter's name to onRemove. */
 export function FilterChips({ filters, onRemove }) {
@@ -13,20 +9,16 @@ export function FilterChips({ filters, onRemove }) {
   return (
     <ChipGroup>
       {filters.map(({ name, label }) => (
-        <Touchable
+        <ChipButton
           key={name}
           aria-label={`Remove filter: ${label}`}
-          style={BUTTON_STYLE}
+          icon={X}
+          label={label}
+          paddingVertical="$sm"
+          borderWidth={1}
+          borderColor="$primary"
           onPress={() => onRemove(name)}
-        >
-          <Chip
-            icon={X}
-            label={label}
-            paddingVertical="$sm"
-            borderWidth={1}
-            borderColor="$primary"
-          />
-        </Touchable>
+        />
       ))}
     </ChipGroup>
   );

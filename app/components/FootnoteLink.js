@@ -3,8 +3,8 @@ import { Touchable } from './Touchable';
 import { useOpenUrl } from '../hooks/useOpenUrl';
 import { SIZE, SPACE } from '../theme/metrics';
 
-/** A centred line of small print, all of which opens url. */
-export function FootnoteLink({ url, prefix, linkText, suffix }) {
+/** A line of small print, all of which opens url. */
+export function FootnoteLink({ url, prefix, linkText, suffix, textAlign = 'center' }) {
   const openUrl = useOpenUrl();
   return (
     <Touchable
@@ -12,7 +12,7 @@ export function FootnoteLink({ url, prefix, linkText, suffix }) {
       style={{ minHeight: SIZE.touch, paddingVertical: SPACE.xs, justifyContent: 'center' }}
       onPress={() => openUrl(url)}
     >
-      <Text variant="caption" textAlign="center">
+      <Text variant="caption" textAlign={textAlign}>
         {prefix}
         <Text variant="label" color="$primary">
           {linkText}

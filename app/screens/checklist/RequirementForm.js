@@ -49,7 +49,7 @@ export function RequirementForm({ requirement }) {
         <Card>
           <Heading>{formatRequirementLabel(requirement, personName)}</Heading>
           <Text color="$muted">{help}</Text>
-          {fee && <SourceLink source={fee} />}
+          {fee && <SourceLink source={fee} textAlign="left" />}
         </Card>
       ) : (
         <>

@@ -65,8 +65,8 @@ function ThresholdRow({ result }) {
       </Text>
       <Text variant="caption">{description}</Text>
       {sourceUrl && (
-        <YStack alignItems="flex-start" marginVertical={isTextLarge ? 0 : -10}>
-          <SourceLink source={result} label="Source" />
+        <YStack marginVertical={isTextLarge ? 0 : -10}>
+          <SourceLink source={result} label="Source" textAlign="left" />
         </YStack>
       )}
     </ListRow>

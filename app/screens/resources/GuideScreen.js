@@ -25,7 +25,10 @@ export function GuideScreen({ route }) {
             <Text key={index}>{text}</Text>
           ),
         )}
-        <SourceLink source={{ sourceUrl: item.url, sourceDate: item.sourceDate }} />
+        <SourceLink
+          source={{ sourceUrl: item.url, sourceDate: item.sourceDate }}
+          textAlign="left"
+        />
       </Card>
       <Disclaimer />
     </Screen>

@@ -7,9 +7,9 @@ import { Touchable } from './Touchable';
 import { useIsTextLarge } from '../hooks/useIsTextLarge';
 
 /**
- * A row of a ListCard. With onPress and no trailing element, it ends in a chevron. value is a short
- * text that ends the title's line, or follows it at large text sizes. Those sizes omit icon and tile,
- * which are decoration, and keep leading.
+ * A row of a ListCard. With onPress, it ends in trailing, actionLabel or else a chevron. value is a
+ * short text that ends the title's line. Large text sizes give value and actionLabel their own
+ * lines. They omit icon and tile, which are decoration, and keep leading.
  */
 export function ListRow({
   icon,
@@ -19,12 +19,19 @@ export function ListRow({
   title,
   value,
   subtitle,
+  actionLabel,
   trailing,
   onPress,
   children,
   ...props
 }) {
   const isTextLarge = useIsTextLarge();
+  const actionText = actionLabel && (
+    <Text variant="strong" color="$primary">
+      {actionLabel}
+    </Text>
+  );
+  const chevron = onPress && !actionLabel && <ChevronRight size={20} color="$muted" />;
   const row = (
     <XStack minHeight="$control" paddingVertical="$md" gap="$md" alignItems="center">
       {leading ?? (!isTextLarge && tile)}
@@ -45,8 +52,10 @@ export function ListRow({
         </YStack>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         {children}
+        {isTextLarge && actionText}
       </YStack>
-      {trailing ?? (onPress && <ChevronRight size={20} color="$muted" />)}
+      {!isTextLarge && actionText}
+      {trailing ?? chevron}
     </XStack>
   );
   return onPress ? (

@@ -12,7 +12,7 @@ export function TripRow({ trip, today }) {
       <TripSummaryRow
         trip={trip}
         today={today}
-        leading={<FlagTile countryName={trip.country} />}
+        tile={<FlagTile countryName={trip.country} />}
         onPress={editTrip}
       />
       <RecordSyncStatus key={trip.id} recordId={trip.id} onEdit={editTrip} />

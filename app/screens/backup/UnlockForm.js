@@ -35,7 +35,8 @@ export function UnlockForm({ picker, onUnlock }) {
           icon={FileLock2}
           tone="neutral"
           title={fileName}
-          subtitle={`${formatFileSize(sizeBytes)} · Tap to change`}
+          subtitle={formatFileSize(sizeBytes)}
+          actionLabel="Change"
           onPress={picker.pickFile}
         />
       </ListCard>

@@ -7,8 +7,9 @@ import { formatPence } from '../../domain/format';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 
 export function PaymentCard({ payment, today }) {
+  const isTextLarge = useIsTextLarge();
   return (
-    <Card gap="$md">
+    <Card gap={isTextLarge ? '$xl' : '$md'}>
       <AmountRow amountPence={payment.totalPence} amountVariant="heading">
         <Heading variant="strong">{payment.step.title}</Heading>
         <Text variant="caption">{describePaymentDate(payment, today)}</Text>

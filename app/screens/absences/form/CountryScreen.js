@@ -30,7 +30,7 @@ export function CountryScreen({ navigation }) {
       getSectionTitle={({ section }) => section}
       renderItem={({ name }) => (
         <ListRow
-          leading={<FlagTile countryName={name} />}
+          tile={<FlagTile countryName={name} />}
           title={name}
           trailing={false}
           onPress={() => navigation.popTo('Trip', { country: name }, { merge: true })}

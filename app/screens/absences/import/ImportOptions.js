@@ -5,7 +5,6 @@ import { Field } from '../../../components/forms/Field';
 import { SelectField } from '../../../components/forms/SelectField';
 import { ListRow } from '../../../components/ListRow';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { Text } from '../../../components/Text';
 import { formatCount } from '../../../domain/format';
 
 const DATE_ORDER_OPTIONS = [
@@ -23,11 +22,7 @@ export function ImportOptions({ source, rowCount, dateOrder, onChangeSource, onC
           icon={FileSpreadsheet}
           title={source.name}
           subtitle={`${formatCount(rowCount, 'row')} found`}
-          trailing={
-            <Text variant="strong" color="$primary">
-              Change
-            </Text>
-          }
+          actionLabel="Change"
           onPress={() => onChangeSource(null)}
         />
       </ListCard>

@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux';
 
 import { CheckMark } from '../../../components/CheckMark';
 import { ListRow } from '../../../components/ListRow';
-import { Text } from '../../../components/Text';
 import { selectToday } from '../../../store/device/slice';
 import { TripSummaryRow } from '../TripSummaryRow';
 
@@ -27,11 +26,7 @@ export function ImportRow({ row, onToggle, onFix }) {
         tone="danger"
         title={title}
         subtitle={message}
-        trailing={
-          <Text variant="strong" color="$primary">
-            Fix
-          </Text>
-        }
+        actionLabel="Fix"
         onPress={() => onFix(row)}
       />
     );

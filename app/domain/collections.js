@@ -8,3 +8,8 @@ export function groupBy(items, getKey) {
   }
   return groups;
 }
+
+/** Returns items without item if they include it, or else with item appended. */
+export function toggleItem(items, item) {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}

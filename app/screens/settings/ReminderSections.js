@@ -7,6 +7,7 @@ import { SwitchField } from '../../components/forms/SwitchField';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toasts';
+import { toggleItem } from '../../domain/collections';
 import { LEAD_DAY_OPTIONS } from '../../domain/reminders/settings';
 import { selectReminderSettings } from '../../store/reminders/selectors';
 import { updateReminderSettings } from '../../store/reminders/thunks';
@@ -66,8 +67,4 @@ export function ReminderSections() {
       </Section>
     </>
   );
-}
-
-function toggleItem(items, item) {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }

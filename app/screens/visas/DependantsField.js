@@ -1,6 +1,7 @@
 import { ListCard } from '../../components/Card';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { Section } from '../../components/Section';
+import { toggleItem } from '../../domain/collections';
 
 /** Picks the dependants who share a grant. value is their ids. */
 export function DependantsField({ dependants, value, onChange }) {
@@ -12,9 +13,7 @@ export function DependantsField({ dependants, value, onChange }) {
             key={id}
             label={name}
             value={value.includes(id)}
-            onChange={(isOn) =>
-              onChange(isOn ? [...value, id] : value.filter((other) => other !== id))
-            }
+            onChange={() => onChange(toggleItem(value, id))}
           />
         ))}
       </ListCard>

@@ -5,6 +5,7 @@ import { CheckMark } from '../../../components/CheckMark';
 import { Field, FieldBox } from '../../../components/forms/Field';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { toggleItem } from '../../../domain/collections';
 import { selectTravellers } from '../../../store/absences/selectors';
 
 /** Picks the ids of everyone on a trip. Renders nothing for a user without dependants. */
@@ -23,9 +24,7 @@ export function TravellersField({ value, error, onChange }) {
               role="checkbox"
               aria-checked={isChecked}
               style={{ maxWidth: '100%' }}
-              onPress={() =>
-                onChange(isChecked ? value.filter((other) => other !== id) : [...value, id])
-              }
+              onPress={() => onChange(toggleItem(value, id))}
             >
               <FieldBox
                 isFocused={isChecked}

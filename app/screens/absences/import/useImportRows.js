@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { showToast } from '../../../components/Toasts';
+import { toggleItem } from '../../../domain/collections';
 import { formatCount } from '../../../domain/format';
 import { parseTrips } from '../../../domain/tripImport/parseTrips';
 import { reviewImport } from '../../../domain/tripImport/reviewImport';
@@ -33,12 +34,8 @@ export function useImportRows({ control, setValue, handleSubmit }, sheet) {
     today,
   });
 
-  function toggleRow({ rowNumber, status }) {
-    const otherNumbers = excludedRowNumbers.filter((other) => other !== rowNumber);
-    setField(
-      'excludedRowNumbers',
-      status === 'excluded' ? otherNumbers : [...otherNumbers, rowNumber],
-    );
+  function toggleRow({ rowNumber }) {
+    setField('excludedRowNumbers', toggleItem(excludedRowNumbers, rowNumber));
   }
 
   const saveRows = handleSubmit(() => {

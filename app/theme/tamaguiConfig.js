@@ -1,4 +1,3 @@
-import { createAnimations } from '@tamagui/animations-react-native';
 import { createFont, createTamagui } from 'tamagui';
 
 import { darkColors, lightColors } from './colors';
@@ -12,7 +11,6 @@ const fontEntries = Object.entries(FONT_FAMILIES).map(([name, family]) => [
 
 // Tamagui requires a token named `true` in each group, as the group's default.
 export const tamaguiConfig = createTamagui({
-  animations: createAnimations({ quick: { type: 'timing', duration: 180 } }),
   fonts: Object.fromEntries(fontEntries),
   themes: { light: lightColors, dark: darkColors },
   tokens: {

@@ -2,6 +2,10 @@ import { countDaysBetween } from './dates';
 
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const NO_BREAK_SPACE = '\u00a0';
+const DATE_PATTERN = new RegExp(
+  String.raw`\b\d{1,2} (${MONTH_NAMES.join('|')})[a-z]*( \d{4})?\b`,
+  'g',
+);
 const MEAN_DAYS_PER_MONTH = 365 / 12;
 // toLocaleString would construct a formatter on every call.
 const COUNT_FORMAT = new Intl.NumberFormat('en-GB');
@@ -48,6 +52,11 @@ export function getInitials(name) {
     .slice(0, 2)
     .map(([firstLetter]) => firstLetter.toUpperCase())
     .join('');
+}
+
+/** Keeps each date in text, such as "26 Mar 2027" or "5 April", on one line. */
+export function preventDateWrapping(text) {
+  return text.replace(DATE_PATTERN, preventWrapping);
 }
 
 function preventWrapping(text) {

@@ -1,5 +1,6 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
 
+import { formatContent } from '../../domain/formatContent';
 import { accountClosed, accountOpened } from '../actions';
 
 const initialState = { body: null, etag: null };
@@ -16,7 +17,7 @@ export const contentSlice = createSlice({
       .addCase(accountClosed, () => initialState);
   },
   selectors: {
-    selectContent: (state) => state.body,
+    selectContent: createSelector([(state) => state.body], (body) => body && formatContent(body)),
     selectContentEtag: (state) => state.etag,
   },
 });

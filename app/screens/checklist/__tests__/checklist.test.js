@@ -31,6 +31,12 @@ test('shows 25% after one of four requirements is ticked', async () => {
   expect(screen.getByText('25%')).toBeOnTheScreen();
 });
 
+test('keeps a date in the server’s help on one line', () => {
+  expect(
+    screen.getByText(/31\u00a0Dec\u00a02024/, { normalizer: (text) => text }),
+  ).toBeOnTheScreen();
+});
+
 test('sends a note to the server', async () => {
   await pressButton(/^Current passport/);
 

@@ -32,7 +32,7 @@ export function listAssumptions(plan, { areAbsencesChecked }) {
   const { you } = getPronouns(plan.sponsorPlan ?? plan);
   const switchDate = plan.settlement?.switchVisa?.startDate;
   return [
-    switchDate && `If ${you} switch to a work visa on ${formatDate(switchDate)}.`,
+    switchDate && `These dates apply if ${you} switch to a work visa on ${formatDate(switchDate)}.`,
     !areAbsencesChecked && 'This assumes no long absences.',
   ].filter(Boolean);
 }

@@ -32,3 +32,7 @@ export function showToast(text, tone = 'primary') {
   Toast.show({ text1: text, props: { tone } });
   AccessibilityInfo.announceForAccessibility(text);
 }
+
+export function hideToast() {
+  Toast.hide();
+}

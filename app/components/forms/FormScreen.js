@@ -1,9 +1,9 @@
 import { FormProvider, useFormState } from 'react-hook-form';
 
-import { Button } from '../Button';
 import { DeleteButton } from '../DeleteButton';
 import { Screen } from '../Screen';
 import { FormExitGuard } from './FormExitGuard';
+import { SubmitButton } from './SubmitButton';
 
 /**
  * A screen that edits one record, and closes once it is saved.
@@ -28,7 +28,11 @@ export function FormScreen({
   const footer = (
     <>
       {notice}
-      <Button label={submitLabel} isBusy={isSubmitting || isSubmitSuccessful} onPress={onSubmit} />
+      <SubmitButton
+        label={submitLabel}
+        isBusy={isSubmitting || isSubmitSuccessful}
+        onPress={onSubmit}
+      />
     </>
   );
   return (

@@ -9,9 +9,9 @@ import { GoalPage } from './GoalPage';
 import { useHardwareBack } from './useHardwareBack';
 import { VisaDatesPage } from './VisaDatesPage';
 import { VisaTypePage } from './VisaTypePage';
-import { Button } from '../../components/Button';
 import { FormExitGuard } from '../../components/forms/FormExitGuard';
 import { showInvalidFormToast } from '../../components/forms/showInvalidFormToast';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
@@ -58,9 +58,9 @@ export function OnboardingScreen({ navigation, route }) {
   const Page = PAGES[pageIndex];
   const footer =
     pageIndex < LAST_PAGE_INDEX ? (
-      <Button label="Continue" onPress={openNextPage} />
+      <SubmitButton label="Continue" onPress={openNextPage} />
     ) : (
-      <Button label={plan ? 'Save my route' : 'Build my route'} onPress={submitForm} />
+      <SubmitButton label={plan ? 'Save my route' : 'Build my route'} onPress={submitForm} />
     );
   return (
     <Screen key={pageIndex} footer={footer}>

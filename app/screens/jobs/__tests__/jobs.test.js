@@ -1,5 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
 
+import { createBillingFake } from '../../../../test/billing-fake';
 import { buildApplication, buildRecord } from '../../../../test/builders';
 import {
   buildJob,
@@ -20,7 +22,11 @@ const JOB = buildJob();
 const TRACKED_JOB = buildRecord('job_application', toJobApplication(JOB));
 
 async function openJobs({ job = JOB, records = [], isPremium = true, handlers } = {}) {
-  const environment = await renderApp({ isPremium, records: [buildApplication(), ...records] });
+  const environment = await renderApp({
+    isPremium,
+    records: [buildApplication(), ...records],
+    adapters: { billing: createBillingFake() },
+  });
   Object.entries({
     'GET /jobs': () => buildPage([job]),
     'GET /jobs/cities': () => [job.city],
@@ -42,6 +48,17 @@ describe('search', () => {
     await openJobs({ isPremium: false });
 
     expect(await screen.findByText('Find a sponsored job')).toBeOnTheScreen();
+  });
+
+  test('links to the Paywall if the server finds no premium plan', async () => {
+    const { server } = await openJobs();
+    await screen.findByText(JOB.title);
+    server.failOnce('GET /jobs', 403, 'premium_required');
+    await fillField('Search jobs', 'nurse');
+
+    await pressButton('See Premium');
+
+    expect(await screen.findByText('Stayward Premium')).toBeOnTheScreen();
   });
 
   test('explains an empty board', async () => {
@@ -206,6 +223,20 @@ describe('tracking', () => {
 
     expect(await screen.findByText(/^Not saved yet/)).toBeOnTheScreen();
   });
+
+  test('hides "Not saved yet" when the corrected job is saved', async () => {
+    await openJobs();
+    await pressControl('tab', 'Tracked');
+    await pressButton('Track a job found elsewhere');
+    await pressButton('Save');
+    await fillField('Job title', 'Chef');
+    await fillField('Employer', 'Mock Meals');
+    const hideSpy = jest.spyOn(Toast, 'hide');
+
+    await pressButton('Save');
+
+    expect(hideSpy).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('a tracked job after premium lapses', () => {
@@ -229,6 +260,17 @@ describe('a tracked job after premium lapses', () => {
     await pressButton(/saved copy.*See Premium/);
 
     expect(await screen.findByText('Stayward Premium')).toBeOnTheScreen();
+  });
+
+  test('its advert loads after a purchase', async () => {
+    server.failOnce('GET /jobs/{id}', 403, 'premium_required');
+    await pressButton(/^Data Engineer/);
+    await pressButton(/saved copy.*See Premium/);
+    await screen.findByText('£29.99');
+
+    await pressButton('Continue');
+
+    expect(await screen.findByText('Match your CV')).toBeOnTheScreen();
   });
 
   test('can be deleted', async () => {

@@ -2,6 +2,7 @@ import { failAdapter, failRequests, stallRequests } from './support/faults';
 import { seedBareAccount, test } from './support/fixtures';
 import { seedPremiumAccount } from '../dev/demo/premiumAccount';
 import { attachFiles, buildPdfFile } from '../e2e/support/attachments';
+import { recordSettlement } from '../e2e/support/routeActions';
 
 test('checklists', async ({ device, openAccount, captureScreen }) => {
   await openAccount(seedPremiumAccount);
@@ -117,4 +118,32 @@ test('a file that another phone deletes', async ({
   await secondDevice.tapButton('Delete file');
   await secondDevice.tapButton('Delete');
   await captureScreen('document-deleted', 'This file was deleted');
+});
+
+test('a roadmap that another phone ends', async ({
+  device,
+  openDevice,
+  openAccount,
+  captureScreen,
+}) => {
+  const email = await openAccount(seedBareAccount());
+  await device.tapButton(/^Next: /);
+  await device.tapButton('Add your own item');
+  await device.fillField('Name', 'Tenancy');
+  await device.tapButton('Save');
+  await attachFiles(device, 'Tenancy', buildPdfFile('Lease.pdf'));
+  await device.tapButton(/^1 file for/);
+  await device.tapButton('Delete item');
+  await device.tapButton('Delete');
+  const secondDevice = await openDevice();
+  await secondDevice.signIn(email);
+  await recordSettlement(secondDevice, '2026-11-02');
+  await captureScreen('step-removed', 'This step was removed');
+
+  await device.page.reload();
+  await device.openTab('More');
+  await device.tapButton(/^Documents/);
+  await device.tapButton(/^Lease.pdf/);
+  await device.tapButton(/^Move/);
+  await captureScreen('move-empty', 'No checklist items');
 });

@@ -53,6 +53,10 @@ test('a board that is loading, failing or empty', async ({
   await device.fillField('Search jobs', 'pilot');
   await captureScreen('failed', 'Retry');
 
+  await failRequests(device, '/jobs*', { status: 403, code: 'premium_required' });
+  await device.tapButton('Retry');
+  await captureScreen('premium-required', 'This needs Premium');
+
   await device.page.unrouteAll();
   await device.tapButton('Retry');
   await captureScreen('no-match', 'No jobs found');

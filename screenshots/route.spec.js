@@ -1,6 +1,6 @@
 import { seedBareAccount, test } from './support/fixtures';
 import { seedPremiumAccount } from '../dev/demo/premiumAccount';
-import { addEarlierVisa } from '../e2e/support/routeActions';
+import { addEarlierVisa, recordSettlement } from '../e2e/support/routeActions';
 
 test('a route in progress', async ({ device, openAccount, captureScreen }) => {
   await openAccount(seedPremiumAccount);
@@ -130,13 +130,7 @@ test('a goal that has been reached', async ({ device, captureScreen }) => {
   await device.tapButton(/^Next: /);
   await device.getControl('checkbox', 'Current passport').click();
   await device.goBack();
-  await device.openTab('More');
-  await device.tapButton(/^Visa history/);
-  await device.tapButton('Record a new visa or status');
-  await device.chooseOption('Settlement (ILR)');
-  await device.pickDate('Date granted', '2026-11-02');
-  await device.tapButton('Save');
-  await device.getText('What were you granted?').waitFor({ state: 'hidden' });
+  await recordSettlement(device, '2026-11-02');
   await device.page.reload();
   await captureScreen('home-settled', 'You have reached your goal');
 

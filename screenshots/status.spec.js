@@ -1,6 +1,11 @@
+import { millisecondsInWeek } from 'date-fns/constants';
+
 import { stallRequests } from './support/faults';
 import { seedBareAccount, test } from './support/fixtures';
+import { purchaseOffer } from '../app/store/purchases/thunks';
+import { updateApplication } from '../app/store/route/thunks';
 import { seedPremiumAccount } from '../dev/demo/premiumAccount';
+import { seedRoute } from '../dev/demo/route';
 import { attachFiles, buildPdfFile } from '../e2e/support/attachments';
 import { getDatabaseUrl } from '../scripts/database-url';
 import { runSql } from '../scripts/run-sql';
@@ -46,6 +51,33 @@ test('a pending application', async ({ device, openAccount, captureScreen }) => 
   await device.pickDate('Date submitted', '2027-01-05');
   await device.tapButton('Save');
   await captureScreen('pending-home', 'Readiness');
+
+  await device.openTab('Roadmap');
+  await device.tapButton(/^Step \d: Pass Life in the UK/);
+  await device.getControl('checkbox', 'Book the Life in the UK test').click();
+  await device.goBack();
+  await device.tapButton(/^Costs still to come/);
+  await captureScreen('costs-paid', /^Every fee on your roadmap/);
+});
+
+test('a pending Graduate application', async ({ device, openAccount, captureScreen }) => {
+  await openAccount(async (dispatch) => {
+    await dispatch(purchaseOffer('yearly'));
+    dispatch(seedRoute({ visaType: 'student', elapsedDays: 460, durationMonths: 16 }));
+    dispatch(
+      updateApplication({
+        status: 'submitted',
+        submissionKind: 'switch',
+        submittedVisaType: 'graduate',
+        submittedDate: '2027-01-05',
+      }),
+    );
+  });
+  await device.openTab('Roadmap');
+  await captureScreen('undated-roadmap', 'Before your next visa expires');
+
+  await device.tapButton(/^Costs still to come/);
+  await captureScreen('undated-costs', 'Still to pay');
 });
 
 test('an upload in progress', async ({ device, openAccount, captureScreen }) => {
@@ -74,13 +106,10 @@ test('a lifetime plan', async ({ device, openAccount, captureScreen }) => {
 });
 
 test('an unread reminder', async ({ device, openAccount, captureScreen }) => {
-  const email = await openAccount(seedBareAccount());
+  // The visa expires in 96 days, so its 90-day reminder fires within a week.
+  await openAccount(seedBareAccount({ elapsedDays: 1730 }));
   await device.getText('Readiness').waitFor();
-  runSql(
-    getDatabaseUrl('stayward_e2e'),
-    `UPDATE reminders SET fire_at = now() FROM accounts
-     WHERE accounts.id = account_id AND email = '${email}' AND kind = 'step_due'`,
-  );
+  await device.page.clock.fastForward(millisecondsInWeek);
   await device.tapButton(/^Reminders, \d+ new/);
   await captureScreen('unread-reminders', 'Mark all as read');
 });

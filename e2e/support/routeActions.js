@@ -21,6 +21,17 @@ export async function addEarlierVisa(device, { visa, startDate, expiryDate }) {
   await device.tapButton('Save');
 }
 
+/** Starts on any tab. */
+export async function recordSettlement(device, grantDate) {
+  await device.openTab('More');
+  await device.tapButton(/^Visa history/);
+  await device.tapButton('Record a new visa or status');
+  await device.chooseOption('Settlement (ILR)');
+  await device.pickDate('Date granted', grantDate);
+  await device.tapButton('Save');
+  await device.getText('What were you granted?').waitFor({ state: 'hidden' });
+}
+
 /** Starts on any tab and ends on Family. */
 export async function addPartner(device, { startDate, expiryDate }) {
   await device.openTab('More');

@@ -24,11 +24,8 @@ export async function captureState(page, stateName) {
   for (const variant of VARIANTS.filter(({ name }) => selectedNames?.includes(name) ?? true)) {
     await applyVariant(page, variant);
     await fitViewportToContent(page);
-    if (variant.fontScale) {
-      // Text that the large layout or the taller viewport has mounted is not scaled yet.
-      await setFontScale(page, variant.fontScale);
-      await fitViewportToContent(page);
-    }
+    // A list mounts more rows in the taller viewport, and their height was only estimated.
+    await fitViewportToContent(page);
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${variant.name}/${stateName}.png`,
       animations: 'disabled',

@@ -1,4 +1,7 @@
-/** Runs in the page. Scales text as a phone does, within each element's React Native props. */
+/**
+ * Runs in the page. Scales text as a phone does, within each element's React Native props. Text
+ * that mounts before the next call is scaled too.
+ */
 export function applyFontScale(fontScale) {
   const maxScales = new Map();
 
@@ -31,14 +34,30 @@ export function applyFontScale(fontScale) {
     }`;
   }
 
-  document.documentElement.dataset.fontScale = fontScale;
-  document.adoptedStyleSheets = [];
-  if (fontScale !== 1) {
+  function resetText() {
+    document.adoptedStyleSheets = [];
+    for (const element of document.querySelectorAll('[data-text-index]')) {
+      delete element.dataset.textIndex;
+    }
+  }
+
+  function scaleText() {
+    resetText();
     collectMaxScales(getRootFiber(), Infinity);
     const elements = [...document.querySelectorAll('body :not(svg *)')].filter(hasText);
     const styleSheet = new CSSStyleSheet();
     styleSheet.replaceSync(elements.map(createRule).join('\n'));
     document.adoptedStyleSheets = [styleSheet];
+  }
+
+  document.documentElement.dataset.fontScale = fontScale;
+  globalThis.textObserver?.disconnect();
+  if (fontScale === 1) {
+    resetText();
+  } else {
+    scaleText();
+    globalThis.textObserver = new MutationObserver(scaleText);
+    globalThis.textObserver.observe(document.body, { childList: true, subtree: true });
   }
   window.visualViewport.dispatchEvent(new Event('resize'));
 }

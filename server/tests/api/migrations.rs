@@ -9,12 +9,6 @@ use uuid::Uuid;
 
 use crate::support::TestApp;
 
-const WAIT_FOR_BLOCKED_MIGRATION_SQL: &str = "DO $$ BEGIN
-    WHILE NOT EXISTS (SELECT FROM pg_locks WHERE relation = 'accounts'::regclass AND NOT granted) LOOP
-        PERFORM pg_sleep(0.01);
-    END LOOP;
-END $$";
-
 #[sqlx::test(migrations = false)]
 async fn account_keeps_its_revision_id_from_schema_13(pool: PgPool) {
     sqlx::migrate!().run_to(13, &pool).await.unwrap();
@@ -73,7 +67,7 @@ async fn migration_behind_a_backup_lets_other_queries_run(pool: PgPool) {
         .unwrap();
     let app = TestApp::new(pool.clone());
     let query_then_end_backup = async {
-        app.execute_sql(WAIT_FOR_BLOCKED_MIGRATION_SQL).await;
+        app.wait_for_blocked_queries("accounts", 1).await;
         app.execute_sql("SELECT FROM accounts").await;
         backup.commit().await.unwrap();
     };

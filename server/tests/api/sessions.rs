@@ -65,3 +65,23 @@ async fn simultaneous_requests_each_get_their_own_account(pool: PgPool) {
         assert_eq!(page["profile"]["email"], user.email.as_str());
     }
 }
+
+#[sqlx::test]
+async fn session_query_starts_beside_a_stalled_one(pool: PgPool) {
+    let app = TestApp::new(pool.clone());
+    let user = app.create_user().await;
+    let lock = pool.begin_with("BEGIN; LOCK sessions").await.unwrap();
+    let later_request = async {
+        app.wait_for_blocked_queries("sessions", 1).await;
+        user.get("/sync").await
+    };
+    let unlock_after_both_queries = async {
+        app.wait_for_blocked_queries("sessions", 2).await;
+        lock.commit().await.unwrap();
+    };
+
+    let (_, response, ()) =
+        tokio::join!(user.get("/sync"), later_request, unlock_after_both_queries);
+
+    response.assert_status_ok();
+}

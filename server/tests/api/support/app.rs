@@ -1,6 +1,7 @@
 use std::{
     net::{SocketAddr, TcpListener},
     sync::Arc,
+    time::Duration,
 };
 
 use axum_test::{TestResponse, TestServer};
@@ -15,6 +16,7 @@ use stayward_server::{
     purchases::grant_premium,
     state::{Adapters, AppState},
 };
+use tokio::time::{sleep, timeout};
 use uuid::Uuid;
 
 use super::{TestUser, mailer_fake::FakeMailer, verifier_fake::FakeVerifier};
@@ -75,6 +77,22 @@ impl TestApp {
             .fetch_all(&self.state.pool)
             .await
             .unwrap()
+    }
+
+    /// Panics unless `expected_count` queries wait for a lock on `table` within a minute.
+    pub async fn wait_for_blocked_queries(&self, table: &str, expected_count: i64) {
+        let sql =
+            "SELECT count(*) >= $2 FROM pg_locks WHERE relation = $1::regclass AND NOT granted";
+        let polling = async {
+            loop {
+                let query = sqlx::query_scalar(sql).bind(table).bind(expected_count);
+                if query.fetch_one(&self.state.pool).await.unwrap() {
+                    return;
+                }
+                sleep(Duration::from_millis(10)).await;
+            }
+        };
+        timeout(Duration::from_mins(1), polling).await.unwrap();
     }
 
     pub async fn request_code(&self, email: &str) -> TestResponse {

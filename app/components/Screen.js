@@ -33,7 +33,8 @@ export function ScreenFrame({ footer, children }) {
         keyboardVerticalOffset={hasHeader ? headerHeight : 0}
       >
         {children}
-        {footer && <Footer>{footer}</Footer>}
+        {/* A percentage excludes the keyboard, which the window includes. */}
+        {footer && <Footer maxHeight="50%">{footer}</Footer>}
       </KeyboardAvoidingView>
     </YStack>
   );

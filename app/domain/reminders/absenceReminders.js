@@ -1,5 +1,6 @@
 import { findLargestInteger } from '../bisection';
 import { addDays, getLatestDate } from '../dates';
+import { describeCondition } from '../explanation/summaries';
 import { deriveId, getPersonId } from '../ids';
 import { summarizeAbsences } from '../route/absenceStatus';
 
@@ -25,7 +26,7 @@ export function planAbsenceReminders(plan, { storedReminders, nextFireDate }) {
       eventDate: null,
       personId: getPersonId(plan),
       targetId: null,
-      title: describeStatus(plan, status),
+      title: describeStatus({ ...plan, today: fireDate }, status),
       body,
     });
 
@@ -49,9 +50,13 @@ function hasReached(currentStatus, status) {
   return currentStatus === status || currentStatus === 'over';
 }
 
-function describeStatus({ dependant }, status) {
-  const subject = dependant ? `${dependant.name} is` : 'You are';
-  return `${subject} ${status === 'over' ? 'over' : 'close to'} the limit for days outside the UK`;
+function describeStatus(plan, status) {
+  const { conditionalOutcome } = summarizeAbsences(plan);
+  const subject = plan.dependant ? `${plan.dependant.name} is` : 'You are';
+  const title = `${subject} ${status === 'over' ? 'over' : 'close to'} the limit for days outside the UK`;
+  return conditionalOutcome
+    ? `${title} (${describeCondition(conditionalOutcome).toLowerCase()})`
+    : title;
 }
 
 /** Identifies the edit that caused a move, which every phone sees with the same updatedAt. */

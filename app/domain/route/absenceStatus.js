@@ -71,12 +71,23 @@ export function findHighestTotal(totals) {
   return [...totals].sort((left, right) => getUsage(right) - getUsage(left))[0] ?? null;
 }
 
-/** Returns the worst status of the unconditional evaluations, with its highest total, if any. */
+/**
+ * Returns the worst status, with its highest total, if any. conditionalOutcome is the possible
+ * pathway that they depend on, or null if an unconditional rule has that status too.
+ */
 export function summarizeEvaluations(evaluations) {
   const [worst] = evaluations
-    .filter(({ totals, isConditional }) => totals.length > 0 && !isConditional)
-    .sort((left, right) => STATUS_SEVERITY[right.status] - STATUS_SEVERITY[left.status]);
-  return { status: worst?.status ?? 'ok', total: findHighestTotal(worst?.totals ?? []) };
+    .filter(({ totals }) => totals.length > 0)
+    .sort(
+      (left, right) =>
+        STATUS_SEVERITY[right.status] - STATUS_SEVERITY[left.status] ||
+        Number(left.isConditional) - Number(right.isConditional),
+    );
+  return {
+    status: worst?.status ?? 'ok',
+    total: findHighestTotal(worst?.totals ?? []),
+    conditionalOutcome: worst?.isConditional ? worst.outcome : null,
+  };
 }
 
 export function summarizeAbsences(plan) {

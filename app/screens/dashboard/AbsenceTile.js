@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { StatTile } from './StatTile';
 import { AbsenceStatusChip } from '../../components/AbsenceStatusChip';
+import { Text } from '../../components/Text';
 import { SELF_ID } from '../../domain/ids';
 import { useDisplayedAbsences } from '../../hooks/useDisplayedAbsences';
 import { selectAbsenceSummary } from '../../store/route/selectors';
@@ -12,7 +13,8 @@ const MIN_WIDTH = 152;
 
 export function AbsenceTile() {
   const navigation = useNavigation();
-  const { status, dayCountText, maxDays } = useDisplayedAbsences(useSelector(selectAbsenceSummary));
+  const summary = useSelector(selectAbsenceSummary);
+  const { status, dayCountText, maxDays, conditionText } = useDisplayedAbsences(summary);
 
   return (
     <StatTile
@@ -22,6 +24,7 @@ export function AbsenceTile() {
       minWidth={MIN_WIDTH}
       onPress={() => navigation.navigate('Absences', { personId: SELF_ID })}
     >
+      {conditionText && <Text variant="caption">{conditionText}</Text>}
       <AbsenceStatusChip status={status} alignSelf="flex-start" marginTop="auto" />
     </StatTile>
   );

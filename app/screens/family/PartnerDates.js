@@ -16,7 +16,8 @@ export function PartnerDates({ plan }) {
   const navigation = useNavigation();
   const { outcomes } = plan.nextStage;
   const isDateKnown = outcomes.length === 1;
-  const { status, dayCountText, maxDays } = useDisplayedAbsences(summarizeAbsences(plan));
+  const summary = summarizeAbsences(plan);
+  const { status, dayCountText, maxDays, conditionText } = useDisplayedAbsences(summary);
   const stageLabel = plan.settlement ? 'Eligible on' : 'Citizenship from';
 
   return (
@@ -36,6 +37,7 @@ export function PartnerDates({ plan }) {
             label="Days away"
             value={maxDays ? `${dayCountText} of ${maxDays}` : 'No day limit'}
           >
+            {conditionText && <Text variant="caption">{conditionText}</Text>}
             <AbsenceStatusChip status={status} alignSelf="flex-start" />
           </DetailCell>
         </DetailGrid>

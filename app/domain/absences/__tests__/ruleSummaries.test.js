@@ -34,6 +34,28 @@ test('warns an ILR holder who has been abroad for most of two years', () => {
   expect(summarizeAbsences(buildPlan({ visaType: 'ilr', absences })).status).toBe('warning');
 });
 
+describe('a long trip on a partner visa', () => {
+  const route = { visaType: 'spouse_partner', absences: [buildAbsence(BREACH)] };
+
+  test('is over the limit of the 10-year pathway while that is still possible', () => {
+    expect(summarizeAbsences(buildPlan(route))).toMatchObject({
+      status: 'over',
+      total: { dayCount: 190 },
+      conditionalOutcome: { pathway: { key: 'family_ten_year' } },
+    });
+  });
+
+  test('has no limit once the 5-year pathway is chosen', () => {
+    const plan = buildPlan({ ...route, pathwayKey: 'partner_five_year' });
+
+    expect(summarizeAbsences(plan)).toEqual({
+      status: 'ok',
+      total: null,
+      conditionalOutcome: null,
+    });
+  });
+});
+
 test('gives the total since a restart', () => {
   const absences = [
     buildAbsence(BREACH),

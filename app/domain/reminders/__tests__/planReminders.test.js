@@ -165,6 +165,14 @@ describe('absences', () => {
     });
   });
 
+  test('names the pathway of a limit that may not apply', () => {
+    const route = { visaType: 'spouse_partner', pathwayKey: null, absences: [TRIP_OF_150_DAYS] };
+
+    expect(listReminders('absence', route)).toMatchObject([
+      { title: 'You are close to the limit for days outside the UK (on a 10-year path)' },
+    ]);
+  });
+
   test('withdraws the reminder when the status returns to ok', () => {
     expect(listFireDates('absence', afterWarning)).toEqual([]);
   });

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildApplication } from '../../../../test/builders';
+import { buildAbsence, buildApplication } from '../../../../test/builders';
 import { pressButton, pressControl, renderApp } from '../../../../test/renderApp';
 
 const renderDashboard = (answers) => renderApp({ records: [buildApplication(answers)] });
@@ -20,6 +20,16 @@ test('tells a free user that absences are not checked', async () => {
 
   expect(screen.getByText('Not checked')).toBeOnTheScreen();
   expect(screen.getByText('This assumes no long absences.')).toBeOnTheScreen();
+});
+
+test('names the path on which the days away are over the limit', async () => {
+  const trip = buildAbsence({ exitDate: '2025-01-01', returnDate: '2025-07-11' });
+
+  await renderApp({ records: [buildApplication({ visaType: 'spouse_partner' }), trip] });
+
+  expect(screen.getByRole('button', { name: /Days away/ })).toHaveTextContent(
+    /190.*of 180.*On a 10-year path.*Over/,
+  );
 });
 
 test('shows a closing pathway whatever the user picked', async () => {

@@ -15,6 +15,7 @@ import { listRuleNotices } from '../../domain/absences/ruleNotices';
 import { countPeriodDays, describeWindow, getRuleTitle } from '../../domain/absences/ruleSummaries';
 import { formatDate } from '../../domain/format';
 import { evaluateRules } from '../../domain/route/absenceStatus';
+import { useDisplayedAbsences } from '../../hooks/useDisplayedAbsences';
 
 /** One card for each absence rule of a person's plan. The first rule with days to plot has the chart. */
 export const RuleCards = memo(function RuleCards({ plan }) {
@@ -77,6 +78,7 @@ function RuleTotals({ evaluation, plan, hasChart }) {
 }
 
 function TotalHeadline({ dayCount, unit, status, caption }) {
+  const displayedStatus = useDisplayedAbsences({ status }).status;
   return (
     <YStack gap={2}>
       <XStack flexWrap="wrap" columnGap="$sm" alignItems="center" justifyContent="space-between">
@@ -84,7 +86,7 @@ function TotalHeadline({ dayCount, unit, status, caption }) {
           {dayCount}
           <Text color="$muted" letterSpacing={0}>{` ${unit}`}</Text>
         </Text>
-        <AbsenceStatusChip status={status} />
+        <AbsenceStatusChip status={displayedStatus} />
       </XStack>
       <Text variant="caption">{caption}</Text>
     </YStack>

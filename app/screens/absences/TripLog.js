@@ -14,6 +14,7 @@ import { Disclaimer } from '../../components/Disclaimer';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
+import { PremiumNotice } from '../../components/PremiumNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -39,6 +40,7 @@ export function TripLog({ traveller, onSelectPerson }) {
         <IconButton isFilled icon={Plus} label="New trip" onPress={addTrip} />
       </ScreenTitle>
       <SyncBanner />
+      <PremiumNotice text="You can still see, export and remove your trips. Adding and changing them needs Premium." />
       <TravellerTabs value={personId} onChange={onSelectPerson} />
       {plan.absences.length > 0 && <RuleCards plan={plan} />}
       {trips.length > 0 && (

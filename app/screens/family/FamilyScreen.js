@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { DependantCard } from './DependantCard';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { PremiumNotice } from '../../components/PremiumNotice';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { LockedState } from '../../components/states/LockedState';
@@ -32,13 +32,7 @@ export function FamilyScreen({ navigation }) {
   return (
     <Screen refresh={refresh}>
       <SyncBanner />
-      {!isPremium && (
-        <Notice
-          text="You can still see and remove your family’s details. Adding and changing them needs Premium."
-          actionLabel="See Premium"
-          onPress={() => navigation.navigate('Paywall')}
-        />
-      )}
+      <PremiumNotice text="You can still see and remove your family’s details. Adding and changing them needs Premium." />
       {dependantPlans.map((plan) => (
         <DependantCard key={plan.dependant.id} plan={plan} />
       ))}

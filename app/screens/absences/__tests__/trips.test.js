@@ -128,6 +128,13 @@ test('says that a trip with an invalid field is not saved', async () => {
 describe('after premium lapses', () => {
   const options = { records: [buildAbsence()], isPremium: false };
 
+  test('does not call the total OK', async () => {
+    await openAbsences(options);
+
+    expect(screen.getByText('Not checked')).toBeOnTheScreen();
+    expect(screen.queryByText('OK')).not.toBeOnTheScreen();
+  });
+
   test('exports the trips', async () => {
     const { adapters } = await openAbsences(options);
 

@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 import { applyFontScale } from './fontScale';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
-const MAX_HEIGHT = 3600;
+const MAX_HEIGHT = 8000;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 const STANDARD_PHONE = { width: 390, height: 844 };

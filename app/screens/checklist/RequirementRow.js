@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { XStack, YStack } from 'tamagui';
 
 import { EvidenceButton } from './EvidenceButton';
 import { RequirementCaptions } from './RequirementCaptions';
-import { CheckMark } from '../../components/CheckMark';
+import { CHECK_MARK_SIZE, CheckMark } from '../../components/CheckMark';
 import { RecordSyncStatus } from '../../components/sync/RecordSyncStatus';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -15,12 +16,12 @@ import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { selectPersonName } from '../../store/attachments/documentSelectors';
 import { saveRecord } from '../../store/records/thunks';
 import { SIZE, SPACE } from '../../theme/metrics';
+import { TEXT_VARIANTS } from '../../theme/typography';
 
 const CHECKBOX_STYLE = {
   width: SIZE.touch + SPACE.xs,
   marginLeft: -SPACE.sm,
   paddingLeft: SPACE.sm,
-  paddingTop: 13,
 };
 const TITLE_STYLE = {
   flex: 1,
@@ -29,6 +30,12 @@ const TITLE_STYLE = {
   justifyContent: 'center',
 };
 
+/** Centres the check mark on the title's first line. */
+function getCheckMarkOffset(fontScale) {
+  const lineHeight = TEXT_VARIANTS.strong.lineHeight * fontScale;
+  return SPACE.xs + SPACE.sm + Math.max(0, (lineHeight - CHECK_MARK_SIZE) / 2);
+}
+
 export const RequirementRow = memo(function RequirementRow({ requirement, onAttach }) {
   const { id, stepId, title, done } = requirement;
   const dispatch = useDispatch();
@@ -36,6 +43,7 @@ export const RequirementRow = memo(function RequirementRow({ requirement, onAtta
   const { haptics } = useAdapters();
   const personName = useSelector((state) => selectPersonName(state, requirement));
   const label = formatRequirementLabel(requirement, personName);
+  const { fontScale } = useWindowDimensions();
   const isTextLarge = useIsTextLarge();
 
   function toggleDone() {
@@ -60,7 +68,7 @@ export const RequirementRow = memo(function RequirementRow({ requirement, onAtta
           role="checkbox"
           aria-label={label}
           aria-checked={done}
-          style={CHECKBOX_STYLE}
+          style={{ ...CHECKBOX_STYLE, paddingTop: getCheckMarkOffset(fontScale) }}
           onPress={toggleDone}
         >
           <CheckMark isChecked={done} />

@@ -31,12 +31,15 @@ function RegenerateSheet({ cvDocId, onClose }) {
     onClose();
   });
   const footer = (
-    <RequestButton
-      action={generation}
-      variant="danger"
-      label="Replace draft"
-      busyLabel="Generating"
-    />
+    <>
+      <RequestButton
+        action={generation}
+        variant="danger"
+        label="Replace draft"
+        busyLabel="Generating"
+      />
+      {!generation.isRunning && <Button variant="text" label="Keep this draft" onPress={onClose} />}
+    </>
   );
   return (
     <BottomSheet title="Generate again?" footer={footer} onClose={onClose}>

@@ -21,7 +21,7 @@ export function PlanChoices({ plan }) {
         {choices.length > 1 && (
           <ListRow
             icon={Signpost}
-            title="Your path"
+            title={getPathwayTitle(plan)}
             subtitle={chosenPathway?.title ?? 'Not sure yet. Find out which is yours'}
             onPress={() => navigation.navigate('Pathway', { personId: plan.dependant?.id })}
           />
@@ -38,6 +38,11 @@ export function PlanChoices({ plan }) {
       {switchVisa && !plan.dependant && <SwitchDateField plan={plan} />}
     </>
   );
+}
+
+function getPathwayTitle({ dependant, sponsorPlan }) {
+  if (!dependant) return 'Your path';
+  return sponsorPlan ? 'They follow your path' : 'Their path';
 }
 
 function SwitchDateField({ plan }) {

@@ -26,7 +26,7 @@ test.beforeEach(async ({ device }) => {
 
 async function uploadPdf(device, buttonName, buffer) {
   await device.pickFiles(buttonName, { name: 'cv.pdf', mimeType: 'application/pdf', buffer });
-  await device.getText('Sent when you tap Analyse').waitFor();
+  await device.getText(/^\d+\sKB$/).waitFor();
 }
 
 async function analyseNurseCv(device, browser) {

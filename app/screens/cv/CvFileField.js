@@ -39,7 +39,7 @@ export function CvFileField({ value, previousFile, error, onChange }) {
         {file ? (
           <CvFileRow
             title={file.fileName}
-            subtitle={value ? 'Sent when you tap Analyse' : 'From your last analysis'}
+            subtitle={value ? formatFileSize(value.sizeBytes) : 'From your last analysis'}
             onPress={picking.runAction}
           />
         ) : (

@@ -50,7 +50,7 @@ test('a free account sees what Premium gives', async () => {
 test('sends nothing before Analyse is tapped', async () => {
   const { server } = await fillForm();
 
-  expect(await screen.findByText('Sent when you tap Analyse')).toBeOnTheScreen();
+  expect(await screen.findByText('cv.pdf')).toBeOnTheScreen();
   expect(listCvRequests(server)).toEqual([]);
 });
 

@@ -1,3 +1,4 @@
+import { CITIZENSHIP_ROUTE } from './support/Device';
 import { expect, test } from './support/fixtures';
 import { addEarlierVisa, addPartner, choosePathway } from './support/routeActions';
 import { addTrip } from './support/trips';
@@ -96,12 +97,7 @@ test('a partner’s period starts with their own visa', async ({ device }) => {
 });
 
 test('citizenship waits until its period starts on a day in the UK', async ({ device }) => {
-  await device.completeOnboarding({
-    visa: 'Indefinite leave to remain',
-    startDate: '2026-03-10',
-    goal: 'Citizenship',
-    residenceStartDate: '2021-03-10',
-  });
+  await device.completeOnboarding(CITIZENSHIP_ROUTE);
   await device.buyPremium();
   await device.openTab('Absences');
 

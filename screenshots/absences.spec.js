@@ -1,6 +1,7 @@
 import { failRequests } from './support/faults';
 import { seedBareAccount, test } from './support/fixtures';
 import { seedPremiumAccount } from '../dev/demo/premiumAccount';
+import { CITIZENSHIP_ROUTE } from '../e2e/support/Device';
 import { addTrip, importTripFile } from '../e2e/support/trips';
 
 const WORKBOOK_PATH = 'test/fixtures/trips/several-sheets.xlsx';
@@ -78,12 +79,7 @@ test('importing a file', async ({ device, openAccount, captureScreen }) => {
 
 test('the citizenship limits, and a refused trip', async ({ device, captureScreen }) => {
   await device.signIn();
-  await device.completeOnboarding({
-    visa: 'Indefinite leave to remain',
-    startDate: '2026-03-10',
-    goal: 'Citizenship',
-    residenceStartDate: '2021-03-10',
-  });
+  await device.completeOnboarding(CITIZENSHIP_ROUTE);
   await device.buyPremium();
   await device.openTab('Absences');
   await failRequests(device, '/records/absence/*', { status: 409, code: 'absence_overlap' });

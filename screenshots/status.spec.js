@@ -7,6 +7,7 @@ import { updateApplication } from '../app/store/route/thunks';
 import { seedPremiumAccount } from '../dev/demo/premiumAccount';
 import { seedRoute } from '../dev/demo/route';
 import { attachFiles, buildPdfFile } from '../e2e/support/attachments';
+import { CITIZENSHIP_ROUTE } from '../e2e/support/Device';
 import { getDatabaseUrl } from '../scripts/database-url';
 import { runSql } from '../scripts/run-sql';
 
@@ -32,12 +33,7 @@ test('a lapsed plan', async ({ device, openAccount, captureScreen }) => {
 
 test('a citizenship route', async ({ device, captureScreen }) => {
   await device.signIn();
-  await device.completeOnboarding({
-    visa: 'Indefinite leave to remain',
-    startDate: '2026-03-10',
-    goal: 'Citizenship',
-    residenceStartDate: '2021-03-10',
-  });
+  await device.completeOnboarding(CITIZENSHIP_ROUTE);
   await captureScreen('citizenship-home', 'No expiry');
 
   await device.tapButton(/^Eligible on/);

@@ -9,6 +9,13 @@ const SKILLED_WORKER_ROUTE = {
   goal: 'Settlement',
 };
 
+export const CITIZENSHIP_ROUTE = {
+  visa: 'Indefinite leave to remain',
+  startDate: '2026-03-10',
+  goal: 'Citizenship',
+  residenceStartDate: '2021-03-10',
+};
+
 /** One phone, driven as its user would drive it. */
 export class Device {
   constructor(page) {
